@@ -1,0 +1,64 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+
+import { BottomInset } from "./BottomInset";
+import { FormScrollView } from "./FormScrollView";
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { useRefreshControl } from "./useRefreshControl";
+
+const FOOTER_CLASSES = { bar: "border-t border-border bg-surface", plain: "" };
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  children: ReactNode;
+  /** Stays between the header and the scrolling content. */
+  toolbar?: ReactNode;
+  /** The main actions, pinned above the home indicator or the keyboard. */
+  footer?: ReactNode;
+  footerVariant?: keyof typeof FOOTER_CLASSES;
+  /** When false, the content has no padding and supplies its own list or scroll view. */
+  isScrollable?: boolean;
+  /** Enables pull-to-refresh on a scrollable screen. */
+  onRefresh?: () => unknown;
+}
+
+/** The frame of every screen. The root layout applies the top inset, above the offline banner. */
+export function Screen({
+  children,
+  toolbar,
+  footer,
+  footerVariant = "bar",
+  isScrollable = true,
+  onRefresh,
+  title,
+  ...headerProps
+}: ScreenProps) {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+      <View className="flex-1 bg-background">
+        {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
+        {!!toolbar && <View className="gap-3 px-gutter pb-3">{toolbar}</View>}
+        {isScrollable ? (
+          <FormScrollView
+            className="flex-1"
+            contentClassName="grow gap-3 px-gutter pb-3"
+            refreshControl={refreshControl}
+          >
+            {children}
+            {!footer && <BottomInset />}
+          </FormScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {!!footer && (
+          <View className={clsx("px-gutter pt-3", FOOTER_CLASSES[footerVariant])}>
+            <View className="gap-2.5">{footer}</View>
+            <BottomInset />
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
