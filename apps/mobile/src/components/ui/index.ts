@@ -36,6 +36,7 @@ export {
 } from "./StateMessage";
 export { StatusChip } from "./StatusChip";
 export { SwitchRow } from "./SwitchRow";
+export { TAP_GUARD_DURATION_MS, TapGuard } from "./TapGuard";
 export { Text, type TextColor } from "./Text";
 export { TextField } from "./TextField";
 export { TINT_CLASSES, usePalette, type Tone } from "./theme";

@@ -9,6 +9,7 @@ export const ui = {
   showPassword: "Show password",
   hidePassword: "Hide password",
   clearSearch: "Clear search",
+  lastUpdated: "Last updated {{time}}",
   discard: {
     title: "Discard what you typed?",
     message: "It hasn't been saved.",
