@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class CheckinMethodSetting(StrEnum):
+    GPS = "gps"
+    QR = "qr"
+    EITHER = "either"

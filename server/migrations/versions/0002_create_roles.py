@@ -1,0 +1,66 @@
+"""Create the request and job roles, and the functions that row-level policies call."""
+
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+# Roles are cluster-wide, so another database may have created them, even concurrently.
+CREATE_ROLE = """
+DO $$ BEGIN
+    IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = '{role}') THEN
+        BEGIN
+            CREATE ROLE {role} NOLOGIN;
+        EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+        END;
+    END IF;
+    IF NOT pg_has_role('{role}', 'USAGE') THEN
+        BEGIN
+            GRANT {role} TO CURRENT_USER;
+        EXCEPTION WHEN unique_violation THEN NULL;
+        END;
+    END IF;
+END $$
+"""
+
+# PL/pgSQL caches its query plans for the life of a connection; SQL functions do not.
+CREATE_FUNCTIONS = """
+CREATE FUNCTION get_org_id() RETURNS uuid LANGUAGE sql STABLE PARALLEL SAFE
+RETURN nullif(current_setting('homeround.org_id', true), '')::uuid;
+
+CREATE FUNCTION get_worker_id() RETURNS uuid LANGUAGE sql STABLE PARALLEL SAFE
+RETURN nullif(current_setting('homeround.worker_id', true), '')::uuid;
+
+CREATE FUNCTION get_request_time() RETURNS timestamptz LANGUAGE sql STABLE PARALLEL SAFE
+RETURN coalesce(nullif(current_setting('homeround.now', true), '')::timestamptz, now());
+
+CREATE FUNCTION get_worker_role() RETURNS text
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    RETURN (
+        SELECT role FROM worker WHERE id = get_worker_id() AND org_id = get_org_id() AND active
+    );
+END $$;
+
+CREATE FUNCTION list_assigned_service_user_ids() RETURNS uuid[]
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    RETURN ARRAY(
+        SELECT DISTINCT service_user_id FROM visit
+        WHERE worker_id = get_worker_id()
+            AND planned_start >= get_request_time() - interval '30 days'
+            AND status <> 'cancelled'
+    );
+END $$;
+
+REVOKE EXECUTE ON FUNCTION get_worker_role, list_assigned_service_user_ids FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION get_worker_role, list_assigned_service_user_ids TO homeround_request;
+"""
+
+
+def upgrade() -> None:
+    op.execute(CREATE_ROLE.format(role="homeround_request"))
+    op.execute(CREATE_ROLE.format(role="homeround_job"))
+    op.execute(CREATE_FUNCTIONS)
+    op.execute("GRANT SELECT ON periodic_job_run TO homeround_request")
+    op.execute("GRANT SELECT, INSERT, UPDATE ON periodic_job_run TO homeround_job")
