@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -37,4 +37,5 @@ class Administration(OrganisationEntity, LateEntryColumns):
     occurred_at: Mapped[datetime]
     recorded_at: Mapped[datetime]
     recorded_by: Mapped[WorkerId]
-    verification_id: Mapped[UUID | None]
+    # Orders rows that have the same `occurred_at`, such as a record and its corrections.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())

@@ -1,0 +1,78 @@
+"""The inputs of dose allocation: one service user's rows for a time range."""
+
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import BaseModel
+
+from homeround.administrations.schemas import AdministrationResponse
+from homeround.doses.schemas import GivenDose
+from homeround.medications.schemas import MedicationResponse
+from homeround.visits.enums import VisitStatus
+
+DoseKey = tuple[UUID, datetime]
+"""`(medication_id, due_at)`."""
+
+CLOSED_STATUSES = frozenset({VisitStatus.COMPLETED, VisitStatus.MISSED})
+
+
+class PlannedWindow(BaseModel):
+    planned_start: datetime
+    planned_end: datetime
+
+
+class VisitWindow(PlannedWindow):
+    """An uncancelled visit."""
+
+    id: UUID
+    status: VisitStatus
+    worker_name: str | None
+    is_primary_medication_visit: bool
+    created_at: datetime
+    frozen_doses: frozenset[DoseKey] | None
+
+    @property
+    def is_closed(self) -> bool:
+        return self.status in CLOSED_STATUSES
+
+    @property
+    def is_frozen(self) -> bool:
+        """A reopened visit keeps its column value, which is ignored until it closes again."""
+        return self.frozen_doses is not None and self.is_closed
+
+
+class UnsyncedRelease(PlannedWindow):
+    """A visit taken from a worker who could have checked in and has not synced since."""
+
+    visit_id: UUID
+    worker_name: str
+    released_at: datetime
+
+
+class AbsencePeriod(BaseModel):
+    starts_at: datetime
+    ends_at: datetime | None
+
+
+class PendingGiven(GivenDose):
+    """A rejected Given that awaits review."""
+
+    due_at: datetime | None
+
+
+class DoseHistory(BaseModel):
+    service_user_id: UUID
+    medications: list[MedicationResponse]
+    visits: list[VisitWindow]
+    administrations: list[AdministrationResponse]
+    """Oldest first, superseded and voided rows included."""
+    absences: list[AbsencePeriod]
+    unsynced_releases: list[UnsyncedRelease]
+    pending_givens: list[PendingGiven]
+    givens: list[GivenDose]
+
+    def is_absent_at(self, instant: datetime) -> bool:
+        return any(
+            absence.starts_at <= instant and (absence.ends_at is None or instant < absence.ends_at)
+            for absence in self.absences
+        )
