@@ -12,9 +12,14 @@ _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 _hasher = PasswordHasher()
 
 
+def compute_password_hash(password: str) -> str:
+    """Hash on the calling thread. Request handlers use `hash_password`."""
+    return _hasher.hash(_normalise_password(password))
+
+
 async def hash_password(password: str) -> str:
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(_executor, _hasher.hash, _normalize_password(password))
+    return await loop.run_in_executor(_executor, compute_password_hash, password)
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
@@ -25,12 +30,12 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
     loop = asyncio.get_running_loop()
     try:
         return await loop.run_in_executor(
-            _executor, _hasher.verify, password_hash, _normalize_password(password)
+            _executor, _hasher.verify, password_hash, _normalise_password(password)
         )
     except VerifyMismatchError:
         return False
 
 
-def _normalize_password(password: str) -> str:
+def _normalise_password(password: str) -> str:
     # Keyboards encode an accented letter as either one or two code points.
     return unicodedata.normalize("NFKC", password)

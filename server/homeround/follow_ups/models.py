@@ -3,14 +3,14 @@ from datetime import datetime
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from homeround.database.base import OrganisationEntity, ServiceUserId, VisitId, WorkerId
+from homeround.database.base import OrganisationEntity, ServiceUserId, Versioned, VisitId, WorkerId
 from homeround.database.types import Encrypted
 from homeround.follow_ups.enums import FollowUpCause
 
 IS_OPEN = text("resolved_at IS NULL")
 
 
-class FollowUp(OrganisationEntity):
+class FollowUp(OrganisationEntity, Versioned):
     """One thing that the office must deal with."""
 
     __tablename__ = "follow_up"

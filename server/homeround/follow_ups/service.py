@@ -1,7 +1,7 @@
 """Opens follow-ups, and closes those that later entries make obsolete."""
 
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -31,9 +31,11 @@ async def open_follow_up(
 
     If the visit already has an open follow-up for `cause`, `summary` is appended to that one.
     """
-    follow_up_id = await context.session.scalar(
+    new_id = uuid4()
+    statement = (
         insert(FollowUp)
         .values(
+            id=new_id,
             org_id=context.org_id,
             cause=cause,
             is_urgent=cause in URGENT_CAUSES,
@@ -44,13 +46,19 @@ async def open_follow_up(
             summary=summary,
             created_at=context.now,
         )
-        .on_conflict_do_nothing(index_elements=["visit_id", "cause"], index_where=IS_OPEN)
-        .returning(FollowUp.id)
+        # The update only locks the open row, so that it cannot be resolved concurrently.
+        .on_conflict_do_update(
+            index_elements=["visit_id", "cause"], index_where=IS_OPEN, set_={"cause": cause}
+        )
+        .returning(FollowUp)
+        .execution_options(populate_existing=True)
     )
-    if follow_up_id is None:
-        follow_up_id = await _append_summary(context, visit_id, cause, summary)
-    if follow_up_id is None:
-        return
+    follow_up = (await context.session.scalars(statement)).one()
+    if follow_up.id != new_id:
+        if f"\n{summary}\n" in f"\n{follow_up.summary}\n":
+            return
+        follow_up.summary = f"{follow_up.summary}\n{summary}"
+        follow_up.version += 1
 
     await send_alert(
         context,
@@ -61,43 +69,32 @@ async def open_follow_up(
         visit_id=visit_id,
         service_user_id=service_user_id,
     )
-    await publish_event(context, "follow_up", follow_up_id)
+    await publish_event(context, "follow_up", follow_up.id)
 
 
 async def close_obsolete_follow_ups(
     context: ServiceContext, visit_id: UUID, causes: Sequence[FollowUpCause], note: str
 ) -> None:
     """Resolve the visit's open follow-ups for `causes`, with no resolver and no alert."""
-    for follow_up in await _lock_open_follow_ups(context, visit_id, causes):
-        await update_with_audit(
-            context,
-            follow_up,
-            {"resolved_at": context.now, "resolution_note": note},
-            action="resolve",
-            service_user_id=follow_up.service_user_id,
-            visit_id=visit_id,
-        )
-        await publish_event(context, "follow_up", follow_up.id)
-
-
-async def _lock_open_follow_ups(
-    context: ServiceContext, visit_id: UUID | None, causes: Sequence[FollowUpCause]
-) -> Sequence[FollowUp]:
     statement = select(FollowUp).where(
         FollowUp.visit_id == visit_id, FollowUp.cause.in_(causes), IS_OPEN
     )
-    return (await context.session.scalars(statement.with_for_update())).all()
+    for follow_up in await context.session.scalars(statement.with_for_update()):
+        await close_follow_up(context, follow_up, note, resolved_by=None)
 
 
-async def _append_summary(
-    context: ServiceContext, visit_id: UUID | None, cause: FollowUpCause, summary: str
-) -> UUID | None:
-    """Return the id of the extended follow-up, or None if it already holds `summary`."""
-    for follow_up in await _lock_open_follow_ups(context, visit_id, [cause]):
-        if summary not in follow_up.summary:
-            follow_up.summary = f"{follow_up.summary}\n{summary}"
-            return follow_up.id
-    return None
+async def close_follow_up(
+    context: ServiceContext, follow_up: FollowUp, note: str, *, resolved_by: UUID | None
+) -> None:
+    await update_with_audit(
+        context,
+        follow_up,
+        {"resolved_at": context.now, "resolved_by": resolved_by, "resolution_note": note},
+        action="resolve",
+        service_user_id=follow_up.service_user_id,
+        visit_id=follow_up.visit_id,
+    )
+    await publish_event(context, "follow_up", follow_up.id)
 
 
 async def _list_recipient_ids(context: ServiceContext) -> list[UUID]:

@@ -62,7 +62,9 @@ class SmtpMailer:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise MailDeliveryError(f"SMTP delivery via {self._hostname} failed: {error}") from error
+            raise MailDeliveryError(
+                f"SMTP delivery via {self._hostname} failed: {error}"
+            ) from error
 
     def _get_default_sender(self) -> str:
         if self._username and "@" in self._username:

@@ -1,0 +1,152 @@
+"""The office's management of worker accounts."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, and_, exists, select
+
+from homeround.audit.service import record_audit_event, update_with_audit
+from homeround.auth.models import AuthUser
+from homeround.auth.password_links import delete_password_tokens, issue_password_link
+from homeround.auth.rules import INVITATION_LIFETIME
+from homeround.auth.sessions import delete_sessions, publish_session_change, revoke_sessions
+from homeround.core.context import RequestContext
+from homeround.core.dependencies import Resources
+from homeround.database.queries import acquire_advisory_lock, check_version, get_row, lock_row
+from homeround.events.service import publish_event
+from homeround.workers.enums import Role
+from homeround.workers.errors import (
+    LastAdministratorError,
+    WorkerDisabledError,
+    translate_email_conflict,
+)
+from homeround.workers.leave import get_current_year
+from homeround.workers.models import LeaveBalance, Worker
+from homeround.workers.schemas import (
+    PasswordLink,
+    WorkerAccount,
+    WorkerCreate,
+    WorkerInvitation,
+    WorkerProfile,
+    WorkerUpdate,
+)
+
+
+async def list_accounts(
+    context: RequestContext, *conditions: ColumnElement[bool]
+) -> list[WorkerAccount]:
+    is_current_balance = and_(
+        LeaveBalance.worker_id == Worker.id, LeaveBalance.year == get_current_year(context)
+    )
+    statement = (
+        select(Worker, LeaveBalance, AuthUser.password_hash.is_not(None))
+        .join(AuthUser, AuthUser.id == Worker.auth_user_id)
+        .outerjoin(LeaveBalance, is_current_balance)
+        .where(*conditions)
+        .order_by(Worker.full_name, Worker.id)
+    )
+    return [
+        WorkerAccount(
+            **dict(WorkerProfile.model_validate(worker)),
+            leave_balance=leave_balance,
+            has_password=has_password,
+            last_synced_at=worker.last_synced_at,
+            version=worker.version,
+        )
+        for worker, leave_balance, has_password in await context.session.execute(statement)
+    ]
+
+
+async def get_account(context: RequestContext, worker_id: UUID) -> WorkerAccount:
+    await get_row(context.session, Worker, worker_id)
+    [account] = await list_accounts(context, Worker.id == worker_id)
+    return account
+
+
+async def create_worker(context: RequestContext, request: WorkerCreate) -> Worker:
+    """Create an account that has no password yet."""
+    auth_user = AuthUser(id=uuid4(), org_id=context.org_id)
+    worker = Worker(org_id=context.org_id, auth_user_id=auth_user.id, **request.model_dump())
+    with translate_email_conflict():
+        for row in (auth_user, worker):
+            context.session.add(row)
+            await context.session.flush()
+    await record_audit_event(
+        context, entity="worker", entity_id=worker.id, action="create", new_values=dict(request)
+    )
+    await publish_event(context, "worker", worker.id)
+    return worker
+
+
+async def invite_worker(
+    context: RequestContext, resources: Resources, request: WorkerCreate, base_url: str
+) -> WorkerInvitation:
+    worker = await create_worker(context, request)
+    link = await issue_password_link(context, resources, worker, INVITATION_LIFETIME, base_url)
+    return WorkerInvitation(**dict(await get_account(context, worker.id)), **dict(link))
+
+
+async def update_worker(
+    context: RequestContext, worker_id: UUID, request: WorkerUpdate
+) -> WorkerAccount:
+    # Without this lock, two administrators could each remove the other.
+    await acquire_advisory_lock(context.session, context.org_id)
+    worker = await lock_row(context.session, Worker, worker_id)
+    check_version(worker, request.expected_version)
+    await _check_administrator_remains(context, worker, request)
+
+    changes = request.get_changes()
+    if request.active is not None and request.active != worker.active:
+        changes["disabled_at"] = None if request.active else context.now
+    if changes.get("disabled_at"):
+        await _release_account(context, worker)
+    if request.email not in (None, worker.email):
+        await delete_password_tokens(context, worker.id)
+    if request.role not in (None, worker.role):
+        await publish_session_change(context, worker.id)
+    # Last, because administrators who edit their own role lose the access that the above needs.
+    with translate_email_conflict():
+        await update_with_audit(context, worker, changes)
+        await context.session.flush()
+    await publish_event(context, "worker", worker.id, [worker.id])
+    return await get_account(context, worker.id)
+
+
+async def sign_out_worker(context: RequestContext, worker_id: UUID) -> None:
+    await get_row(context.session, Worker, worker_id)
+    await delete_sessions(context, worker_id)
+    await record_audit_event(context, entity="worker", entity_id=worker_id, action="end_sessions")
+
+
+async def replace_password_link(
+    context: RequestContext, resources: Resources, worker_id: UUID, base_url: str
+) -> PasswordLink:
+    worker = await lock_row(context.session, Worker, worker_id)
+    if not worker.active:
+        raise WorkerDisabledError(f"Worker {worker_id} is disabled")
+    await delete_password_tokens(context, worker_id)
+    await record_audit_event(
+        context, entity="worker", entity_id=worker_id, action="issue_password_link"
+    )
+    return await issue_password_link(context, resources, worker, INVITATION_LIFETIME, base_url)
+
+
+async def _check_administrator_remains(
+    context: RequestContext, worker: Worker, request: WorkerUpdate
+) -> None:
+    if request.active is not False and request.role in (None, Role.ADMINISTRATOR):
+        return
+    other_administrator_exists = exists().where(
+        Worker.role == Role.ADMINISTRATOR,
+        Worker.active,
+        Worker.id != worker.id,
+        # An administrator who was invited but has no password may never be able to sign in.
+        Worker.auth_user_id == AuthUser.id,
+        AuthUser.password_hash.is_not(None) | (Worker.id == context.actor.id),
+    )
+    if not await context.session.scalar(select(other_administrator_exists)):
+        raise LastAdministratorError(f"Worker {worker.id} is the last administrator")
+
+
+async def _release_account(context: RequestContext, worker: Worker) -> None:
+    await revoke_sessions(context, worker.id)
+    await delete_password_tokens(context, worker.id)
