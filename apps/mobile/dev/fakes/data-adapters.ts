@@ -1,0 +1,58 @@
+import type { AppStateMonitor, Clock, DataAdapters, Http } from "@/adapters/data-adapters";
+import { systemClock } from "@/adapters/device/clock";
+
+import { fakeCipher } from "./cipher";
+import { createFakeConnectivity, type FakeConnectivity } from "./connectivity";
+import {
+  createFakeKeyValueStore,
+  createMemoryStorage,
+  type FakeKeyValueStore,
+  type StorageBackend,
+} from "./storage";
+
+interface FakeAppState extends AppStateMonitor {
+  setActive(isActive: boolean): void;
+}
+
+export interface FakeDataAdapters extends DataAdapters {
+  keyValueStore: FakeKeyValueStore;
+  connectivity: FakeConnectivity;
+  appState: FakeAppState;
+}
+
+export interface FakeDataAdapterOptions extends Http {
+  /** New adapters on the same backend simulate a restart of the app. */
+  storage?: StorageBackend;
+  clock?: Clock;
+}
+
+function createFakeAppState(): FakeAppState {
+  const listeners = new Set<(isActive: boolean) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    setActive: (isActive) => listeners.forEach((listener) => listener(isActive)),
+  };
+}
+
+export function createFakeDataAdapters(options: FakeDataAdapterOptions): FakeDataAdapters {
+  const { baseUrl, fetch, storage = createMemoryStorage(), clock = systemClock } = options;
+  const connectivity = createFakeConnectivity(storage);
+  return {
+    secureStore: createFakeKeyValueStore(storage, "secure-store:"),
+    keyValueStore: createFakeKeyValueStore(storage, "key-value-store:"),
+    cipher: fakeCipher,
+    connectivity,
+    appState: createFakeAppState(),
+    clock,
+    http: {
+      baseUrl,
+      async fetch(request, init) {
+        if (connectivity.isAirplaneMode()) throw new TypeError("Network request failed");
+        return fetch(request, init);
+      },
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { ErrorCode, Schemas } from "@homeround/api-client";
+
+/** The queue adds these fields to every request. */
+type Body<Request> = Omit<Request, "client_id" | "device_at" | "clock_offset_ms">;
+
+/** A care action as a screen describes it. `label` names its medication or task in messages. */
+export type ActionInput =
+  | { type: "check_in"; body: Body<Schemas["CheckInRequest"]> }
+  | { type: "check_out"; body: Body<Schemas["CheckOutRequest"]> }
+  | { type: "no_access"; body: Body<Schemas["NoAccessRequest"]> }
+  | { type: "administration"; label: string; body: Body<Schemas["AdministrationRequest"]> }
+  | { type: "task"; taskId: string; label: string; body: Body<Schemas["TaskUpdateRequest"]> }
+  | { type: "note"; body: Body<Schemas["NoteRequest"]> };
+
+export interface ActionTarget {
+  id: string;
+  service_user: { id: string; full_name: string };
+}
+
+interface ActionMetadata {
+  /** The request's `client_id`, and the id of a row that the action creates. */
+  id: string;
+  sequence: number;
+  visitId: string;
+  serviceUserId: string;
+  serviceUserName: string;
+  deviceAt: string;
+  clockOffsetMs: number;
+  /** `deviceAt` corrected by `clockOffsetMs`. */
+  occurredAt: string;
+}
+
+export interface ActionProgress {
+  status: "pending" | "acknowledged" | "rejected";
+  /** How many attempts were answered with status 500. */
+  serverErrorCount?: number;
+  /** Set once acknowledged: a snapshot with at least this revision contains the action. */
+  revision?: number;
+  rejectionCode?: ErrorCode;
+}
+
+export type QueuedAction = ActionInput & ActionMetadata & ActionProgress;
+export type ActionOfType<Type extends QueuedAction["type"]> = Extract<QueuedAction, { type: Type }>;
+export type AdministrationAction = ActionOfType<"administration">;
+
+export function isPending(action: QueuedAction): boolean {
+  return action.status === "pending";
+}
+
+/** Whether server data requested at `revision` may lack `action`, which must then be applied. */
+export function isMissingAtRevision(action: QueuedAction, revision: number): boolean {
+  return isPending(action) || (action.revision !== undefined && action.revision > revision);
+}

@@ -1,0 +1,51 @@
+import { ApiError } from "@homeround/api-client";
+import { addDays } from "@homeround/formatting";
+
+import { createMarQuery } from "@/services/mar.service";
+import { createMeQuery } from "@/services/me.service";
+import { createDirectoryQuery, createServiceUserQuery } from "@/services/service-users.service";
+import { createDayVisitsQuery } from "@/services/visits.service";
+
+import { listAssignedServiceUserIds } from "./cached-visits";
+import type { WorkerCache } from "./query-cache";
+import type { QueryDefinition } from "./query-definition";
+
+const PREFETCH_DAY_OFFSETS = [0, 1, 2];
+const LIST_MAX_AGE_MS = 5 * 60_000;
+const SERVICE_USER_MAX_AGE_MS = 60 * 60_000;
+
+/**
+ * Fetches whatever is missing, invalidated or old among the data for `today` and the next two
+ * days. Rejects at the first request that the API does not answer.
+ */
+export async function prefetchOfflineData(
+  cache: WorkerCache,
+  today: string,
+  currentTime: Date,
+): Promise<void> {
+  const { queryClient } = cache;
+
+  async function refreshQuery(definition: QueryDefinition<unknown>, maxAgeMs: number) {
+    const ageMs = currentTime.getTime() - (cache.getSnapshot(definition)?.fetchedAtMs ?? 0);
+    if (ageMs < maxAgeMs && !queryClient.getQueryState(definition.queryKey)?.isInvalidated) return;
+    try {
+      await queryClient.fetchQuery({ ...cache.getQueryOptions(definition), staleTime: 0 });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+    }
+  }
+
+  const dates = PREFETCH_DAY_OFFSETS.map((dayOffset) => addDays(today, dayOffset));
+  const listQueries = [...dates.map(createDayVisitsQuery), createMeQuery(), createDirectoryQuery()];
+  for (const definition of listQueries) await refreshQuery(definition, LIST_MAX_AGE_MS);
+
+  for (const date of dates) {
+    const visits = cache.getSnapshot(createDayVisitsQuery(date))?.data ?? [];
+    const months = [...new Set([today, date].map((value) => value.slice(0, "YYYY-MM".length)))];
+    const definitions = listAssignedServiceUserIds(visits).flatMap((serviceUserId) => [
+      createServiceUserQuery(serviceUserId),
+      ...months.map((month) => createMarQuery(serviceUserId, month)),
+    ]);
+    for (const definition of definitions) await refreshQuery(definition, SERVICE_USER_MAX_AGE_MS);
+  }
+}

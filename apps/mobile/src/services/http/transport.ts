@@ -1,0 +1,76 @@
+import {
+  createVerifiedFetch,
+  type FetchFunction,
+  NetworkError,
+  SERVER_TIME_HEADER,
+} from "@homeround/api-client";
+
+import type { DataAdapters } from "@/adapters/data-adapters";
+import type { NetworkStore } from "@/stores/network.store";
+
+import type { ServerClock } from "./server-clock";
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+const FILE_UPLOAD_TIMEOUT_MS = 120_000;
+
+function hasJsonBody(message: Request | Response): boolean {
+  return message.headers.get("Content-Type")?.startsWith("application/json") ?? false;
+}
+
+function getTimeoutMs(request: Request): number {
+  const isFileUpload = request.method === "POST" && !hasJsonBody(request);
+  return isFileUpload ? FILE_UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+}
+
+/** Reads a JSON body at once, so that the timeout also covers a body that stalls. */
+async function bufferResponse(response: Response): Promise<Response> {
+  if (!hasJsonBody(response)) return response;
+  const text = await response.text();
+  return new Response(text || null, { status: response.status, headers: response.headers });
+}
+
+/**
+ * The fetch function under every request. It exchanges clock readings with the server, keeps the
+ * offline state current, and throws `NetworkError` unless the API answers within the timeout.
+ */
+export function createTransport(
+  { clock, http }: DataAdapters,
+  serverClock: ServerClock,
+  networkStore: NetworkStore,
+): FetchFunction {
+  async function sendRequest(request: Request, signal: AbortSignal): Promise<Response> {
+    const sentAtMs = clock.now();
+    request.headers.set("X-Device-Time", new Date(sentAtMs).toISOString());
+    const response = await createVerifiedFetch((input) => http.fetch(input, { signal }))(request);
+
+    // A response that waited while the app was suspended carries an outdated server time.
+    if (clock.now() - sentAtMs < REQUEST_TIMEOUT_MS) {
+      serverClock.recordServerTime(Date.parse(response.headers.get(SERVER_TIME_HEADER) ?? ""));
+    }
+    return bufferResponse(response);
+  }
+
+  function sendWithTimeout(request: Request): Promise<Response> {
+    const timeoutMs = getTimeoutMs(request);
+    const controller = new AbortController();
+    return new Promise((resolve, reject) => {
+      const cancelTimeout = clock.schedule(() => {
+        reject(new NetworkError(`${request.url} timed out after ${timeoutMs} ms`));
+        controller.abort();
+      }, timeoutMs);
+      sendRequest(request, controller.signal).finally(cancelTimeout).then(resolve, reject);
+    });
+  }
+
+  return async (request) => {
+    try {
+      const response = await sendWithTimeout(request);
+      networkStore.setState({ isOffline: false });
+      return response;
+    } catch (cause) {
+      networkStore.setState({ isOffline: true });
+      if (cause instanceof NetworkError) throw cause;
+      throw new NetworkError(`The response body of ${request.url} is incomplete`, { cause });
+    }
+  };
+}

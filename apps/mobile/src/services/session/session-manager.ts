@@ -1,0 +1,121 @@
+import { hasErrorCode, unwrapResponse } from "@homeround/api-client";
+
+import { coalesceCalls } from "@/lib/coalesce-calls";
+import type { Me } from "@/lib/records";
+import { createSerialExecutor } from "@/lib/serial-executor";
+import type { DeviceServices } from "@/services/device-services";
+import { logFailure } from "@/services/log-failure";
+import { eraseWorkerCache, openWorkerScope, type WorkerScope } from "@/services/worker-scope";
+import {
+  createSessionStore,
+  type SessionEndReason,
+  type SessionStore,
+} from "@/stores/session.store";
+
+import { createActiveSession } from "./active-session";
+import type { Credentials } from "./credentials";
+import { createRetainedQueues } from "./retained-queues";
+
+export interface SessionManager {
+  store: SessionStore;
+  getScope(): WorkerScope | null;
+  /** Opens the stored session unless one is open. Needs no network, and never rejects. */
+  restore(): Promise<void>;
+  signIn(email: string, password: string): Promise<void>;
+  signOut(): Promise<void>;
+  /** Submits the queues that disabled workers left on this device. Never rejects. */
+  submitRetainedQueues(): Promise<void>;
+}
+
+export function createSessionManager(device: DeviceServices): SessionManager {
+  const { credentialStorage, publicApi, serverClock } = device;
+  const store = createSessionStore();
+  const retainedQueues = createRetainedQueues(device);
+  // A session is closed completely before the next one opens.
+  const runTransition = createSerialExecutor();
+  let scope: WorkerScope | null = null;
+
+  async function publishRetainedActionCount(): Promise<void> {
+    store.setState({ retainedActionCount: await retainedQueues.countActions() });
+  }
+
+  const submitRetainedQueues = coalesceCalls(() =>
+    runTransition(publishRetainedActionCount)
+      .then(retainedQueues.submitForDisabledWorkers)
+      .then(publishRetainedActionCount)
+      .catch(logFailure("Submitting retained queues")),
+  );
+
+  /** Erases the cache, and keeps the queue and the drafts. */
+  async function closeSession(credentials: Credentials, reason: SessionEndReason): Promise<void> {
+    const { workerId, refreshToken } = credentials;
+    const closingScope = scope;
+    const logError = logFailure("Closing the session");
+    scope = null;
+    store.setState({ status: "signed_out", endReason: reason });
+    await closingScope?.close();
+    await eraseWorkerCache(device, workerId).catch(logError);
+    await retainedQueues.retain(workerId, refreshToken).catch(logError);
+    await credentialStorage.remove().catch(logError);
+    await publishRetainedActionCount().catch(logError);
+    if (reason !== "signed_out") void submitRetainedQueues();
+  }
+
+  async function openSession(credentials: Credentials, worker?: Me): Promise<void> {
+    const session = createActiveSession(device, credentials, (reason) => {
+      void runTransition(() => closeSession(session.getCredentials(), reason));
+    });
+    if (session.expireIfInactive()) return;
+    scope = await openWorkerScope(device, session, worker);
+    store.setState({ status: "signed_in", endReason: null });
+  }
+
+  async function restoreSession(): Promise<void> {
+    if (scope) return;
+    await serverClock.restore();
+    const credentials = await credentialStorage.read();
+    if (credentials) await openSession(credentials);
+  }
+
+  async function signIn(email: string, password: string): Promise<void> {
+    const body = { email, password };
+    const tokens = await unwrapResponse(publicApi.POST("/auth/sign-in", { body }));
+    const headers = { Authorization: `Bearer ${tokens.access_token}` };
+    const worker = await unwrapResponse(publicApi.GET("/me", { headers }));
+    const credentials = {
+      workerId: worker.id,
+      accessToken: tokens.access_token,
+      refreshToken: tokens.refresh_token,
+      lastActivityAtMs: serverClock.getCurrentTime().getTime(),
+    };
+    scope?.session.end("signed_out");
+    await runTransition(async () => {
+      await credentialStorage.write(credentials);
+      await retainedQueues.release(worker.id);
+      await openSession(credentials, worker);
+    });
+  }
+
+  return {
+    store,
+    getScope: () => scope,
+    async restore() {
+      await runTransition(restoreSession).catch(logFailure("Restoring the session"));
+      if (!scope) store.setState({ status: "signed_out" });
+    },
+    signIn: (email, password) =>
+      signIn(email, password).catch((error: unknown) => {
+        if (hasErrorCode(error, "account_disabled")) void submitRetainedQueues();
+        throw error;
+      }),
+    async signOut() {
+      if (!scope) return;
+      const body = { refresh_token: scope.session.getCredentials().refreshToken };
+      scope.session.end("signed_out");
+      // If this request is lost, the server ends the session by inactivity.
+      publicApi.POST("/auth/sign-out", { body }).catch(() => undefined);
+      await runTransition(() => Promise.resolve());
+    },
+    submitRetainedQueues,
+  };
+}

@@ -1,0 +1,19 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { QueuedAction } from "@/lib/queued-action";
+
+export interface QueueState {
+  /** Every stored action, in the order of creation. */
+  actions: readonly QueuedAction[];
+  isSending: boolean;
+  /** An action could not be written to storage, and the worker has not yet been told. */
+  hasSaveFailed: boolean;
+  /** Stored actions that could not be read, of which the worker has not yet been told. */
+  unreadableIds: readonly string[];
+}
+
+export type QueueStore = StoreApi<QueueState>;
+
+export function createQueueStore(state: Pick<QueueState, "actions" | "unreadableIds">): QueueStore {
+  return createStore<QueueState>(() => ({ ...state, isSending: false, hasSaveFailed: false }));
+}
