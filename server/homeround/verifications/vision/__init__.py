@@ -1,0 +1,1 @@
+"""Pack analysis with OpenCV and ONNX Runtime. Only the job process imports this package."""
