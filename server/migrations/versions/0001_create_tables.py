@@ -207,6 +207,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_worker_org_id_role"), "worker", ["org_id", "role"], unique=False)
     op.create_table(
+        "action_receipt",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=True),
+        sa.Column("response_body", sa.LargeBinary(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
+        sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_action_receipt_recorded_at"), "action_receipt", ["recorded_at"], unique=False
+    )
+    op.create_table(
         "auth_session",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -301,9 +317,17 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_in_device_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("check_in_recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_in_time_marks", postgresql.ARRAY(sa.Text()), nullable=True),
         sa.Column("check_in_method", build_enum("gps", "qr", "manual"), nullable=True),
         sa.Column("check_in_lat", sa.Double(), nullable=True),
         sa.Column("check_in_lng", sa.Double(), nullable=True),
@@ -311,7 +335,9 @@ def upgrade() -> None:
         sa.Column("check_in_distance_m", sa.Integer(), nullable=True),
         sa.Column("check_in_reason", sa.Text(), nullable=True),
         sa.Column("check_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_out_device_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("check_out_recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_out_time_marks", postgresql.ARRAY(sa.Text()), nullable=True),
         sa.Column("check_out_method", build_enum("gps", "qr", "manual"), nullable=True),
         sa.Column("check_out_lat", sa.Double(), nullable=True),
         sa.Column("check_out_lng", sa.Double(), nullable=True),
@@ -453,6 +479,35 @@ def upgrade() -> None:
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
+        "late_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            build_enum("visit_entered", "visit_closed", "records_added", "correction"),
+            nullable=False,
+        ),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("service_user_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("entered_by", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["entered_by"], ["worker.id"]),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
+        sa.ForeignKeyConstraint(["service_user_id"], ["service_user.id"]),
+        sa.ForeignKeyConstraint(["visit_id"], ["visit.id"]),
+        sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_late_entry_org_id_created_at_id"),
+        "late_entry",
+        ["org_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_late_entry_visit_id"), "late_entry", ["visit_id"], unique=False)
+    op.create_table(
         "med_administration",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -535,6 +590,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_note_visit_id"), "note", ["visit_id"], unique=False)
     op.create_table(
+        "rejected_action",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=True), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "action_type",
+            build_enum("check_in", "check_out", "no_access", "administration", "task", "note"),
+            nullable=False,
+        ),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column("service_user_id", sa.Uuid(), nullable=True),
+        sa.Column("payload", sa.LargeBinary(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("medication_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reported_given", sa.Boolean(), nullable=False),
+        sa.Column("device_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_marks", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("status", build_enum("pending", "accepted", "dismissed"), nullable=False),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dismissal_reason", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(["decided_by"], ["worker.id"]),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
+        sa.ForeignKeyConstraint(["service_user_id"], ["service_user.id"]),
+        sa.ForeignKeyConstraint(["visit_id"], ["visit.id"]),
+        sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("worker_id", "request_hash"),
+    )
+    op.create_index(
+        op.f("ix_rejected_action_org_id_status_sequence_number"),
+        "rejected_action",
+        ["org_id", "status", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rejected_action_service_user_id"),
+        "rejected_action",
+        ["service_user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_reported_given"),
+    )
+    op.create_index(
+        op.f("ix_rejected_action_visit_id"), "rejected_action", ["visit_id"], unique=False
+    )
+    op.create_table(
         "task",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -548,6 +656,7 @@ def upgrade() -> None:
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("entered_by", sa.Uuid(), nullable=True),
         sa.Column("late_entry_reason", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["completed_by"], ["worker.id"]),
@@ -565,6 +674,8 @@ def upgrade() -> None:
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("service_user_id", sa.Uuid(), nullable=False),
         sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("planned_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("planned_end", sa.DateTime(timezone=True), nullable=False),
         sa.Column("released_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
         sa.ForeignKeyConstraint(["service_user_id"], ["service_user.id"]),
@@ -572,4 +683,70 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(
+        op.f("ix_visit_release_service_user_id_planned_end"),
+        "visit_release",
+        ["service_user_id", "planned_end"],
+        unique=False,
+    )
     op.create_index(op.f("ix_visit_release_visit_id"), "visit_release", ["visit_id"], unique=False)
+    op.create_table(
+        "pill_verification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("administration_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("service_user_id", sa.Uuid(), nullable=False),
+        sa.Column("before_image_ref", sa.Text(), nullable=False),
+        sa.Column("after_image_ref", sa.Text(), nullable=False),
+        sa.Column(
+            "status", build_enum("pending", "verified", "mismatch", "unable"), nullable=False
+        ),
+        sa.Column(
+            "unable_cause",
+            build_enum(
+                "no_pack_before",
+                "no_pack_after",
+                "unmatched_pockets",
+                "unclear_before",
+                "unclear_after",
+                "refilled_pockets",
+                "not_given",
+                "no_expected_count",
+                "analysis_failed",
+                "timed_out",
+            ),
+            nullable=True,
+        ),
+        sa.Column("ai_summary", sa.Text(), nullable=False),
+        sa.Column("emptied_pockets", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["administration_id"], ["med_administration.id"]),
+        sa.ForeignKeyConstraint(["created_by"], ["worker.id"]),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
+        sa.ForeignKeyConstraint(["service_user_id"], ["service_user.id"]),
+        sa.ForeignKeyConstraint(["visit_id"], ["visit.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_pill_verification_administration_id_created_at"),
+        "pill_verification",
+        ["administration_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pill_verification_created_at"),
+        "pill_verification",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_pill_verification_service_user_id"),
+        "pill_verification",
+        ["service_user_id"],
+        unique=False,
+    )
