@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from sqlalchemy import false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homeround.database.base import OrganisationEntity, ServiceUserId, VisitId, WorkerId
@@ -20,3 +21,5 @@ class Task(OrganisationEntity, LateEntryColumns):
     completed_at: Mapped[datetime | None]
     recorded_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    # A removed task keeps its row, because an offline device may still report it.
+    is_removed: Mapped[bool] = mapped_column(default=False, server_default=false())

@@ -2,8 +2,8 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, func, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.schema import conv
 
@@ -52,10 +52,15 @@ class Visit(OrganisationEntity, Versioned, LateEntryColumns):
     is_primary_medication_visit: Mapped[bool] = mapped_column(default=False)
     frozen_doses: Mapped[list[Any] | None] = mapped_column(JSONB(none_as_null=True))
     created_at: Mapped[datetime]
+    updated_at: Mapped[datetime] = mapped_column(
+        default=func.get_request_time(), onupdate=func.get_request_time(), server_default=func.now()
+    )
     closed_at: Mapped[datetime | None]
 
     check_in_at: Mapped[datetime | None]
+    check_in_device_at: Mapped[datetime | None]
     check_in_recorded_at: Mapped[datetime | None]
+    check_in_time_marks: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
     check_in_method: Mapped[CheckMethod | None]
     check_in_lat: Mapped[float | None]
     check_in_lng: Mapped[float | None]
@@ -64,7 +69,9 @@ class Visit(OrganisationEntity, Versioned, LateEntryColumns):
     check_in_reason: Mapped[str | None]
 
     check_out_at: Mapped[datetime | None]
+    check_out_device_at: Mapped[datetime | None]
     check_out_recorded_at: Mapped[datetime | None]
+    check_out_time_marks: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
     check_out_method: Mapped[CheckMethod | None]
     check_out_lat: Mapped[float | None]
     check_out_lng: Mapped[float | None]
@@ -72,13 +79,24 @@ class Visit(OrganisationEntity, Versioned, LateEntryColumns):
     check_out_distance_m: Mapped[int | None]
     check_out_reason: Mapped[str | None]
 
+    @property
+    def is_cancelled(self) -> bool:
+        return self.status == VisitStatus.CANCELLED
+
+    @property
+    def is_started(self) -> bool:
+        return self.status in (VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED)
+
 
 class VisitRelease(OrganisationEntity):
     """Records that a worker held a visit until it was reassigned."""
 
     __tablename__ = "visit_release"
+    __table_args__ = (Index(None, "service_user_id", "planned_end"),)
 
     visit_id: Mapped[VisitId] = mapped_column(index=True)
     service_user_id: Mapped[ServiceUserId]
     worker_id: Mapped[WorkerId]
+    planned_start: Mapped[datetime]
+    planned_end: Mapped[datetime]
     released_at: Mapped[datetime]

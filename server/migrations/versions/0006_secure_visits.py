@@ -1,5 +1,7 @@
 """Add row-level policies to visits and the entries made at them."""
 
+from alembic import op
+
 from migrations.policies import (
     CAN_READ_SERVICE_USER,
     CURRENT_WORKER_ID,
@@ -13,8 +15,40 @@ from migrations.policies import (
 revision = "0006"
 down_revision = "0005"
 
+# `find_action_visit` links a rejected action to a visit that its author may no longer see.
+# `get_visit_card` gives the name and address on a worker's own visit, even a cancelled one.
+CREATE_FUNCTIONS = """
+CREATE FUNCTION find_action_visit(visit_id uuid, task_id uuid)
+RETURNS TABLE (
+    id uuid, service_user_id uuid, worker_id uuid, planned_start timestamptz,
+    planned_end timestamptz, is_holder boolean
+)
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT id, service_user_id, worker_id, planned_start, planned_end,
+        worker_id IS NOT DISTINCT FROM get_worker_id() OR EXISTS (
+            SELECT FROM visit_release r
+            WHERE r.visit_id = visit.id AND r.worker_id = get_worker_id()
+        )
+    FROM visit
+    WHERE org_id = get_org_id()
+        AND id = coalesce((SELECT task.visit_id FROM task WHERE task.id = $2), $1)
+$$;
+
+CREATE FUNCTION get_visit_card(visit_id uuid) RETURNS json
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT json_build_object('id', service_user.id, 'full_name', full_name, 'address', address)
+    FROM visit JOIN service_user ON service_user.id = visit.service_user_id
+    WHERE visit.id = $1 AND visit.org_id = get_org_id() AND visit.worker_id = get_worker_id()
+$$;
+
+REVOKE EXECUTE ON FUNCTION find_action_visit, get_visit_card FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION find_action_visit, get_visit_card TO homeround_request;
+"""
+
 
 def upgrade() -> None:
+    op.execute(CREATE_FUNCTIONS)
+
     has_service_user = build_parent_condition("visit", "service_user_id", "service_user")
     has_worker = build_parent_condition("visit", "worker_id", "worker")
     enable_row_level_security("visit", job_privileges="SELECT, INSERT, UPDATE")
@@ -29,7 +63,6 @@ def upgrade() -> None:
         allow_requests(table, "SELECT", CAN_READ_SERVICE_USER)
         allow_requests(table, "INSERT", f"{IS_ADMIN} AND {has_visit}")
     allow_requests("task", "UPDATE", CAN_READ_SERVICE_USER)
-    allow_requests("task", "DELETE", f"{IS_ADMIN} AND status = 'open'")
 
     has_visit = build_parent_condition("note", "visit_id", "visit")
     enable_row_level_security("note")
@@ -40,3 +73,20 @@ def upgrade() -> None:
         f"(author_id = {CURRENT_WORKER_ID} OR {IS_ADMIN})"
         f" AND {CAN_READ_SERVICE_USER} AND {has_visit}",
     )
+
+    has_visit = build_parent_condition("late_entry", "visit_id", "visit")
+    enable_row_level_security("late_entry")
+    allow_requests("late_entry", "SELECT", IS_ADMIN)
+    allow_requests("late_entry", "INSERT", f"{IS_ADMIN} AND {has_visit}")
+
+    enable_row_level_security("action_receipt", job_privileges="SELECT, DELETE")
+    allow_requests("action_receipt", "SELECT, INSERT, UPDATE", IS_OWN)
+
+    enable_row_level_security("rejected_action")
+    allow_requests(
+        "rejected_action",
+        "SELECT",
+        f"{IS_OWN} OR {IS_ADMIN} OR (is_reported_given AND {CAN_READ_SERVICE_USER})",
+    )
+    allow_requests("rejected_action", "INSERT", f"{IS_OWN} AND status = 'pending'")
+    allow_requests("rejected_action", "UPDATE", f"({IS_OWN} AND status = 'pending') OR {IS_ADMIN}")

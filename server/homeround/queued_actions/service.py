@@ -1,0 +1,98 @@
+"""The one path of every queued write: idempotency, time derivation and rejection capture."""
+
+from typing import Any
+
+from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
+
+from homeround.auth.access_tokens import AccessClaims
+from homeround.auth.dependencies import open_request_context
+from homeround.core.context import RequestContext
+from homeround.core.dependencies import Resources
+from homeround.core.error_handlers import build_error_body, convert_validation_error
+from homeround.core.errors import AccountDisabledError, ApiError, InvalidTokenError, NotFoundError
+from homeround.database.queries import get_row
+from homeround.queued_actions.action import ActionDefinition, CareAction, RequestT
+from homeround.queued_actions.errors import IdempotencyConflictError
+from homeround.queued_actions.receipts import ActionOutcome, claim_client_id, store_outcome
+from homeround.queued_actions.submission import Submission
+from homeround.rejected_actions.capture import capture_rejection
+from homeround.tasks.models import Task
+from homeround.visits.errors import VisitCancelledError
+from homeround.visits.events import publish_care_event
+from homeround.visits.locking import lock_visit_for_care
+from homeround.service_users.models import ServiceUser
+
+
+async def process_submission(
+    resources: Resources,
+    claims: AccessClaims,
+    definition: ActionDefinition[Any],
+    submission: Submission,
+) -> ActionOutcome:
+    """Apply `submission`. If it is rejected, roll back and capture it in a second transaction."""
+    try:
+        async with open_request_context(resources, claims) as context:
+            outcome = await claim_client_id(context, submission)
+            if outcome is None:
+                outcome = await _apply_submission(context, definition, submission)
+                await store_outcome(context, submission, outcome)
+            return outcome
+    except (InvalidTokenError, AccountDisabledError):
+        # The device keeps the action after these errors.
+        raise
+    except ApiError as error:
+        async with open_request_context(resources, claims) as context:
+            return await reject_submission(context, submission, error)
+
+
+async def reject_submission(
+    context: RequestContext, submission: Submission, error: ApiError
+) -> ActionOutcome:
+    """Capture `submission` for the office, unless it already has an outcome."""
+    outcome = ActionOutcome(error.status_code, build_error_body(error))
+    try:
+        if original_outcome := await claim_client_id(context, submission):
+            return original_outcome
+        await store_outcome(context, submission, outcome)
+    except IdempotencyConflictError as conflict:
+        error = conflict
+        outcome = ActionOutcome(error.status_code, build_error_body(error))
+    await capture_rejection(context, submission, error)
+    return outcome
+
+
+async def _apply_submission(
+    context: RequestContext, definition: ActionDefinition[Any], submission: Submission
+) -> ActionOutcome:
+    request = validate_body(definition.request_model, submission.body)
+    visit_id = submission.visit_id
+    if submission.task_id is not None:
+        visit_id = (await get_row(context.session, Task, submission.task_id)).visit_id
+    assert visit_id is not None
+
+    visit = await lock_visit_for_care(context, visit_id)
+    if visit.worker_id != context.actor_id:
+        raise NotFoundError(f"No visit with id {visit_id}")
+    if visit.is_cancelled:
+        raise VisitCancelledError(visit)
+
+    action = CareAction(
+        client_id=request.client_id,
+        author_id=context.actor_id,
+        visit=visit,
+        service_user=await get_row(context.session, ServiceUser, visit.service_user_id),
+        times=submission.derive_times((visit.planned_start, visit.planned_end)),
+        task_id=submission.task_id,
+    )
+    response = await definition.run_handler(context, action, request)
+    await publish_care_event(context, visit)
+    return ActionOutcome(200, response.model_dump(mode="json"))
+
+
+def validate_body(request_model: type[RequestT], body: dict[str, Any]) -> RequestT:
+    try:
+        return request_model.model_validate(body)
+    except ValidationError as error:
+        errors = [{**item, "loc": ("body", *item["loc"])} for item in error.errors()]
+        raise convert_validation_error(RequestValidationError(errors)) from error
