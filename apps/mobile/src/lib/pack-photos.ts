@@ -1,0 +1,78 @@
+/** The photos of one pack check, from the before photo until the server has both. */
+import type { Schemas } from "@homeround/api-client";
+
+import { HOUR_MS } from "./administrations";
+
+export type Verification = Schemas["VerificationResponse"];
+export type PhotoKind = "before" | "after";
+
+export interface DoseReference {
+  visitId: string;
+  medicationId: string;
+  /** Null for a PRN medication. */
+  dueAt: string | null;
+}
+
+export interface PhotoSubject extends DoseReference {
+  /** Names the medication and the service user where the visit is not cached. */
+  label: string;
+}
+
+interface PhotoSetFields extends PhotoSubject {
+  /** Also the id of the verification that the upload creates. */
+  id: string;
+  createdAtMs: number;
+}
+
+/** Only the before photo has been taken. */
+export interface PhotoDraft extends PhotoSetFields {
+  status: "draft";
+}
+
+export interface PhotoSubmission extends PhotoSetFields {
+  status: "queued" | "failed" | "uploaded";
+  administrationId: string;
+  /** For a retake, the verification whose before photo the server reuses. */
+  retakenVerificationId?: string;
+}
+
+export type PhotoSet = PhotoDraft | PhotoSubmission;
+
+const RETENTION_MS: Record<PhotoSet["status"], number> = {
+  draft: 24 * HOUR_MS,
+  uploaded: 24 * HOUR_MS,
+  failed: 30 * 24 * HOUR_MS,
+  queued: Infinity,
+};
+
+export function isExpired(photoSet: PhotoSet, currentTime: Date): boolean {
+  return currentTime.getTime() - photoSet.createdAtMs > RETENTION_MS[photoSet.status];
+}
+
+export function isUnsent(photoSet: PhotoSet): boolean {
+  return photoSet.status === "queued" || photoSet.status === "failed";
+}
+
+export function findDraft(
+  photoSets: readonly PhotoSet[],
+  dose: DoseReference,
+): PhotoDraft | undefined {
+  return photoSets.find(
+    (photoSet): photoSet is PhotoDraft =>
+      photoSet.status === "draft" &&
+      photoSet.visitId === dose.visitId &&
+      photoSet.medicationId === dose.medicationId &&
+      photoSet.dueAt === dose.dueAt,
+  );
+}
+
+/** `photoSets` is oldest first. */
+export function findLatestSubmission(
+  photoSets: readonly PhotoSet[],
+  administrationId: string | undefined,
+): PhotoSubmission | undefined {
+  return photoSets
+    .filter((photoSet) => photoSet.status !== "draft")
+    .filter((submission) => submission.administrationId === administrationId)
+    .at(-1);
+}
