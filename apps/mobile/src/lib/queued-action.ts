@@ -8,8 +8,16 @@ export type ActionInput =
   | { type: "check_in"; body: Body<Schemas["CheckInRequest"]> }
   | { type: "check_out"; body: Body<Schemas["CheckOutRequest"]> }
   | { type: "no_access"; body: Body<Schemas["NoAccessRequest"]> }
-  | { type: "administration"; label: string; body: Body<Schemas["AdministrationRequest"]> }
-  | { type: "task"; taskId: string; label: string; body: Body<Schemas["TaskUpdateRequest"]> }
+  | {
+      type: "administration";
+      label: string;
+      body: Body<Schemas["AdministrationRequest"]>;
+      /** Another cached visit may not list the medication, yet needs it for dose limits. */
+      medication: Schemas["MedicationResponse"];
+      /** On a correction: the time of care, which it keeps. */
+      originalOccurredAt?: string;
+    }
+  | { type: "task"; taskId: string; label: string; body: Body<Schemas["TaskRequest"]> }
   | { type: "note"; body: Body<Schemas["NoteRequest"]> };
 
 export interface ActionTarget {
@@ -50,4 +58,22 @@ export function isPending(action: QueuedAction): boolean {
 /** Whether server data requested at `revision` may lack `action`, which must then be applied. */
 export function isMissingAtRevision(action: QueuedAction, revision: number): boolean {
   return isPending(action) || (action.revision !== undefined && action.revision > revision);
+}
+
+export interface VisitActions {
+  visitId: string;
+  serviceUserName: string;
+  actions: QueuedAction[];
+}
+
+/** Groups are in the order of their first action. */
+export function groupActionsByVisit(actions: readonly QueuedAction[]): VisitActions[] {
+  const groups = new Map<string, VisitActions>();
+  for (const action of actions) {
+    const { visitId, serviceUserName } = action;
+    const group = groups.get(visitId) ?? { visitId, serviceUserName, actions: [] };
+    group.actions.push(action);
+    groups.set(visitId, group);
+  }
+  return [...groups.values()];
 }

@@ -16,7 +16,9 @@ function listSnapshots(cache: WorkerCache): { query: Query; snapshot: Snapshot<u
   return cache.queryClient
     .getQueryCache()
     .getAll()
-    .flatMap((query) => (isSnapshot(query.state.data) ? { query, snapshot: query.state.data } : []));
+    .flatMap((query) =>
+      isSnapshot(query.state.data) ? { query, snapshot: query.state.data } : [],
+    );
 }
 
 function listServiceUserIds(query: Query): unknown[] {

@@ -61,7 +61,8 @@ export function createSnapshotStorage(storage: Partition): SnapshotStorage {
       .sort((a, b) => a.rank - b.rank);
     let totalSize = 0;
     for (const { id, size } of entries) {
-      const isWithinLimits = size <= MAX_ENTRY_SIZE_BYTES && totalSize + size <= MAX_CACHE_SIZE_BYTES;
+      const isWithinLimits =
+        size <= MAX_ENTRY_SIZE_BYTES && totalSize + size <= MAX_CACHE_SIZE_BYTES;
       if (isWithinLimits) totalSize += size;
       else await removeEntry(id);
     }

@@ -1,0 +1,46 @@
+import type { ErrorCode } from "@homeround/api-client";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Dialog } from "@/components/ui";
+import { sync } from "@/i18n/en-GB/sync";
+import type { VisitActions } from "@/lib/queued-action";
+
+import { QueuedActionRow } from "./QueuedActionRow";
+
+type ExplainedCode = ErrorCode & keyof typeof sync.rejection.causes;
+
+function hasExplanation(code: ErrorCode | undefined): code is ExplainedCode {
+  return code !== undefined && code in sync.rejection.causes;
+}
+
+interface RejectionDialogProps {
+  rejection: VisitActions;
+  onAcknowledge: () => unknown;
+}
+
+export function RejectionDialog({ rejection, onAcknowledge }: RejectionDialogProps) {
+  const { t } = useTranslation();
+  const { actions, serviceUserName } = rejection;
+  // The first rejection of a visit usually causes the others.
+  const code = actions[0]?.rejectionCode;
+  const cause = t(`sync.rejection.causes.${hasExplanation(code) ? code : "unknown"}`);
+  // The server only audits a check-in or check-out that it rejects straight after the tap.
+  const isHeldByOffice = actions.some(({ type }) => type !== "check_in" && type !== "check_out");
+
+  return (
+    <Dialog
+      icon="alert-triangle"
+      tone="danger"
+      title={t("sync.rejection.title", { name: serviceUserName })}
+      message={`${cause} ${t(`sync.rejection.${isHeldByOffice ? "heldByOffice" : "nextStep"}`)}`}
+      actions={[{ label: t("sync.acknowledge"), onPress: onAcknowledge }]}
+    >
+      <View>
+        {actions.map((action) => (
+          <QueuedActionRow key={action.id} action={action} />
+        ))}
+      </View>
+    </Dialog>
+  );
+}

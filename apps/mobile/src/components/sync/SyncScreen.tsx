@@ -1,0 +1,51 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { Button, ListCard, navigateBack, Notice, Screen, Section } from "@/components/ui";
+import { useQueueStatus } from "@/hooks/useQueueStatus";
+import { groupActionsByVisit } from "@/lib/queued-action";
+
+import { QueuedActionRow } from "./QueuedActionRow";
+import { SyncSummaryCard } from "./SyncSummaryCard";
+
+export function SyncScreen() {
+  const { t } = useTranslation();
+  const status = useQueueStatus();
+  const attempt = useMutation({ mutationFn: status.sendNow });
+  const hasAttemptFailed = attempt.isSuccess && (status.isOffline || status.pendingCount > 0);
+
+  return (
+    <Screen
+      title={t("sync.title")}
+      onBack={navigateBack}
+      footer={
+        <>
+          {hasAttemptFailed && (
+            <Notice
+              tone="warning"
+              message={t(`sync.${status.isOffline ? "stillOffline" : "stillQueued"}`)}
+              isAlert
+            />
+          )}
+          <Button
+            icon="refresh-cw"
+            label={t("sync.sendNow")}
+            isLoading={attempt.isPending}
+            onPress={attempt.mutate}
+          />
+        </>
+      }
+    >
+      <SyncSummaryCard status={status} />
+      {groupActionsByVisit(status.pendingActions).map(({ visitId, serviceUserName, actions }) => (
+        <Section key={visitId} title={serviceUserName}>
+          <ListCard>
+            {actions.map((action) => (
+              <QueuedActionRow key={action.id} action={action} />
+            ))}
+          </ListCard>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { formatDateTime } from "@homeround/formatting";
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  Card,
+  Divider,
+  type IconName,
+  IconTile,
+  Text,
+  type Tone,
+  useAnnouncement,
+} from "@/components/ui";
+import { useOrganisation } from "@/hooks/useCurrentWorker";
+import type { QueueStatus } from "@/hooks/useQueueStatus";
+
+interface Summary {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+function summariseStatus({ isOffline, pendingCount }: QueueStatus, t: TFunction): Summary {
+  if (pendingCount > 0) {
+    return {
+      icon: isOffline ? "wifi-off" : "upload-cloud",
+      tone: "warning",
+      title: t("sync.status.queuedTitle", { count: pendingCount }),
+      message: t(`sync.status.${isOffline ? "queuedOfflineMessage" : "queuedMessage"}`),
+    };
+  }
+  const key = isOffline ? "offline" : "sent";
+  return {
+    icon: isOffline ? "wifi-off" : "check",
+    tone: isOffline ? "warning" : "success",
+    title: t(`sync.status.${key}Title`),
+    message: t(`sync.status.${key}Message`),
+  };
+}
+
+export function SyncSummaryCard({ status }: { status: QueueStatus }) {
+  const { t } = useTranslation();
+  const { timezone } = useOrganisation();
+  const { icon, tone, title, message } = summariseStatus(status, t);
+  useAnnouncement(status.isSending ? undefined : title);
+
+  return (
+    <Card variant="hero" className="gap-4">
+      <View className="items-center">
+        <IconTile icon={icon} tone={tone} size="large" />
+      </View>
+      <View className="gap-2">
+        <Text role="heading" variant="heading" className="text-center">
+          {title}
+        </Text>
+        <Text variant="detail" color="muted" className="text-center">
+          {message}
+        </Text>
+      </View>
+      <Divider />
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="detail" color="muted">
+          {t("sync.lastSynced")}
+        </Text>
+        <Text variant="detail" weight="semibold">
+          {status.lastSyncedAt
+            ? formatDateTime(status.lastSyncedAt, timezone)
+            : t("sync.neverSynced")}
+        </Text>
+      </View>
+    </Card>
+  );
+}
