@@ -19,6 +19,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   footerVariant?: keyof typeof FOOTER_CLASSES;
   /** When false, the content has no padding and supplies its own list or scroll view. */
   isScrollable?: boolean;
+  /** A change resets the scroll position and remounts the content. */
+  contentKey?: string;
   /** Enables pull-to-refresh on a scrollable screen. */
   onRefresh?: () => unknown;
 }
@@ -30,6 +32,7 @@ export function Screen({
   footer,
   footerVariant = "bar",
   isScrollable = true,
+  contentKey,
   onRefresh,
   title,
   ...headerProps
@@ -42,6 +45,7 @@ export function Screen({
         {!!toolbar && <View className="gap-3 px-gutter pb-3">{toolbar}</View>}
         {isScrollable ? (
           <FormScrollView
+            key={contentKey}
             className="flex-1"
             contentClassName="grow gap-3 px-gutter pb-3"
             refreshControl={refreshControl}

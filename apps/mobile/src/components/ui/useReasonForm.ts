@@ -29,8 +29,11 @@ export interface ReasonForm {
   submit: () => Promise<void>;
 }
 
-function composeReason({ choice, detail }: ReasonValues): string {
-  return [choice, detail.trim()].filter(Boolean).join(". ");
+/** Ignores a `choice` that is no longer among `choices`, since the user cannot see it. */
+function composeReason({ choice, detail }: ReasonValues, choices: readonly string[]): string {
+  return [choices.find((candidate) => candidate === choice), detail.trim()]
+    .filter(Boolean)
+    .join(". ");
 }
 
 export function useReasonForm({
@@ -43,7 +46,7 @@ export function useReasonForm({
   const schema = z
     .object({ choice: z.nullable(z.string()), detail: z.string() })
     .check(({ value, issues }) => {
-      const reason = composeReason(value);
+      const reason = composeReason(value, choices);
       const violation = isRequired || reason !== "" ? findTextViolation("reason", reason) : null;
       if (!violation) return;
       const messageKey =
@@ -63,6 +66,6 @@ export function useReasonForm({
     choices,
     hasTypedText,
     isSubmitting: formState.isSubmitting,
-    submit: handleSubmit((values) => onSubmit(composeReason(values))),
+    submit: handleSubmit((values) => onSubmit(composeReason(values, choices))),
   };
 }

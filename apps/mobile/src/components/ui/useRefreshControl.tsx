@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { RefreshControl, type RefreshControlProps } from "react-native";
+import type { RefreshControlProps } from "react-native";
+
+import { useAdapters } from "@/contexts/AdaptersContext";
 
 import { usePalette } from "./theme";
 
@@ -7,6 +9,7 @@ import { usePalette } from "./theme";
 export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
+  const { RefreshControl } = useAdapters().systemUi;
   const palette = usePalette();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;

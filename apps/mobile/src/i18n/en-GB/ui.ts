@@ -10,6 +10,7 @@ export const ui = {
   hidePassword: "Hide password",
   clearSearch: "Clear search",
   lastUpdated: "Last updated {{time}}",
+  time: { today: "today {{time}}", yesterday: "yesterday {{time}}", tomorrow: "tomorrow {{time}}" },
   discard: {
     title: "Discard what you typed?",
     message: "It hasn't been saved.",

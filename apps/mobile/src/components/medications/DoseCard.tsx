@@ -1,0 +1,110 @@
+import { formatMedicationName } from "@homeround/formatting";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card, Notice, Text } from "@/components/ui";
+import { useTimeFormatter } from "@/hooks/useTimeFormatter";
+import { isGiven, isStopped, type Outcome } from "@/lib/administrations";
+import type { DoseCardData } from "@/lib/medication-cards";
+
+import { AdministrationRow } from "./AdministrationRow";
+import { arePropsEqual, type CardProps } from "./card-props";
+import { DoseButton } from "./DoseButton";
+import { DoseWarnings } from "./DoseWarnings";
+import { LastGiven } from "./LastGiven";
+import { describeResponsibleColleague, joinDetails } from "./medication-text";
+import { MedicationSummary } from "./MedicationSummary";
+import { OutcomeButtons } from "./OutcomeButtons";
+
+type DoseCardProps = CardProps<DoseCardData>;
+type DoseContentProps = DoseCardProps & { timing: string };
+
+function UnrecordedDose(props: DoseContentProps) {
+  const { t } = useTranslation();
+  const { medication, dose, visitStatus, warnings } = props;
+  const startEntry = (outcome: Outcome | null) => props.onStartEntry({ medication, dose, outcome });
+  const isRecordable = visitStatus === "in_progress";
+  const isClosed = visitStatus === "completed" || visitStatus === "missed";
+  const isRecordMissing = isClosed && dose.is_responsible && warnings.length === 0;
+  return (
+    <>
+      <MedicationSummary medication={medication} timing={props.timing}>
+        <LastGiven instant={props.lastGivenAt} />
+      </MedicationSummary>
+      {props.isColleagueResponsible && (
+        <Notice tone="primary" icon="users" message={describeResponsibleColleague(t, dose)} />
+      )}
+      <DoseWarnings warnings={isRecordMissing ? [{ cause: "no_record" }] : warnings} />
+      {isRecordable && dose.is_responsible && (
+        <OutcomeButtons medication={medication} onSelect={startEntry} />
+      )}
+      {isRecordable && !dose.is_responsible && (
+        <DoseButton
+          medication={medication}
+          variant="tinted"
+          label={t("medications.actions.record")}
+          onPress={() => startEntry(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function RecordedDose(props: DoseContentProps) {
+  const { t } = useTranslation();
+  const { medication, dose, onStartEntry } = props;
+  const isOutstanding = !isGiven(dose.administration);
+  const heading = (
+    <>
+      <Text variant="subheading" className="max-w-full">
+        {formatMedicationName(medication)}
+      </Text>
+      <Text variant="caption" color="muted">
+        {joinDetails(medication.dose, props.timing)}
+      </Text>
+      {isOutstanding && <LastGiven instant={props.lastGivenAt} />}
+    </>
+  );
+  return (
+    <>
+      {props.administrations.map((original, index) => (
+        <AdministrationRow
+          key={original.id}
+          administration={original}
+          medication={medication}
+          heading={index === 0 && heading}
+          onChange={
+            props.correctableIds.includes(original.id)
+              ? () => onStartEntry({ medication, dose, outcome: original.outcome, original })
+              : undefined
+          }
+        />
+      ))}
+      {dose.has_conflict && <Notice tone="danger" message={t("medications.record.conflict")} />}
+      <DoseWarnings warnings={props.warnings} />
+      {isOutstanding && props.visitStatus === "in_progress" && !isStopped(medication) && (
+        <DoseButton
+          medication={medication}
+          variant="tinted"
+          icon="repeat"
+          label={t("medications.actions.offerAgain")}
+          onPress={() => onStartEntry({ medication, dose, outcome: null })}
+        />
+      )}
+    </>
+  );
+}
+
+export const DoseCard = memo(function DoseCard(props: DoseCardProps) {
+  const { t } = useTranslation();
+  const { formatShortTime } = useTimeFormatter();
+  const DoseContent = props.dose.administration ? RecordedDose : UnrecordedDose;
+  return (
+    <Card className="gap-3">
+      <DoseContent
+        {...props}
+        timing={t("medications.due", { time: formatShortTime(props.dose.due_at) })}
+      />
+    </Card>
+  );
+}, arePropsEqual);
