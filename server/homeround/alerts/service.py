@@ -4,7 +4,8 @@ from uuid import UUID, uuid4
 from homeround.alerts.enums import AlertType
 from homeround.alerts.models import Alert
 from homeround.core.context import ServiceContext
-from homeround.events.service import publish_event
+from homeround.events.schemas import EventEnvelope
+from homeround.events.service import publish_envelopes
 
 
 async def send_alert(
@@ -18,8 +19,8 @@ async def send_alert(
     service_user_id: UUID | None = None,
 ) -> None:
     """Create one alert for each worker. Users read `title` and `body` as they are."""
-    for worker_id in set(worker_ids):
-        alert = Alert(
+    alerts = [
+        Alert(
             id=uuid4(),
             org_id=context.org_id,
             worker_id=worker_id,
@@ -30,5 +31,13 @@ async def send_alert(
             service_user_id=service_user_id,
             created_at=context.now,
         )
-        context.session.add(alert)
-        await publish_event(context, "alert", alert.id, [worker_id])
+        for worker_id in set(worker_ids)
+    ]
+    context.session.add_all(alerts)
+    await publish_envelopes(context, map(_build_envelope, alerts))
+
+
+def _build_envelope(alert: Alert) -> EventEnvelope:
+    return EventEnvelope(
+        org_id=alert.org_id, worker_ids=[alert.worker_id], type="alert", id=alert.id
+    )

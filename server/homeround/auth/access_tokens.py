@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -20,6 +21,11 @@ class AccessClaims:
     auth_session_id: UUID
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_access_token(claims: AccessClaims, secret_key: SecretStr, now: datetime) -> str:
     payload = {
         "sub": str(claims.worker_id),
@@ -27,7 +33,7 @@ def encode_access_token(claims: AccessClaims, secret_key: SecretStr, now: dateti
         "sid": str(claims.auth_session_id),
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(payload, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret_key))
 
 
 def decode_access_token(token: str, secret_key: SecretStr, now: datetime) -> AccessClaims:
@@ -35,9 +41,8 @@ def decode_access_token(token: str, secret_key: SecretStr, now: datetime) -> Acc
         # PyJWT reads the system time, so expiry is checked below against the injected clock.
         payload = jwt.decode(
             token,
-            secret_key.get_secret_value(),
-            [ALGORITHM],
-            {"verify_exp": False, "require": ["sub", "org", "sid", "exp"]},
+            load_signing_key(secret_key),
+            options={"verify_exp": False, "require": ["sub", "org", "sid", "exp"]},
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError("The access token is invalid") from error

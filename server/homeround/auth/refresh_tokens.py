@@ -10,7 +10,7 @@ from uuid import UUID
 import jwt
 from pydantic import SecretStr
 
-from homeround.auth.access_tokens import ALGORITHM, AccessClaims
+from homeround.auth.access_tokens import AccessClaims, load_signing_key
 from homeround.core.errors import InvalidTokenError
 
 # Keeps the two kinds of token apart: access tokens have no audience.
@@ -30,12 +30,12 @@ def encode_refresh_token(claims: RefreshClaims, secret_key: SecretStr) -> str:
         "sid": str(claims.auth_session_id),
         "gen": claims.generation,
     }
-    return jwt.encode(payload, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret_key))
 
 
 def decode_refresh_token(token: str, secret_key: SecretStr) -> RefreshClaims:
     try:
-        payload = jwt.decode(token, secret_key.get_secret_value(), [ALGORITHM], audience=AUDIENCE)
+        payload = jwt.decode(token, load_signing_key(secret_key), audience=AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError("refresh_token is invalid") from error
     return RefreshClaims(

@@ -8,6 +8,8 @@ from urllib.parse import parse_qs, unquote, urlsplit
 
 import aiosmtplib
 
+from homeround.settings import Settings, SettingsError
+
 DEFAULT_PORT_BY_SCHEME = {"smtp": 587, "smtps": 465}
 LOOPBACK_HOSTNAMES = frozenset({"localhost", "127.0.0.1", "::1"})
 SMTP_TIMEOUT_SECONDS = 20
@@ -39,7 +41,7 @@ class SmtpMailer:
     def __init__(self, smtp_url: str) -> None:
         url = urlsplit(smtp_url)
         if url.scheme not in DEFAULT_PORT_BY_SCHEME or not url.hostname:
-            raise ValueError("HOMEROUND_SMTP_URL must be an smtp:// or smtps:// URL with a host")
+            raise ValueError("smtp_url must be an smtp:// or smtps:// URL with a host")
         self._hostname = url.hostname
         self._port = url.port or DEFAULT_PORT_BY_SCHEME[url.scheme]
         self._uses_implicit_tls = url.scheme == "smtps"
@@ -81,3 +83,17 @@ class SmtpMailer:
         email["Auto-Submitted"] = "auto-generated"
         email.set_content(message.body)
         return email
+
+
+def create_mailer(settings: Settings) -> Mailer | None:
+    if settings.smtp_url is None:
+        return None
+    if settings.public_url is None:
+        raise SettingsError("HOMEROUND_PUBLIC_URL is not set, and links in emails require it")
+    try:
+        return SmtpMailer(settings.smtp_url.get_secret_value())
+    except ValueError:
+        # The original message can quote part of the password.
+        raise SettingsError(
+            "HOMEROUND_SMTP_URL is invalid: must be smtp[s]://[USER:PASSWORD@]HOST[:PORT]"
+        ) from None
