@@ -3,6 +3,7 @@ import { systemClock } from "@/adapters/device/clock";
 
 import { fakeCipher } from "./cipher";
 import { createFakeConnectivity, type FakeConnectivity } from "./connectivity";
+import { createFakeFileStore, type FakeFileStore } from "./file-store";
 import {
   createFakeKeyValueStore,
   createMemoryStorage,
@@ -16,6 +17,7 @@ interface FakeAppState extends AppStateMonitor {
 
 export interface FakeDataAdapters extends DataAdapters {
   keyValueStore: FakeKeyValueStore;
+  fileStore: FakeFileStore;
   connectivity: FakeConnectivity;
   appState: FakeAppState;
 }
@@ -43,6 +45,7 @@ export function createFakeDataAdapters(options: FakeDataAdapterOptions): FakeDat
   return {
     secureStore: createFakeKeyValueStore(storage, "secure-store:"),
     keyValueStore: createFakeKeyValueStore(storage, "key-value-store:"),
+    fileStore: createFakeFileStore(storage),
     cipher: fakeCipher,
     connectivity,
     appState: createFakeAppState(),

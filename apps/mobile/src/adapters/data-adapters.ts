@@ -1,4 +1,5 @@
 /** The device interfaces of the data layer, which needs neither React nor React Native. */
+import type { FileStore } from "./file-store";
 
 export type Unsubscribe = () => void;
 
@@ -48,6 +49,7 @@ export interface Http {
 export interface DataAdapters {
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;
+  fileStore: FileStore;
   cipher: Cipher;
   connectivity: Connectivity;
   appState: AppStateMonitor;

@@ -8,6 +8,7 @@ import { createSnapshotStorage } from "./cache/snapshot-storage";
 import type { DeviceServices } from "./device-services";
 import { type Drafts, loadDrafts } from "./drafts";
 import { createMeQuery } from "./me.service";
+import { loadPhotoQueue, type PhotoQueue } from "./photos/photo-queue";
 import { queryKeys } from "./query-keys";
 import { type ActionQueue, loadActionQueue } from "./queue/action-queue";
 import { createEnqueueAction, type EnqueueAction } from "./queue/enqueue-action";
@@ -26,6 +27,7 @@ export interface WorkerScope extends Synchroniser {
   cache: WorkerCache;
   queryClient: QueryClient;
   queue: ActionQueue;
+  photoQueue: PhotoQueue;
   drafts: Drafts;
   enqueueAction: EnqueueAction;
   close(): Promise<void>;
@@ -77,6 +79,8 @@ export async function openWorkerScope(
     freeStorage: cache.snapshotStorage.removeAll,
     onEnqueued: synchroniser.processor.runIfConnected,
   });
+  const photoQueue = await loadPhotoQueue(device, { api, cache, queue, storage });
+  synchroniser.registerUploader(photoQueue);
 
   return {
     ...synchroniser,
@@ -88,6 +92,7 @@ export async function openWorkerScope(
     cache,
     queryClient,
     queue,
+    photoQueue,
     drafts,
     enqueueAction,
     async close() {

@@ -6,6 +6,7 @@ import type { AppStateMonitor, DataAdapters } from "@/adapters/data-adapters";
 import { deviceCipher } from "./cipher";
 import { systemClock } from "./clock";
 import { createDeviceConnectivity } from "./connectivity";
+import { deviceFileStore } from "./file-store";
 import { deviceSecureStore } from "./secure-store";
 
 const deviceAppState: AppStateMonitor = {
@@ -21,6 +22,7 @@ export function createDeviceDataAdapters(apiUrl: string): DataAdapters {
   return {
     secureStore: deviceSecureStore,
     keyValueStore: AsyncStorage,
+    fileStore: deviceFileStore,
     cipher: deviceCipher,
     connectivity: createDeviceConnectivity(),
     appState: deviceAppState,

@@ -1,0 +1,4 @@
+export * from "./common";
+export * from "./medications";
+export * from "./people";
+export * from "./visits";
