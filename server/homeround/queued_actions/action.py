@@ -99,8 +99,9 @@ async def apply_action_values(
     *,
     name: str,
     is_superseded: bool = False,
+    audit_values: Mapping[str, object] | None = None,
 ) -> None:
-    """Assign `values` to `row` and audit them with the times of `action`.
+    """Assign `values` to `row` and audit them, with any `audit_values`, at the times of `action`.
 
     With `is_superseded`, the row holds another entry that stays, and `values` are only audited.
     """
@@ -119,7 +120,7 @@ async def apply_action_values(
         entity_id=row.id,
         name=name,
         old_values=old_values,
-        new_values=values,
+        new_values={**values, **(audit_values or {})},
     )
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from homeround.auth.schemas import Token
 from homeround.core.fields import Instant
 from homeround.core.schemas import RequestModel, ResponseModel
 from homeround.queued_actions.enums import ActionType
@@ -32,7 +33,7 @@ class SubmittedAction(RequestModel):
 
 
 class SubmitQueuedActionsRequest(RequestModel):
-    refresh_token: Annotated[str, Field(max_length=1000)]
+    refresh_token: Token
     actions: Annotated[list[SubmittedAction], Field(max_length=MAX_SUBMITTED_ACTION_COUNT)]
 
 

@@ -1,27 +1,25 @@
 """The one path of every queued write: idempotency, time derivation and rejection capture."""
 
+from collections.abc import Iterable
 from typing import Any
-
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 
 from homeround.auth.access_tokens import AccessClaims
 from homeround.auth.dependencies import open_request_context
 from homeround.core.context import RequestContext
 from homeround.core.dependencies import Resources
-from homeround.core.error_handlers import build_error_body, convert_validation_error
+from homeround.core.error_handlers import build_error_body
 from homeround.core.errors import AccountDisabledError, ApiError, InvalidTokenError, NotFoundError
 from homeround.database.queries import get_row
-from homeround.queued_actions.action import ActionDefinition, CareAction, RequestT
+from homeround.queued_actions.action import ActionDefinition, CareAction
 from homeround.queued_actions.errors import IdempotencyConflictError
 from homeround.queued_actions.receipts import ActionOutcome, claim_client_id, store_outcome
-from homeround.queued_actions.submission import Submission
+from homeround.queued_actions.submission import Submission, validate_body
 from homeround.rejected_actions.capture import capture_rejection
+from homeround.service_users.models import ServiceUser
 from homeround.tasks.models import Task
 from homeround.visits.errors import VisitCancelledError
 from homeround.visits.events import publish_care_event
 from homeround.visits.locking import lock_visit_for_care
-from homeround.service_users.models import ServiceUser
 
 
 async def process_submission(
@@ -43,10 +41,19 @@ async def process_submission(
         raise
     except ApiError as error:
         async with open_request_context(resources, claims) as context:
-            return await reject_submission(context, submission, error)
+            return await _reject_submission(context, submission, error)
 
 
-async def reject_submission(
+async def hold_actions_for_review(
+    context: RequestContext, submissions: Iterable[Submission]
+) -> None:
+    """Give a disabled worker's unsent actions to the office without applying any of them."""
+    error = SubmittedWhileDisabledError("The action awaits review because its author was disabled")
+    for submission in submissions:
+        await _reject_submission(context, submission, error)
+
+
+async def _reject_submission(
     context: RequestContext, submission: Submission, error: ApiError
 ) -> ActionOutcome:
     """Capture `submission` for the office, unless it already has an outcome."""
@@ -88,11 +95,3 @@ async def _apply_submission(
     response = await definition.run_handler(context, action, request)
     await publish_care_event(context, visit)
     return ActionOutcome(200, response.model_dump(mode="json"))
-
-
-def validate_body(request_model: type[RequestT], body: dict[str, Any]) -> RequestT:
-    try:
-        return request_model.model_validate(body)
-    except ValidationError as error:
-        errors = [{**item, "loc": ("body", *item["loc"])} for item in error.errors()]
-        raise convert_validation_error(RequestValidationError(errors)) from error

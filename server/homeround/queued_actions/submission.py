@@ -10,11 +10,14 @@ from functools import cached_property
 from typing import Any
 from uuid import UUID
 
+from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError, ValidatorFunctionWrapHandler, field_validator
 
 from homeround.administrations.enums import Outcome
+from homeround.core.error_handlers import convert_validation_error
 from homeround.core.fields import Instant
 from homeround.core.schemas import RequestModel, ResponseModel
+from homeround.queued_actions.action import RequestT
 from homeround.queued_actions.enums import ActionType, TimeMark
 from homeround.queued_actions.rules import ActionTimes, derive_times
 from homeround.queued_actions.schemas import ClockOffset
@@ -95,6 +98,14 @@ class Submission:
             clock_offset_ms=self.fields.clock_offset_ms,
             planned_window=planned_window,
         )
+
+
+def validate_body(request_model: type[RequestT], body: dict[str, Any]) -> RequestT:
+    try:
+        return request_model.model_validate(body)
+    except ValidationError as error:
+        errors = [{**item, "loc": ("body", *item["loc"])} for item in error.errors()]
+        raise convert_validation_error(RequestValidationError(errors)) from error
 
 
 def _sanitise_text(text: str) -> str:

@@ -17,6 +17,9 @@ from homeround.database.base import (
 from homeround.late_entries.models import LateEntryColumns
 from homeround.visits.enums import CheckMethod, MissedReason, VisitStatus
 
+# Resets the columns that only a missed or cancelled visit has.
+OPEN_VISIT_VALUES = dict.fromkeys(["missed_reason", "cancel_reason", "closed_at", "frozen_doses"])
+
 
 class Visit(OrganisationEntity, Versioned, LateEntryColumns):
     __tablename__ = "visit"
@@ -31,6 +34,7 @@ class Visit(OrganisationEntity, Versioned, LateEntryColumns):
         Index(None, "worker_id", "planned_start", postgresql_include=["service_user_id", "status"]),
         Index(None, "service_user_id", "planned_start"),
         Index(None, "org_id", "planned_start"),
+        Index("ix_visit_in_progress", "worker_id", postgresql_where=text("status = 'in_progress'")),
         Index(
             "ix_visit_open",
             "planned_start",
@@ -86,6 +90,15 @@ class Visit(OrganisationEntity, Versioned, LateEntryColumns):
     @property
     def is_started(self) -> bool:
         return self.status in (VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED)
+
+    @property
+    def is_attended(self) -> bool:
+        """Whether the visit holds a record of its worker's arrival."""
+        return (
+            self.is_started
+            or self.check_in_at is not None
+            or self.missed_reason == MissedReason.NO_ACCESS
+        )
 
 
 class VisitRelease(OrganisationEntity):

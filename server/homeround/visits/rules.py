@@ -8,6 +8,8 @@ EARTH_RADIUS_M = 6_371_000
 MAX_ACCURACY_M = 100
 QR_PAYLOAD_PREFIX = "care:visit-checkin:"
 
+# A 24-hour visit over the autumn clock change. The table has the same constraint.
+MAX_VISIT_DURATION = timedelta(hours=25)
 EARLY_CHECK_IN_PERIOD = timedelta(minutes=60)
 MANUAL_CHECK_IN_PERIOD = timedelta(hours=12)
 LATE_CHECK_IN_THRESHOLD = timedelta(minutes=15)

@@ -135,6 +135,8 @@ def upgrade() -> None:
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("cancelled_visit_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
         sa.ForeignKeyConstraint(["service_user_id"], ["service_user.id"]),
         sa.PrimaryKeyConstraint("id"),
@@ -360,6 +362,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("schedule_id", "schedule_date"),
     )
     op.create_index(
+        "ix_visit_in_progress",
+        "visit",
+        ["worker_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'in_progress'"),
+    )
+    op.create_index(
         "ix_visit_open",
         "visit",
         ["planned_start"],
@@ -477,6 +486,22 @@ def upgrade() -> None:
         ["visit_id", "cause"],
         unique=True,
         postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "handled_deadline",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("planned_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
+        sa.ForeignKeyConstraint(["visit_id"], ["visit.id"]),
+        sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "visit_id", "name", "planned_time", "worker_id", postgresql_nulls_not_distinct=True
+        ),
     )
     op.create_table(
         "late_entry",
@@ -618,6 +643,8 @@ def upgrade() -> None:
         sa.Column("decided_by", sa.Uuid(), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("dismissal_reason", sa.LargeBinary(), nullable=True),
+        sa.Column("accepted_visit_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["accepted_visit_id"], ["visit.id"]),
         sa.ForeignKeyConstraint(["decided_by"], ["worker.id"]),
         sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
         sa.ForeignKeyConstraint(["service_user_id"], ["service_user.id"]),
