@@ -1,3 +1,5 @@
+export * from "./calendar";
 export * from "./dates";
 export * from "./instants";
+export * from "./medications";
 export * from "./text";
