@@ -46,6 +46,10 @@ interface MedicationCards {
   layoutKey: string;
 }
 
+export function getCardId(medication: Medication, dose: Dose | null): string {
+  return `${medication.id}/${dose?.due_at ?? "prn"}`;
+}
+
 /** Leaves out doses that a queued Given of another visit has since settled. */
 function listNotGivenDoses(visit: Visit): Dose[] {
   return visit.not_given_yet.filter(
@@ -78,7 +82,7 @@ export function buildMedicationCards(
     dose: Dose | null,
     administrations: Administration[],
   ): CardData => ({
-    id: `${medication.id}/${dose?.due_at ?? "prn"}`,
+    id: getCardId(medication, dose),
     visitId: visit.id,
     visitStatus: visit.status,
     medication,

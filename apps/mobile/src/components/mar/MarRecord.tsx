@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { OUTCOME_STYLES } from "@/components/medications/outcomes";
 import { useAdministrationSummary } from "@/components/medications/useAdministrationSummary";
 import { IconTile, StatusChip, Text } from "@/components/ui";
+import { VerificationResult } from "@/components/verification/VerificationResult";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import { isEffective, type Administration } from "@/lib/administrations";
 
@@ -74,6 +75,7 @@ export function MarRecord({ administration }: { administration: Administration }
             />
           ))}
         </View>
+        <VerificationResult administration={administration} />
       </View>
     </View>
   );

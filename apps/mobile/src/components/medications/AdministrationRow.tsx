@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
 import { IconTile, StatusChip, Text } from "@/components/ui";
+import { VerifyPackLink } from "@/components/verification/VerifyPackLink";
 import type { Administration, Medication } from "@/lib/administrations";
 
 import { DoseButton } from "./DoseButton";
@@ -12,6 +13,8 @@ import { OUTCOME_STYLES } from "./outcomes";
 import { useAdministrationSummary } from "./useAdministrationSummary";
 
 interface AdministrationRowProps {
+  /** The visit on screen, which is not always the one that made the record. */
+  visitId: string;
   administration: Administration;
   medication: Medication;
   /** Shown above the outcome. */
@@ -21,6 +24,7 @@ interface AdministrationRowProps {
 }
 
 export function AdministrationRow({
+  visitId,
   administration,
   medication,
   heading,
@@ -57,6 +61,12 @@ export function AdministrationRow({
             <StatusChip label={t("medications.record.flagged")} icon="flag" tone="warning" />
           </View>
         )}
+        <VerifyPackLink
+          visitId={visitId}
+          medication={medication}
+          dueAt={administration.due_at}
+          administration={administration}
+        />
       </View>
       {onChange && (
         <DoseButton

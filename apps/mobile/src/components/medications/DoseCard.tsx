@@ -9,12 +9,11 @@ import type { DoseCardData } from "@/lib/medication-cards";
 
 import { AdministrationRow } from "./AdministrationRow";
 import { arePropsEqual, type CardProps } from "./card-props";
-import { DoseButton } from "./DoseButton";
+import { OpenEntryButton, OutcomeButtons } from "./DoseActions";
 import { DoseWarnings } from "./DoseWarnings";
 import { LastGiven } from "./LastGiven";
-import { describeResponsibleColleague, joinDetails } from "./medication-text";
+import { describeDose, describeResponsibleColleague, joinDetails } from "./medication-text";
 import { MedicationSummary } from "./MedicationSummary";
-import { OutcomeButtons } from "./OutcomeButtons";
 
 type DoseCardProps = CardProps<DoseCardData>;
 type DoseContentProps = DoseCardProps & { timing: string };
@@ -22,7 +21,7 @@ type DoseContentProps = DoseCardProps & { timing: string };
 function UnrecordedDose(props: DoseContentProps) {
   const { t } = useTranslation();
   const { medication, dose, visitStatus, warnings } = props;
-  const startEntry = (outcome: Outcome | null) => props.onStartEntry({ medication, dose, outcome });
+  const hasOneTapButtons = dose.is_responsible || props.isInPackCheck;
   const isRecordable = visitStatus === "in_progress";
   const isClosed = visitStatus === "completed" || visitStatus === "missed";
   const isRecordMissing = isClosed && dose.is_responsible && warnings.length === 0;
@@ -35,16 +34,9 @@ function UnrecordedDose(props: DoseContentProps) {
         <Notice tone="primary" icon="users" message={describeResponsibleColleague(t, dose)} />
       )}
       <DoseWarnings warnings={isRecordMissing ? [{ cause: "no_record" }] : warnings} />
-      {isRecordable && dose.is_responsible && (
-        <OutcomeButtons medication={medication} onSelect={startEntry} />
-      )}
-      {isRecordable && !dose.is_responsible && (
-        <DoseButton
-          medication={medication}
-          variant="tinted"
-          label={t("medications.actions.record")}
-          onPress={() => startEntry(null)}
-        />
+      {isRecordable && hasOneTapButtons && <OutcomeButtons {...props} />}
+      {isRecordable && !hasOneTapButtons && (
+        <OpenEntryButton {...props} label={t("medications.actions.record")} />
       )}
     </>
   );
@@ -60,7 +52,9 @@ function RecordedDose(props: DoseContentProps) {
         {formatMedicationName(medication)}
       </Text>
       <Text variant="caption" color="muted">
-        {joinDetails(medication.dose, props.timing)}
+        {isOutstanding
+          ? joinDetails(describeDose(medication), props.timing, medication.instructions)
+          : joinDetails(medication.dose, props.timing)}
       </Text>
       {isOutstanding && <LastGiven instant={props.lastGivenAt} />}
     </>
@@ -70,6 +64,7 @@ function RecordedDose(props: DoseContentProps) {
       {props.administrations.map((original, index) => (
         <AdministrationRow
           key={original.id}
+          visitId={props.visitId}
           administration={original}
           medication={medication}
           heading={index === 0 && heading}
@@ -83,13 +78,7 @@ function RecordedDose(props: DoseContentProps) {
       {dose.has_conflict && <Notice tone="danger" message={t("medications.record.conflict")} />}
       <DoseWarnings warnings={props.warnings} />
       {isOutstanding && props.visitStatus === "in_progress" && !isStopped(medication) && (
-        <DoseButton
-          medication={medication}
-          variant="tinted"
-          icon="repeat"
-          label={t("medications.actions.offerAgain")}
-          onPress={() => onStartEntry({ medication, dose, outcome: null })}
-        />
+        <OpenEntryButton {...props} icon="repeat" label={t("medications.actions.offerAgain")} />
       )}
     </>
   );

@@ -7,7 +7,7 @@ import type { PrnCardData } from "@/lib/medication-cards";
 
 import { AdministrationRow } from "./AdministrationRow";
 import { arePropsEqual, type CardProps } from "./card-props";
-import { DoseButton } from "./DoseButton";
+import { OpenEntryButton } from "./DoseActions";
 import { DoseWarnings } from "./DoseWarnings";
 import { LastGiven } from "./LastGiven";
 import { MedicationSummary } from "./MedicationSummary";
@@ -15,7 +15,7 @@ import { MedicationSummary } from "./MedicationSummary";
 export const PrnCard = memo(function PrnCard(props: CardProps<PrnCardData>) {
   const { t } = useTranslation();
   const { medication } = props;
-  const startEntry = (original?: Administration) =>
+  const startCorrection = (original: Administration) =>
     props.onStartEntry({ medication, dose: null, outcome: "given", original });
   return (
     <Card className="gap-3">
@@ -26,11 +26,12 @@ export const PrnCard = memo(function PrnCard(props: CardProps<PrnCardData>) {
         <Fragment key={administration.id}>
           <Divider />
           <AdministrationRow
+            visitId={props.visitId}
             administration={administration}
             medication={medication}
             onChange={
               props.correctableIds.includes(administration.id)
-                ? () => startEntry(administration)
+                ? () => startCorrection(administration)
                 : undefined
             }
           />
@@ -38,12 +39,11 @@ export const PrnCard = memo(function PrnCard(props: CardProps<PrnCardData>) {
       ))}
       <DoseWarnings warnings={props.warnings} />
       {props.isOffered && props.visitStatus === "in_progress" && (
-        <DoseButton
-          medication={medication}
-          variant="tinted"
+        <OpenEntryButton
+          {...props}
+          dose={null}
           icon="plus"
           label={t("medications.actions.givePrn")}
-          onPress={() => startEntry()}
         />
       )}
     </Card>

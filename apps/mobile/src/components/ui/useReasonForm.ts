@@ -26,7 +26,7 @@ export interface ReasonForm {
   choices: readonly string[];
   hasTypedText: boolean;
   isSubmitting: boolean;
-  submit: () => Promise<void>;
+  submit: () => Promise<unknown>;
 }
 
 /** Ignores a `choice` that is no longer among `choices`, since the user cannot see it. */

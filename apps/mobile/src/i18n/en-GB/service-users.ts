@@ -9,6 +9,7 @@ export const serviceUsers = {
     noMatchTitle: "No one found",
     noMatchMessage: "Check the spelling, or try just part of the name.",
   },
+  born: "Born {{date}}",
   allergies: { label: "Allergies:", notRecorded: "Allergies not recorded" },
   resuscitation: { label: "Resuscitation:", notRecorded: "Resuscitation status not recorded" },
   profile: {
