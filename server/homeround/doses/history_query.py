@@ -12,6 +12,7 @@ from sqlalchemy import TextClause, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homeround.doses.history import DoseHistory
+from homeround.verifications.rules import ANALYSIS_TIMEOUT
 
 TimeRange = tuple[datetime, datetime]
 
@@ -77,7 +78,11 @@ ADMINISTRATIONS = f"""
         verification.id AS verification_id, verification.status AS verification_status
     FROM administrations a
     LEFT JOIN LATERAL (
-        SELECT id, status FROM pill_verification
+        SELECT id, CASE
+            WHEN status = 'pending' AND created_at + :analysis_timeout <= get_request_time()
+            THEN 'unable' ELSE status
+        END AS status
+        FROM pill_verification
         WHERE administration_id = a.id ORDER BY created_at DESC LIMIT 1
     ) verification ON true
     WHERE coalesce(due_at BETWEEN scope.start_at AND scope.end_at, true)
@@ -178,6 +183,7 @@ async def load_dose_histories(
         "ids": list(ranges),
         "starts": [start for start, _ in ranges.values()],
         "ends": [end for _, end in ranges.values()],
+        "analysis_timeout": ANALYSIS_TIMEOUT,
     }
     # A textual statement does not trigger autoflush.
     await session.flush()

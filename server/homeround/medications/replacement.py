@@ -14,7 +14,6 @@ from homeround.medications.rules import (
 from homeround.medications.schemas import (
     MedicationFields,
     MedicationResponse,
-    OptionalMedicationFields,
     ReplaceMedicationRequest,
 )
 
@@ -26,11 +25,7 @@ def build_replacement_fields(
 ) -> MedicationFields:
     """Apply the fields of `request` to `old`. A null clears an optional field."""
     field_names = set(MedicationFields.model_fields)
-    changes = {
-        name: value
-        for name, value in request.model_dump(include=field_names, exclude_unset=True).items()
-        if value is not None or name in OptionalMedicationFields.model_fields
-    }
+    changes = request.model_dump(include=field_names, exclude_unset=True)
     used_fields = RECURRENCE_FIELDS_BY_FREQUENCY[request.frequency or old.frequency]
     inherited = old.model_dump(include=field_names, exclude=set(RECURRENCE_FIELDS) - used_fields)
     changes["start_date"] = _select_start_date(old, request, now, zone)

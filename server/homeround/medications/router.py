@@ -59,5 +59,7 @@ async def list_unallocated_doses(
     """List the doses with no visit on `day_count` local dates from `date`, by default today."""
     first_date = date or get_local_date(context.now, context.zone)
     last_date = first_date + timedelta(days=day_count - 1)
-    doses = await unallocated.list_unallocated_doses(context, first_date, last_date, service_user_id)
+    doses = await unallocated.list_unallocated_doses(
+        context, first_date, last_date, service_user_id
+    )
     return ItemList(items=doses)

@@ -5,7 +5,7 @@ from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from homeround.core.errors import InvalidFieldError
-from homeround.core.local_time import get_local_date, resolve_local_time
+from homeround.core.local_time import get_day_start, get_local_date, resolve_local_time
 from homeround.medications.enums import Frequency, SupportLevel
 from homeround.medications.schemas import MedicationFields, MedicationResponse
 
@@ -75,11 +75,12 @@ def is_in_use(
     medication: MedicationResponse, start: datetime, end: datetime, zone: ZoneInfo
 ) -> bool:
     """Return whether the medication applies at any instant from `start` to `end` inclusive."""
-    first_instant = max(start, medication.first_due_at or start)
+    first_instant = max(
+        start, medication.first_due_at or get_day_start(medication.start_date, zone)
+    )
     return (
         first_instant <= end
         and is_prescribed_at(medication, first_instant)
-        and medication.start_date <= get_local_date(end, zone)
         and get_local_date(start, zone) <= (medication.end_date or date.max)
     )
 

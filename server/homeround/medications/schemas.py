@@ -14,6 +14,7 @@ from homeround.core.fields import (
     ShortText,
     ShortTextOrEmpty,
 )
+from homeround.core.omittable import Omittable
 from homeround.core.schemas import RequestModel, ResponseModel
 from homeround.medications.enums import Frequency, SupportLevel
 
@@ -88,13 +89,13 @@ class StopMedicationRequest(RequestModel):
 class ReplaceMedicationRequest(StopMedicationRequest, OptionalMedicationFields):
     """Omitted fields keep their values. `first_due_at` makes the change take effect at once."""
 
-    name: ShortText | None = None
-    dose: ShortText | None = None
-    route: ShortText | None = None
-    frequency: Frequency | None = None
-    times: DoseTimes | None = None
-    start_date: CalendarDate | None = None
-    support_level: SupportLevel | None = None
+    name: Omittable[ShortText] = None
+    dose: Omittable[ShortText] = None
+    route: Omittable[ShortText] = None
+    frequency: Omittable[Frequency] = None
+    times: Omittable[DoseTimes] = None
+    start_date: Omittable[CalendarDate] = None
+    support_level: Omittable[SupportLevel] = None
     first_due_at: Instant | None = None
 
 

@@ -1,8 +1,10 @@
+import hashlib
 import secrets
 from datetime import date, datetime
+from uuid import UUID
 
-from sqlalchemy import Index
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homeround.database.base import OrganisationEntity, ServiceUserId, Versioned
@@ -33,8 +35,12 @@ class ServiceUser(OrganisationEntity, Versioned):
     care_ended_at: Mapped[datetime | None]
     care_end_reason: Mapped[str | None]
 
+    @property
+    def qr_token_hash(self) -> str:
+        return hashlib.sha256(self.qr_token.encode()).hexdigest()
 
-class Absence(OrganisationEntity):
+
+class Absence(OrganisationEntity, Versioned):
     """A period, such as a hospital stay, in which a service user has no visits or doses."""
 
     __tablename__ = "absence"
@@ -43,3 +49,9 @@ class Absence(OrganisationEntity):
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime | None]
     reason: Mapped[str]
+    # The visits to reinstate if the absence ends early.
+    cancelled_visit_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+
+    @property
+    def is_withdrawn(self) -> bool:
+        return self.ends_at == self.starts_at

@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from homeround.alerts.enums import AlertType
 from homeround.alerts.service import send_alert
@@ -45,7 +46,7 @@ async def _map_next_visit_ids(context: ServiceContext, service_user_id: UUID) ->
     """Map each worker id to the id of their earliest open visit to the service user."""
     rows = await context.session.execute(
         select(Visit.worker_id, Visit.id)
-        .distinct(Visit.worker_id)
+        .ext(distinct_on(Visit.worker_id))
         .where(
             Visit.service_user_id == service_user_id,
             Visit.planned_start >= context.now - OPEN_VISIT_LOOKBACK,

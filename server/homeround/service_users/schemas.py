@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -14,6 +14,7 @@ from homeround.core.fields import (
     ShortText,
     ShortTextOrEmpty,
 )
+from homeround.core.omittable import Omittable
 from homeround.core.pagination import PageQuery
 from homeround.core.schemas import RequestModel, ResponseModel, VersionedRequest
 from homeround.medications.schemas import (
@@ -52,8 +53,8 @@ class CreateServiceUserRequest(OptionalServiceUserFields):
 
 
 class UpdateServiceUserRequest(VersionedRequest, OptionalServiceUserFields):
-    full_name: ShortText | None = None
-    address: LongText | None = None
+    full_name: Omittable[ShortText] = None
+    address: Omittable[LongText] = None
 
 
 class AdoptPositionRequest(VersionedRequest):
@@ -70,7 +71,7 @@ class CreateAbsenceRequest(RequestModel):
     reason: Reason
 
 
-class EndAbsenceRequest(RequestModel):
+class EndAbsenceRequest(VersionedRequest):
     ends_at: Instant = Field(description="A time up to `starts_at` withdraws the absence.")
 
 
@@ -104,6 +105,7 @@ class AbsenceResponse(ResponseModel):
     starts_at: datetime
     ends_at: datetime | None
     reason: str
+    version: int
 
 
 class ServiceUserDetails(ServiceUserSummary):

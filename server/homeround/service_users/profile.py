@@ -1,0 +1,57 @@
+"""What an assigned worker reads about a service user."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from homeround.core.context import ServiceContext
+from homeround.core.local_time import get_local_date
+from homeround.core.pagination import PageQuery
+from homeround.medications.schemas import MedicationResponse
+from homeround.medications.service import list_medications
+from homeround.schedules.models import CareSchedule
+from homeround.service_users.absences import map_current_absences
+from homeround.service_users.models import ServiceUser
+from homeround.service_users.notes import list_notes
+from homeround.service_users.schemas import (
+    DirectoryEntry,
+    ProfileSchedule,
+    ServiceUserDetails,
+    ServiceUserProfile,
+)
+from homeround.service_users.service import read_service_user
+
+RECENT_NOTE_COUNT = 10
+
+
+async def list_directory(context: ServiceContext) -> list[DirectoryEntry]:
+    """Return the active service users that the row-level policies let the caller see."""
+    columns = [getattr(ServiceUser, name) for name in DirectoryEntry.model_fields]
+    statement = select(*columns).where(ServiceUser.active).order_by(ServiceUser.full_name)
+    return [DirectoryEntry.model_validate(row) for row in await context.session.execute(statement)]
+
+
+async def read_profile(context: ServiceContext, service_user_id: UUID) -> ServiceUserProfile:
+    service_user = await read_service_user(context, service_user_id)
+    details = ServiceUserDetails.model_validate(service_user)
+    details.absence = (await map_current_absences(context, [service_user_id])).get(service_user_id)
+    schedules = await context.session.scalars(
+        select(CareSchedule)
+        .where(CareSchedule.service_user_id == service_user_id, CareSchedule.active)
+        .order_by(CareSchedule.start_time)
+    )
+    medications = await list_medications(context, service_user_id)
+    notes = await list_notes(context, service_user_id, PageQuery(limit=RECENT_NOTE_COUNT))
+    return ServiceUserProfile(
+        **dict(details),
+        schedules=[ProfileSchedule.model_validate(schedule) for schedule in schedules],
+        medications=[row for row in medications if not _has_ended(context, row)],
+        recent_notes=notes.items,
+    )
+
+
+def _has_ended(context: ServiceContext, medication: MedicationResponse) -> bool:
+    if medication.stopped_at is not None and medication.stopped_at <= context.now:
+        return True
+    return (medication.end_date or date.max) < get_local_date(context.now, context.zone)
