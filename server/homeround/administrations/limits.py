@@ -1,4 +1,4 @@
-"""Minimum interval and daily limit checks. The device repeats them (test-cases/dose-limits.json)."""
+"""Interval and daily limit checks. The device repeats them: see test-cases/dose-limits.json."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass

@@ -45,7 +45,7 @@ def build_mar_rows(history: DoseHistory, dates: Sequence[date], zone: ZoneInfo) 
     doses = {(d.medication.id, d.due_at): d for d in allocate_doses(history, start, end, zone)}
     administrations_by_dose = group_by_dose(history.administrations)
 
-    rows = []
+    rows: list[MarRow] = []
     for medication in history.medications:
         if has_scheduled_doses(medication):
             medication_rows = _build_scheduled_rows(
