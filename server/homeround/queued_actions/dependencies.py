@@ -10,14 +10,16 @@ from pydantic import BeforeValidator
 
 from homeround.auth.dependencies import Claims
 from homeround.core.dependencies import AppResources
-from homeround.core.fields import Instant
 from homeround.queued_actions.action import ActionDefinition
 from homeround.queued_actions.schemas import QueuedActionRequest
 from homeround.queued_actions.service import process_submission
 from homeround.queued_actions.submission import Submission
 
 RawBody = dict[str, Any]
-DeviceTime = Annotated[Instant | None, Header(alias="X-Device-Time")]
+DeviceTime = Annotated[
+    str | None,
+    Header(alias="X-Device-Time", description="The device's clock at sending, in ISO 8601."),
+]
 
 
 def document_body(request_model: type[QueuedActionRequest]) -> BeforeValidator:
@@ -33,7 +35,7 @@ def document_body(request_model: type[QueuedActionRequest]) -> BeforeValidator:
 class ActionProcessor:
     resources: AppResources
     claims: Claims
-    device_sent_at: DeviceTime
+    device_time: DeviceTime
 
     async def process_action(
         self,
@@ -46,16 +48,16 @@ class ActionProcessor:
         # Read before any wait for a connection or a lock, which would distort the clock offset.
         received_at = self.resources.clock.get_time()
         submission = Submission(
-            definition.action_type, body, received_at, self.device_sent_at, visit_id, task_id
+            definition.action_type, body, received_at, self.device_time, visit_id, task_id
         )
         outcome = await process_submission(self.resources, self.claims, definition, submission)
         return JSONResponse(outcome.response_body, outcome.status_code)
 
 
 async def get_action_processor(
-    resources: AppResources, claims: Claims, device_sent_at: DeviceTime = None
+    resources: AppResources, claims: Claims, device_time: DeviceTime = None
 ) -> ActionProcessor:
-    return ActionProcessor(resources, claims, device_sent_at)
+    return ActionProcessor(resources, claims, device_time)
 
 
 Processor = Annotated[ActionProcessor, Depends(get_action_processor)]

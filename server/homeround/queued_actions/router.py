@@ -13,11 +13,11 @@ router = APIRouter(tags=["queued_actions"])
 
 @router.post("/auth/submit-queued-actions", status_code=204)
 async def submit_queued_actions(
-    resources: AppResources, body: SubmitQueuedActionsRequest, device_sent_at: DeviceTime = None
+    resources: AppResources, body: SubmitQueuedActionsRequest, device_time: DeviceTime = None
 ) -> None:
     received_at = resources.clock.get_time()
     submissions = [
-        Submission(item.type, item.body, received_at, device_sent_at, item.visit_id, item.task_id)
+        Submission(item.type, item.body, received_at, device_time, item.visit_id, item.task_id)
         for item in body.actions
     ]
     async with open_disabled_worker_context(resources, body.refresh_token) as context:

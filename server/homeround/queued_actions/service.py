@@ -9,17 +9,18 @@ from homeround.core.context import RequestContext
 from homeround.core.dependencies import Resources
 from homeround.core.error_handlers import build_error_body
 from homeround.core.errors import AccountDisabledError, ApiError, InvalidTokenError, NotFoundError
-from homeround.database.queries import get_row
+from homeround.database.queries import acquire_advisory_lock, get_row
 from homeround.queued_actions.action import ActionDefinition, CareAction
-from homeround.queued_actions.errors import IdempotencyConflictError
+from homeround.queued_actions.errors import IdempotencyConflictError, SubmittedWhileDisabledError
 from homeround.queued_actions.receipts import ActionOutcome, claim_client_id, store_outcome
-from homeround.queued_actions.submission import Submission, validate_body
+from homeround.queued_actions.submission import Submission
+from homeround.queued_actions.target import find_target_visit
 from homeround.rejected_actions.capture import capture_rejection
 from homeround.service_users.models import ServiceUser
-from homeround.tasks.models import Task
 from homeround.visits.errors import VisitCancelledError
 from homeround.visits.events import publish_care_event
-from homeround.visits.locking import lock_visit_for_care
+from homeround.visits.locking import lock_visits
+from homeround.visits.models import Visit
 
 
 async def process_submission(
@@ -72,15 +73,8 @@ async def _reject_submission(
 async def _apply_submission(
     context: RequestContext, definition: ActionDefinition[Any], submission: Submission
 ) -> ActionOutcome:
-    request = validate_body(definition.request_model, submission.body)
-    visit_id = submission.visit_id
-    if submission.task_id is not None:
-        visit_id = (await get_row(context.session, Task, submission.task_id)).visit_id
-    assert visit_id is not None
-
-    visit = await lock_visit_for_care(context, visit_id)
-    if visit.worker_id != context.actor_id:
-        raise NotFoundError(f"No visit with id {visit_id}")
+    request = submission.validate_request(definition.request_model)
+    visit = await _lock_own_visit(context, submission)
     if visit.is_cancelled:
         raise VisitCancelledError(visit)
 
@@ -95,3 +89,14 @@ async def _apply_submission(
     response = await definition.run_handler(context, action, request)
     await publish_care_event(context, visit)
     return ActionOutcome(200, response.model_dump(mode="json"))
+
+
+async def _lock_own_visit(context: RequestContext, submission: Submission) -> Visit:
+    target = await find_target_visit(context, submission)
+    if target is not None and target.worker_id == context.actor_id:
+        await acquire_advisory_lock(context.session, target.service_user_id)
+        # The visit may have been reassigned while this transaction waited for the lock.
+        is_own = Visit.worker_id == context.actor_id
+        for visit in await lock_visits(context, Visit.id == target.id, is_own):
+            return visit
+    raise NotFoundError(f"No visit or task with id {submission.task_id or submission.visit_id}")

@@ -11,10 +11,11 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError, ValidatorFunctionWrapHandler, field_validator
+from pydantic import TypeAdapter, ValidationError, ValidatorFunctionWrapHandler, field_validator
 
 from homeround.administrations.enums import Outcome
 from homeround.core.error_handlers import convert_validation_error
+from homeround.core.errors import InvalidFieldError
 from homeround.core.fields import Instant
 from homeround.core.schemas import RequestModel, ResponseModel
 from homeround.queued_actions.action import RequestT
@@ -26,6 +27,7 @@ from homeround.visits.enums import CheckMethod
 
 # NUL and lone surrogates: valid in JSON, but not in PostgreSQL text or UTF-8.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
+INSTANT_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Instant)
 
 
 class ActionFields(RequestModel, ResponseModel):
@@ -62,7 +64,7 @@ class Submission:
     action_type: ActionType
     body: dict[str, Any]
     received_at: datetime
-    device_sent_at: datetime | None
+    device_time_header: str | None
     path_visit_id: UUID | None = None
     task_id: UUID | None = None
 
@@ -75,6 +77,13 @@ class Submission:
     def fields(self) -> ActionFields:
         return ActionFields.model_validate(self.payload)
 
+    @cached_property
+    def device_sent_at(self) -> datetime | None:
+        try:
+            return INSTANT_ADAPTER.validate_python(self.device_time_header)
+        except ValidationError:
+            return None
+
     @property
     def visit_id(self) -> UUID | None:
         if self.action_type in (ActionType.ADMINISTRATION, ActionType.NOTE):
@@ -86,6 +95,11 @@ class Submission:
         target_id = self.task_id if self.action_type == ActionType.TASK else self.visit_id
         request = json.dumps([self.action_type, str(target_id), self.payload], sort_keys=True)
         return hashlib.sha256(request.encode()).hexdigest()
+
+    def validate_request(self, request_model: type[RequestT]) -> RequestT:
+        if self.device_time_header is not None and self.device_sent_at is None:
+            raise InvalidFieldError("X-Device-Time", "must be an ISO 8601 instant with an offset")
+        return validate_body(request_model, self.body)
 
     def derive_times(self, planned_window: tuple[datetime, datetime] | None) -> ActionTimes:
         if self.fields.device_at is None:

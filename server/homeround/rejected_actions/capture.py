@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, text, update
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from homeround.administrations.enums import Outcome
@@ -17,19 +17,18 @@ from homeround.queued_actions.enums import ActionType
 from homeround.queued_actions.errors import SubmittedWhileDisabledError
 from homeround.queued_actions.rules import ActionTimes
 from homeround.queued_actions.submission import Submission
+from homeround.queued_actions.target import TargetVisit, find_target_visit
 from homeround.rejected_actions.enums import ReviewStatus
 from homeround.rejected_actions.models import RejectedAction
 
 IMMEDIATE_REJECTION_PERIOD = timedelta(minutes=1)
-FIND_VISIT = text("SELECT * FROM find_action_visit(:visit_id, :task_id)")
 
 
 async def capture_rejection(
     context: RequestContext, submission: Submission, error: ApiError
 ) -> None:
     fields = submission.fields
-    target = {"visit_id": submission.visit_id, "task_id": submission.task_id}
-    visit = (await context.session.execute(FIND_VISIT, target)).one_or_none()
+    visit = await find_target_visit(context, submission)
     visit_id, service_user_id = (visit.id, visit.service_user_id) if visit else (None, None)
     times = submission.derive_times((visit.planned_start, visit.planned_end) if visit else None)
     rejected_action_id = uuid4()
@@ -62,6 +61,7 @@ async def capture_rejection(
         await _request_review(context, visit_id, service_user_id)
         if visit is not None:
             await publish_event(context, "visit", visit.id, [visit.worker_id])
+            await _escalate_no_access(context, submission, visit)
 
     await record_audit_event(
         context,
@@ -131,3 +131,19 @@ async def _request_review(
         service_user_id=service_user_id,
         raised_by=context.actor_id,
     )
+
+
+async def _escalate_no_access(
+    context: RequestContext, submission: Submission, visit: TargetVisit
+) -> None:
+    """The service user may be at risk, so the office is alerted without waiting for the review."""
+    if submission.action_type == ActionType.NO_ACCESS and visit.is_holder:
+        await open_follow_up(
+            context,
+            FollowUpCause.NO_ACCESS,
+            title="No answer",
+            summary=f"{context.actor.full_name} got no answer: {submission.fields.reason or ''}",
+            visit_id=visit.id,
+            service_user_id=visit.service_user_id,
+            raised_by=context.actor_id,
+        )

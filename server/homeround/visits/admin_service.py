@@ -31,10 +31,8 @@ WINDOW_FIELDS = {"planned_start", "planned_end"}
 
 
 async def create_visit(context: ServiceContext, request: CreateVisitRequest) -> Visit:
-    service_user = await get_row(context.session, ServiceUser, request.service_user_id)
-    if not service_user.active:
-        raise InvalidFieldError("service_user_id", "the service user's care has ended")
-    await _verify_worker(context, request.worker_id)
+    await verify_service_user(context, request.service_user_id)
+    await verify_worker(context, request.worker_id)
     _verify_window(request.planned_start, request.planned_end)
 
     visit = await insert_visit(context, request)
@@ -101,7 +99,7 @@ async def _edit_visit(
     is_moved = not WINDOW_FIELDS.isdisjoint(values)
     if visit.is_started and (is_moved or "worker_id" in values):
         raise VisitAlreadyStartedError(visit)
-    await _verify_worker(context, values.get("worker_id"))
+    await verify_worker(context, values.get("worker_id"))
     _verify_window(
         values.get("planned_start", visit.planned_start),
         values.get("planned_end", visit.planned_end),
@@ -124,7 +122,13 @@ def _verify_editable(visit: Visit) -> None:
         raise VisitAlreadyStartedError(visit)
 
 
-async def _verify_worker(context: ServiceContext, worker_id: UUID | None) -> None:
+async def verify_service_user(context: ServiceContext, service_user_id: UUID) -> None:
+    service_user = await get_row(context.session, ServiceUser, service_user_id)
+    if not service_user.active:
+        raise InvalidFieldError("service_user_id", "the service user's care has ended")
+
+
+async def verify_worker(context: ServiceContext, worker_id: UUID | None) -> None:
     if worker_id is not None and not (await get_row(context.session, Worker, worker_id)).active:
         raise WorkerDisabledError(f"Worker {worker_id} is disabled")
 

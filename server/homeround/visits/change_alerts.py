@@ -46,7 +46,12 @@ def get_visit_plan(visit: Visit) -> VisitPlan:
     return VisitPlan(visit.worker_id, visit.planned_start, visit.planned_end)
 
 
-async def announce_visit_changes(context: ServiceContext, changes: Sequence[VisitChange]) -> None:
+async def announce_visit_changes(
+    context: ServiceContext,
+    changes: Sequence[VisitChange],
+    *,
+    excluded_worker_id: UUID | None = None,
+) -> None:
     """Publish an event for each visit, and send one alert to each worker affected."""
     statement = select(ServiceUser.id, ServiceUser.full_name).where(
         ServiceUser.id.in_({change.visit.service_user_id for change in changes})
@@ -64,7 +69,7 @@ async def announce_visit_changes(context: ServiceContext, changes: Sequence[Visi
         await publish_event(context, "visit", visit.id, worker_ids)
 
     for worker_id, lines in lines_by_worker.items():
-        if worker_id is not None:
+        if worker_id is not None and worker_id != excluded_worker_id:
             await _send_change_alert(context, worker_id, lines)
 
 

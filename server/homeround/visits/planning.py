@@ -75,15 +75,17 @@ async def cancel_visits(context: ServiceContext, visits: Iterable[Visit], reason
 
 
 async def unassign_worker_visits(context: ServiceContext, worker_id: UUID) -> None:
-    """Remove a worker from all the visits that they have not started."""
+    """Remove a disabled worker from all the visits that they have not started."""
     visits = await lock_visits(
         context, Visit.worker_id == worker_id, Visit.status == VisitStatus.SCHEDULED
     )
     changes = [await change_visit(context, visit, {"worker_id": None}) for visit in visits]
-    await announce_visit_changes(context, [change for change in changes if change])
+    await announce_visit_changes(
+        context, [change for change in changes if change], excluded_worker_id=worker_id
+    )
 
 
 async def assign_attended_visit(context: ServiceContext, visit: Visit, worker_id: UUID) -> None:
     """Give `visit` to the worker who attended it, and tell the worker who held it."""
     if change := await change_visit(context, visit, {"worker_id": worker_id}):
-        await announce_visit_changes(context, [change])
+        await announce_visit_changes(context, [change], excluded_worker_id=worker_id)
