@@ -6,12 +6,16 @@ import { isPending, type QueuedAction } from "@/lib/queued-action";
 import { queryKeys } from "@/services/query-keys";
 
 import { useCacheSelector } from "./useCacheSelector";
+import { useUnsentPhotoSets } from "./usePackPhotos";
 
 export interface QueueStatus {
   isOffline: boolean;
   isSending: boolean;
   pendingActions: QueuedAction[];
+  /** Pending actions and unsent sets of pack photos. */
   pendingCount: number;
+  /** As `pendingCount`, without photos that the server refused. */
+  queuedCount: number;
   lastSyncedAt: Date | null;
   sendNow: () => Promise<void>;
 }
@@ -24,12 +28,15 @@ export function useQueueStatus(): QueueStatus {
     queryClient.getQueryData<Snapshot<null>>(queryKeys.lastSync),
   );
   const pendingActions = actions.filter(isPending);
+  const photoSets = useUnsentPhotoSets();
+  const queuedPhotoSets = photoSets.filter(({ status }) => status === "queued");
 
   return {
     isOffline,
     isSending,
     pendingActions,
-    pendingCount: pendingActions.length,
+    pendingCount: pendingActions.length + photoSets.length,
+    queuedCount: pendingActions.length + queuedPhotoSets.length,
     lastSyncedAt: lastSync ? new Date(lastSync.fetchedAtMs) : null,
     sendNow: synchronise,
   };

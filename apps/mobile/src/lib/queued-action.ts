@@ -44,6 +44,8 @@ export interface ActionProgress {
   serverErrorCount?: number;
   /** Set once acknowledged: a snapshot with at least this revision contains the action. */
   revision?: number;
+  /** Stands for the server's stamp until a snapshot contains the action. */
+  acknowledgedAt?: string;
   rejectionCode?: ErrorCode;
 }
 

@@ -47,6 +47,7 @@ function createRuntime(adapters: DataAdapters): Runtime {
     function handleTimeout(): void {
       cancelTimer = adapters.clock.schedule(handleTimeout, SYNC_INTERVAL_MS);
       void synchroniseWorker();
+      if (session.store.getState().endReason === "disabled") void session.submitRetainedQueues();
     }
     return () => cancelTimer();
   }
@@ -63,7 +64,10 @@ function createRuntime(adapters: DataAdapters): Runtime {
       startTimer(),
     ];
     void synchronise();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      session.getScope()?.processor.clearRetryTimer();
+    };
   }
 
   return { ...device, session, synchronise, start };

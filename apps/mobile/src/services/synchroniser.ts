@@ -48,9 +48,7 @@ export function createSynchroniser(
     uploads = Promise.all([...uploaders].map((upload) => upload().catch(logFailure("An upload"))));
   }
 
-  const processor = createQueueProcessor({
-    clock: device.adapters.clock,
-    networkStore: device.networkStore,
+  const processor = createQueueProcessor(device, {
     queue,
     sendAction: (action) => sendAction(api, action),
     onPassFinished: handlePassFinished,

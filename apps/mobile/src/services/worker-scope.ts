@@ -76,7 +76,7 @@ export async function openWorkerScope(
     adapters,
     serverClock,
     queue,
-    freeStorage: cache.snapshotStorage.removeAll,
+    freeStorage: cache.snapshotStorage.freeSpace,
     onEnqueued: synchroniser.processor.runIfConnected,
   });
   const photoQueue = await loadPhotoQueue(device, { api, cache, queue, storage });

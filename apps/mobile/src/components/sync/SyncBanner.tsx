@@ -23,15 +23,15 @@ function useIsUploadDelayed(hasPendingActions: boolean): boolean {
 
 function QueueBanner() {
   const { t } = useTranslation();
-  const { isOffline, pendingCount } = useQueueStatus();
-  const isUploadDelayed = useIsUploadDelayed(pendingCount > 0);
+  const { isOffline, queuedCount } = useQueueStatus();
+  const isUploadDelayed = useIsUploadDelayed(queuedCount > 0);
   const isOnSyncScreen = usePathname() === "/sync";
   useAnnouncement(isOffline ? t("sync.banner.offline") : undefined);
   if (isOnSyncScreen || !(isOffline || isUploadDelayed)) return null;
 
   const label = [
     isOffline && t("sync.banner.offline"),
-    pendingCount > 0 && t("sync.banner.queued", { count: pendingCount }),
+    queuedCount > 0 && t("sync.banner.queued", { count: queuedCount }),
   ]
     .filter(Boolean)
     .join(" · ");

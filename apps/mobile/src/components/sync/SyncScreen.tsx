@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { Button, ListCard, navigateBack, Notice, Screen, Section } from "@/components/ui";
+import { QueuedPhotoList } from "@/components/verification/QueuedPhotoList";
 import { useQueueStatus } from "@/hooks/useQueueStatus";
 import { groupActionsByVisit } from "@/lib/queued-action";
 
@@ -12,7 +13,7 @@ export function SyncScreen() {
   const { t } = useTranslation();
   const status = useQueueStatus();
   const attempt = useMutation({ mutationFn: status.sendNow });
-  const hasAttemptFailed = attempt.isSuccess && (status.isOffline || status.pendingCount > 0);
+  const hasAttemptFailed = attempt.isSuccess && (status.isOffline || status.queuedCount > 0);
 
   return (
     <Screen
@@ -46,6 +47,7 @@ export function SyncScreen() {
           </ListCard>
         </Section>
       ))}
+      <QueuedPhotoList />
     </Screen>
   );
 }

@@ -70,7 +70,6 @@ export async function loadWorkerCache(options: CacheOptions): Promise<WorkerCach
   const { api, queue, serverClock } = options;
   const snapshotStorage = createSnapshotStorage(options.storage);
   const queryClient = createQueryClient(snapshotStorage);
-  const launchRevision = queue.getRevision();
   let isClosed = false;
 
   function createSnapshot<Data>(data: Data, revision: number): Snapshot<Data> {
@@ -81,9 +80,8 @@ export async function loadWorkerCache(options: CacheOptions): Promise<WorkerCach
     for (const queryKey of queryKeys) {
       const snapshot = await snapshotStorage.read(queryKey);
       if (!snapshot || isClosed || queryClient.getQueryData(queryKey) !== undefined) continue;
-      // The queue's revision restarts from the highest that is still stored, which can be lower.
-      const revision = Math.min(snapshot.revision, launchRevision);
-      queryClient.setQueryData(queryKey, { ...snapshot, revision }, { updatedAt: 0 });
+      // Revisions restart at each launch, so every stored action is applied over this snapshot.
+      queryClient.setQueryData(queryKey, { ...snapshot, revision: 0 }, { updatedAt: 0 });
     }
   }
 

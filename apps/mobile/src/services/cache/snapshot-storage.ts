@@ -42,6 +42,8 @@ export interface SnapshotStorage {
   remove(queryKey: QueryKey): void;
   /** Resolves once all earlier calls have taken effect. */
   flush(): Promise<void>;
+  /** Evicts the least important kind of entry. Returns false when only `GET /me` is left. */
+  freeSpace(): Promise<boolean>;
   removeAll(): Promise<void>;
 }
 
@@ -55,12 +57,23 @@ export function createSnapshotStorage(storage: Partition): SnapshotStorage {
     await collection.remove(id).catch(logFailure("Removing a cache entry"));
   }
 
-  async function evictEntries(): Promise<void> {
-    const entries = [...sizesById]
+  function listEntriesByRank(): { id: string; size: number; rank: number }[] {
+    return [...sizesById]
       .map(([id, size]) => ({ id, size, rank: getEvictionRank(parseQueryKey(id)) }))
       .sort((a, b) => a.rank - b.rank);
+  }
+
+  async function freeSpace(): Promise<boolean> {
+    const entries = listEntriesByRank().filter(({ rank }) => rank > 0);
+    for (const { id, rank } of entries) {
+      if (rank === entries.at(-1)?.rank) await removeEntry(id);
+    }
+    return entries.length > 0;
+  }
+
+  async function enforceSizeLimits(): Promise<void> {
     let totalSize = 0;
-    for (const { id, size } of entries) {
+    for (const { id, size } of listEntriesByRank()) {
       const isWithinLimits =
         size <= MAX_ENTRY_SIZE_BYTES && totalSize + size <= MAX_CACHE_SIZE_BYTES;
       if (isWithinLimits) totalSize += size;
@@ -75,7 +88,7 @@ export function createSnapshotStorage(storage: Partition): SnapshotStorage {
       // The previous snapshot may lack actions that are about to leave the queue.
       await removeEntry(id);
     }
-    await evictEntries();
+    await enforceSizeLimits();
   }
 
   async function readEntry(id: string): Promise<Snapshot<unknown> | null> {
@@ -91,6 +104,7 @@ export function createSnapshotStorage(storage: Partition): SnapshotStorage {
     write: (queryKey, snapshot) => void runSerially(() => writeEntry(hashKey(queryKey), snapshot)),
     remove: (queryKey) => void runSerially(() => removeEntry(hashKey(queryKey))),
     flush: () => runSerially(() => Promise.resolve()),
+    freeSpace: () => runSerially(freeSpace),
     removeAll: () =>
       runSerially(() => {
         sizesById.clear();

@@ -9,12 +9,12 @@ import { createQueueStore, type QueueStore } from "@/stores/queue.store";
 export interface ActionQueue {
   store: QueueStore;
   listPending(): QueuedAction[];
-  /** Increases with each acknowledgement. */
+  /** Starts at 1 on each launch, and increases with each acknowledgement. */
   getRevision(): number;
   allocateSequence(): number;
   /** Publishes `action` only once it is stored. Rejects when the write fails. */
   append(action: QueuedAction): Promise<void>;
-  markAcknowledged(action: QueuedAction): Promise<void>;
+  markAcknowledged(action: QueuedAction, acknowledgedAt: string): Promise<void>;
   markRejected(action: QueuedAction, code: ErrorCode): Promise<void>;
   setServerErrorCount(action: QueuedAction, serverErrorCount: number): Promise<void>;
   removeActions(actions: readonly QueuedAction[]): Promise<void>;
@@ -28,13 +28,15 @@ export async function loadActionQueue(storage: Partition): Promise<ActionQueue> 
 
   const { entries, unreadableIds } = await collection.readAll();
   const reportedIds = await reports.listIds();
-  const actions = entries.map((entry) => entry.value).sort((a, b) => a.sequence - b.sequence);
+  let revision = 1;
+  const actions = entries
+    .map(({ value }) => (value.status === "acknowledged" ? { ...value, revision } : value))
+    .sort((a, b) => a.sequence - b.sequence);
   const store = createQueueStore({
     actions,
     unreadableIds: unreadableIds.filter((id) => !reportedIds.includes(id)),
   });
   let sequence = Math.max(0, ...actions.map((action) => action.sequence));
-  let revision = Math.max(0, ...actions.map((action) => action.revision ?? 0));
 
   async function updateAction(action: QueuedAction, progress: ActionProgress): Promise<void> {
     const updatedAction = { ...action, ...progress };
@@ -54,8 +56,8 @@ export async function loadActionQueue(storage: Partition): Promise<ActionQueue> 
       await collection.write(action.id, action);
       store.setState((state) => ({ actions: [...state.actions, action] }));
     },
-    markAcknowledged: (action) =>
-      updateAction(action, { status: "acknowledged", revision: ++revision }),
+    markAcknowledged: (action, acknowledgedAt) =>
+      updateAction(action, { status: "acknowledged", acknowledgedAt, revision: ++revision }),
     markRejected: (action, rejectionCode) =>
       updateAction(action, { status: "rejected", rejectionCode }),
     setServerErrorCount: (action, serverErrorCount) =>

@@ -17,8 +17,8 @@ interface EnqueueOptions {
   adapters: DataAdapters;
   serverClock: ServerClock;
   queue: ActionQueue;
-  /** Erases stored data that the server can supply again. */
-  freeStorage: () => Promise<void>;
+  /** Erases some data that the server can supply again. Returns whether there was any. */
+  freeStorage: () => Promise<boolean>;
   onEnqueued: () => void;
 }
 
@@ -52,11 +52,9 @@ export function createEnqueueAction(options: EnqueueOptions): EnqueueAction {
 
   async function saveAction(action: QueuedAction): Promise<QueuedAction | null> {
     try {
-      await queue.append(action).catch(async () => {
-        await options.freeStorage();
-        await queue.append(action);
-      });
+      await queue.append(action);
     } catch {
+      if (await options.freeStorage()) return saveAction(action);
       queue.store.setState({ hasSaveFailed: true });
       return null;
     }

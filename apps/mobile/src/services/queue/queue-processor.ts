@@ -1,9 +1,8 @@
 import { ApiError, isTransientError } from "@homeround/api-client";
 
-import type { Clock } from "@/adapters/data-adapters";
 import { coalesceCalls } from "@/lib/coalesce-calls";
 import type { QueuedAction } from "@/lib/queued-action";
-import type { NetworkStore } from "@/stores/network.store";
+import type { DeviceServices } from "@/services/device-services";
 
 import type { ActionQueue } from "./action-queue";
 import { calculateRetryDelayMs } from "./backoff";
@@ -16,12 +15,12 @@ export interface QueueProcessor {
   run(): Promise<void>;
   /** Runs now if the connectivity flag allows it, and otherwise on the retry timer. */
   runIfConnected(): void;
+  clearRetryTimer(): void;
+  /** Ends the processor for good. */
   stop(): void;
 }
 
 interface ProcessorOptions {
-  clock: Clock;
-  networkStore: NetworkStore;
   queue: ActionQueue;
   sendAction: (action: QueuedAction) => Promise<unknown>;
   /** Receives the actions that the pass got acknowledged or rejected. */
@@ -39,8 +38,11 @@ function isRejection(error: unknown): error is ApiError {
   );
 }
 
-export function createQueueProcessor(options: ProcessorOptions): QueueProcessor {
-  const { clock, networkStore, queue } = options;
+export function createQueueProcessor(
+  { adapters, networkStore, serverClock }: DeviceServices,
+  options: ProcessorOptions,
+): QueueProcessor {
+  const { queue } = options;
   let failedPassCount = 0;
   let cancelRetry: (() => void) | null = null;
   let isStopped = false;
@@ -64,7 +66,7 @@ export function createQueueProcessor(options: ProcessorOptions): QueueProcessor 
       return isStopped ? "queue_blocked" : handleFailure(action, error);
     }
     if (isStopped) return "queue_blocked";
-    await queue.markAcknowledged(action);
+    await queue.markAcknowledged(action, serverClock.getCurrentTime().toISOString());
     return "settled";
   }
 
@@ -90,7 +92,7 @@ export function createQueueProcessor(options: ProcessorOptions): QueueProcessor 
   function scheduleRetry(): void {
     if (isStopped || queue.listPending().length === 0) return;
     const delayMs = calculateRetryDelayMs(failedPassCount, Math.random());
-    cancelRetry ??= clock.schedule(() => void runPass(), delayMs);
+    cancelRetry ??= adapters.clock.schedule(() => void runPass(), delayMs);
   }
 
   const runPass = coalesceCalls(async () => {
@@ -112,6 +114,7 @@ export function createQueueProcessor(options: ProcessorOptions): QueueProcessor 
       if (isConnected || !isOffline) void runPass();
       else scheduleRetry();
     },
+    clearRetryTimer,
     stop() {
       isStopped = true;
       clearRetryTimer();
