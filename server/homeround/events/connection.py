@@ -20,14 +20,16 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10
 EXPIRY_CHECK_INTERVAL_SECONDS = 30
 
 
-async def serve_connection(websocket: WebSocket, resources: Resources, hub: EventHub) -> None:
+async def serve_connection(
+    websocket: WebSocket, resources: Resources, *, is_own_scope: bool
+) -> None:
     """Forward events until the client disconnects, its token expires or its session ends."""
     await websocket.accept()
     close_code = None
     try:
         access_token = await _receive_access_token(websocket)
         async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(_forward_events(websocket, resources, hub, access_token))
+            tasks.create_task(_forward_events(websocket, resources, access_token, is_own_scope))
             tasks.create_task(_wait_for_expiry(resources, access_token))
             # Only a read detects that the client has disconnected.
             while True:
@@ -57,12 +59,15 @@ async def _receive_access_token(websocket: WebSocket) -> str:
 
 
 async def _forward_events(
-    websocket: WebSocket, resources: Resources, hub: EventHub, access_token: str
+    websocket: WebSocket, resources: Resources, access_token: str, is_own_scope: bool
 ) -> None:
+    hub: EventHub = websocket.app.state.event_hub
     claims = _verify_token(resources, access_token)
     role = await _get_session_role(resources, claims)
     with hub.open_subscription(
-        org_id=claims.org_id, worker_id=claims.worker_id, is_admin=role in ADMIN_ROLES
+        org_id=claims.org_id,
+        worker_id=claims.worker_id,
+        include_admin_events=role in ADMIN_ROLES and not is_own_scope,
     ) as subscription:
         while True:
             event = await subscription.get_event()

@@ -61,11 +61,11 @@ class EventHub:
 
     @contextmanager
     def open_subscription(
-        self, *, org_id: UUID, worker_id: UUID, is_admin: bool
+        self, *, org_id: UUID, worker_id: UUID, include_admin_events: bool
     ) -> Iterator[Subscription]:
         subscription = Subscription()
         topics = [("organisation", org_id), ("worker", worker_id)]
-        if is_admin:
+        if include_admin_events:
             topics.append(("admin", org_id))
         for topic in topics:
             self._subscriptions[topic].add(subscription)

@@ -73,7 +73,7 @@ async def open_follow_up(
 
 
 async def close_obsolete_follow_ups(
-    context: ServiceContext, visit_id: UUID, causes: Sequence[FollowUpCause], note: str
+    context: ServiceContext, visit_id: UUID | None, causes: Sequence[FollowUpCause], note: str
 ) -> None:
     """Resolve the visit's open follow-ups for `causes`, with no resolver and no alert."""
     statement = select(FollowUp).where(

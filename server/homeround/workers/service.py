@@ -13,6 +13,8 @@ from homeround.core.context import RequestContext
 from homeround.core.dependencies import Resources
 from homeround.database.queries import acquire_advisory_lock, check_version, get_row, lock_row
 from homeround.events.service import publish_event
+from homeround.schedules.service import unassign_worker_from_schedules
+from homeround.visits.planning import unassign_worker_visits
 from homeround.workers.enums import Role
 from homeround.workers.errors import (
     LastAdministratorError,
@@ -98,7 +100,7 @@ async def update_worker(
     if request.active is not None and request.active != worker.active:
         changes["disabled_at"] = None if request.active else context.now
     if changes.get("disabled_at"):
-        await _release_account(context, worker)
+        await _revoke_access_and_assignments(context, worker)
     if request.email not in (None, worker.email):
         await delete_password_tokens(context, worker.id)
     if request.role not in (None, worker.role):
@@ -147,6 +149,8 @@ async def _check_administrator_remains(
         raise LastAdministratorError(f"Worker {worker.id} is the last administrator")
 
 
-async def _release_account(context: RequestContext, worker: Worker) -> None:
+async def _revoke_access_and_assignments(context: RequestContext, worker: Worker) -> None:
     await revoke_sessions(context, worker.id)
     await delete_password_tokens(context, worker.id)
+    await unassign_worker_from_schedules(context, worker.id)
+    await unassign_worker_visits(context, worker.id)

@@ -25,8 +25,8 @@ def align_clock_with_second_process(clock):
 async def open_socket(second_process_url):
     async with AsyncExitStack() as stack:
 
-        async def connect_and_send(first_message):
-            url = second_process_url.replace("http", "ws") + "/events"
+        async def connect_and_send(first_message, query=""):
+            url = second_process_url.replace("http", "ws") + f"/events{query}"
             socket = await stack.enter_async_context(connect(url, proxy=None))
             await socket.send(first_message)
             return socket
@@ -36,8 +36,9 @@ async def open_socket(second_process_url):
 
 @pytest.fixture
 def subscribe_client(open_socket):
-    async def open_authenticated_socket(client):
-        socket = await open_socket(json.dumps({"access_token": client.create_access_token()}))
+    async def open_authenticated_socket(client, query=""):
+        first_message = json.dumps({"access_token": client.create_access_token()})
+        socket = await open_socket(first_message, query)
         assert await receive_message(socket) == {"type": "resync"}
         return socket
 

@@ -60,6 +60,17 @@ async def test_change_reaches_only_its_own_organisations_office(
     assert (await receive_change(other_socket))["type"] == "organisation"
 
 
+async def test_own_scope_omits_the_events_of_other_workers(
+    subscribe_client, admin_client, worker_client, administrator
+):
+    socket = await subscribe_client(admin_client, "?scope=own")
+
+    await worker_client.patch("/me", json={"phone": "07700 900103"})
+    await send_general_alert(admin_client, administrator)
+
+    assert (await receive_change(socket))["type"] == "alert"
+
+
 async def test_event_of_a_rolled_back_transaction_is_not_sent(
     subscribe_client, resources, admin_client, worker_client, worker, visit
 ):
