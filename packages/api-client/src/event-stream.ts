@@ -1,11 +1,5 @@
 export type EntityType =
-  | "alert"
-  | "visit"
-  | "service_user"
-  | "follow_up"
-  | "worker"
-  | "organisation"
-  | "verification";
+  "alert" | "visit" | "service_user" | "follow_up" | "worker" | "organisation" | "verification";
 
 /** `resync` means that events may have been missed. It is the first event of every connection. */
 export type ServerEvent = { type: "resync" } | { type: EntityType; id: string };

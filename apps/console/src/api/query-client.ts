@@ -1,0 +1,23 @@
+import { type EntityType, isTransientError } from "@homeround/api-client";
+import { QueryClient } from "@tanstack/react-query";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    /** `refetchOn` lists the live event types that invalidate the query. */
+    queryMeta: { refetchOn?: EntityType[] };
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // The default network mode pauses requests while offline, which looks like endless loading.
+    defaultOptions: {
+      queries: {
+        networkMode: "always",
+        staleTime: 30_000,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+      },
+      mutations: { networkMode: "always" },
+    },
+  });
+}

@@ -1,0 +1,37 @@
+import type { Option } from "@/components/ui";
+import { groupBy } from "@/lib/group-by";
+import { formatCount } from "@/lib/text";
+
+import type { DailySchedule, ScheduleVisit } from "./queries";
+
+function isOverlapping(first: ScheduleVisit, second: ScheduleVisit): boolean {
+  return (
+    Date.parse(first.planned_start) < Date.parse(second.planned_end) &&
+    Date.parse(second.planned_start) < Date.parse(first.planned_end)
+  );
+}
+
+/** Lists who else could take `visits`: fewest overlaps first, and care workers before the office. */
+export function listCoverOptions(schedule: DailySchedule, visits: ScheduleVisit[]): Option[] {
+  const visitsByWorker = groupBy(
+    schedule.visits.filter(({ status }) => status !== "cancelled" && status !== "missed"),
+    (visit) => visit.worker_id,
+  );
+  return schedule.workers
+    .filter((worker) => worker.active && visits.every((visit) => visit.worker_id !== worker.id))
+    .map((worker) => {
+      const ownVisits = visitsByWorker.get(worker.id) ?? [];
+      const overlapCount = visits.filter((visit) =>
+        ownVisits.some((ownVisit) => isOverlapping(visit, ownVisit)),
+      ).length;
+      return { worker, overlapCount, roleRank: worker.role === "care_worker" ? 0 : 1 };
+    })
+    .sort(
+      (first, second) =>
+        first.overlapCount - second.overlapCount || first.roleRank - second.roleRank,
+    )
+    .map(({ worker, overlapCount }) => ({
+      value: worker.id,
+      label: `${worker.full_name} (${overlapCount === 0 ? "free" : formatCount(overlapCount, "overlap")})`,
+    }));
+}

@@ -1,0 +1,94 @@
+import { useQuery } from "@tanstack/react-query";
+import type { Control } from "react-hook-form";
+import { z } from "zod";
+
+import {
+  CheckboxField,
+  createLinesSchema,
+  createNumberSchema,
+  dateSchema,
+  FieldRow,
+  MAX_SHORT_TEXT_LENGTH,
+  SaveError,
+  SelectField,
+  TextAreaField,
+  TextField,
+  timeSchema,
+} from "@/components/form";
+import { createWorkerOptions, workersQuery } from "@/features/workers/queries";
+
+const MAX_TASK_COUNT = 50;
+
+export const visitSchema = z.object({
+  service_user: z.object({ id: z.string(), full_name: z.string() }, "Choose a service user"),
+  worker_id: z.string().transform((workerId) => workerId || null),
+  date: dateSchema,
+  start_time: timeSchema,
+  duration_min: createNumberSchema("Enter 1 to 1440", { min: 1, max: 1440 }),
+  task_titles: createLinesSchema(MAX_SHORT_TEXT_LENGTH).refine(
+    (titles) => titles.length <= MAX_TASK_COUNT,
+    `Use ${MAX_TASK_COUNT} tasks or fewer`,
+  ),
+  is_primary_medication_visit: z.boolean(),
+});
+
+export type VisitFormValues = z.input<typeof visitSchema>;
+export type VisitValues = z.output<typeof visitSchema>;
+
+export function createPlannedWindow(plannedStart: string, durationMinutes: number) {
+  const plannedEnd = new Date(Date.parse(plannedStart) + durationMinutes * 60_000);
+  return { planned_start: plannedStart, planned_end: plannedEnd.toISOString() };
+}
+
+interface VisitFieldsProps {
+  control: Control<VisitFormValues, unknown, unknown>;
+  /** A started visit cannot be moved or reassigned. */
+  isStarted?: boolean;
+}
+
+export function VisitFields({ control, isStarted }: VisitFieldsProps) {
+  const { data: workers, error } = useQuery(workersQuery);
+  const workerOptions = createWorkerOptions(workers?.filter((worker) => worker.active) ?? []);
+  return (
+    <>
+      <FieldRow>
+        <TextField control={control} name="date" label="Date" type="date" disabled={isStarted} />
+        <TextField
+          control={control}
+          name="start_time"
+          label="Start time"
+          type="time"
+          disabled={isStarted}
+        />
+        <TextField
+          control={control}
+          name="duration_min"
+          label="Length in minutes"
+          inputMode="numeric"
+          disabled={isStarted}
+        />
+      </FieldRow>
+      <SelectField
+        control={control}
+        name="worker_id"
+        label="Worker"
+        emptyLabel={workers ? "Unassigned" : "Loading…"}
+        options={workerOptions}
+        disabled={isStarted || !workers}
+      />
+      {!workers && <SaveError error={error} />}
+      <TextAreaField
+        control={control}
+        name="task_titles"
+        label="Tasks"
+        hint="One on each line."
+        isOptional
+      />
+      <CheckboxField
+        control={control}
+        name="is_primary_medication_visit"
+        label="This worker gives the medicines on a double-up"
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { lazy } from "react";
+import { Outlet, type RouteObject } from "react-router";
+
+import { DeniedState, NotFoundState, Page } from "@/components/page";
+import { useIsAdministrator } from "@/session/current-worker";
+import { SessionGate } from "@/session/SessionGate";
+import { RouteError } from "@/shell/RouteError";
+import { Shell } from "@/shell/Shell";
+
+function AdministratorOutlet() {
+  if (useIsAdministrator()) return <Outlet />;
+  return (
+    <Page title="Administrators only">
+      <DeniedState />
+    </Page>
+  );
+}
+
+const officeRoutes: RouteObject[] = [
+  { index: true, Component: lazy(() => import("@/features/daily-schedule/DailySchedulePage")) },
+  { path: "needs-attention", Component: lazy(() => import("@/features/follow-ups/FollowUpsPage")) },
+  {
+    path: "late-entries",
+    Component: lazy(() => import("@/features/late-entries/LateEntriesPage")),
+  },
+  { path: "workers", Component: lazy(() => import("@/features/workers/WorkersPage")) },
+];
+
+const administratorRoutes: RouteObject[] = [
+  { path: "settings", Component: lazy(() => import("@/features/settings/SettingsPage")) },
+];
+
+export const routes: RouteObject[] = [
+  {
+    element: (
+      <SessionGate>
+        <Shell />
+      </SessionGate>
+    ),
+    ErrorBoundary: RouteError,
+    children: [
+      {
+        ErrorBoundary: RouteError,
+        children: [
+          ...officeRoutes,
+          { Component: AdministratorOutlet, children: administratorRoutes },
+          {
+            path: "*",
+            element: (
+              <Page title="Page not found">
+                <NotFoundState />
+              </Page>
+            ),
+          },
+        ],
+      },
+    ],
+  },
+];

@@ -1,0 +1,17 @@
+import { Bell, Calendar, Edit3, type Icon, Settings, UserCheck } from "react-feather";
+
+export interface NavigationItem {
+  path: string;
+  label: string;
+  icon: Icon;
+  isAdministratorOnly?: boolean;
+  hasFollowUpCount?: boolean;
+}
+
+export const NAVIGATION_ITEMS: NavigationItem[] = [
+  { path: "/", label: "Day board", icon: Calendar },
+  { path: "/needs-attention", label: "Needs attention", icon: Bell, hasFollowUpCount: true },
+  { path: "/workers", label: "Workers", icon: UserCheck },
+  { path: "/late-entries", label: "Late entries", icon: Edit3 },
+  { path: "/settings", label: "Settings", icon: Settings, isAdministratorOnly: true },
+];
