@@ -62,6 +62,7 @@ export function createFakePhotoCamera({ fetchPhoto }: FakePhotoCameraOptions) {
     store,
     Viewfinder,
     showScene: (scene: CameraScene): void => store.setState({ scene }),
+    setFailure: (failure: FakePhotoCameraState["failure"]): void => store.setState({ failure }),
     async compressPhoto({ uri }: CapturedPhoto): Promise<Uint8Array> {
       if (!fetchPhoto) return new TextEncoder().encode(uri);
       return new Uint8Array(await (await fetchPhoto(uri)).arrayBuffer());

@@ -1,5 +1,6 @@
 /** The photos of one pack check, from the before photo until the server has both. */
 import type { Schemas } from "@homeround/api-client";
+import { fromByteArray } from "base64-js";
 
 import { HOUR_MS } from "./administrations";
 
@@ -16,6 +17,8 @@ export interface DoseReference {
 export interface PhotoSubject extends DoseReference {
   /** Names the medication and the service user where the visit is not cached. */
   label: string;
+  /** Known once the dose is recorded. */
+  administrationId?: string;
 }
 
 interface PhotoSetFields extends PhotoSubject {
@@ -45,11 +48,18 @@ const RETENTION_MS: Record<PhotoSet["status"], number> = {
   queued: Infinity,
 };
 
+/** A data URI keeps a decrypted photo out of the file system and the image cache on disk. */
+export function createJpegUri(jpeg: Uint8Array): string {
+  return `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
+}
+
 export function isExpired(photoSet: PhotoSet, currentTime: Date): boolean {
   return currentTime.getTime() - photoSet.createdAtMs > RETENTION_MS[photoSet.status];
 }
 
-export function isUnsent(photoSet: PhotoSet): boolean {
+export function isUnsent(
+  photoSet: PhotoSet,
+): photoSet is PhotoSubmission & { status: "queued" | "failed" } {
   return photoSet.status === "queued" || photoSet.status === "failed";
 }
 
@@ -69,7 +79,7 @@ export function findDraft(
 /** `photoSets` is oldest first. */
 export function findLatestSubmission(
   photoSets: readonly PhotoSet[],
-  administrationId: string | undefined,
+  administrationId: string,
 ): PhotoSubmission | undefined {
   return photoSets
     .filter((photoSet) => photoSet.status !== "draft")

@@ -1,0 +1,20 @@
+import { QueryStatus } from "@/components/common/QueryBoundary";
+import { useVisit } from "@/hooks/useVisits";
+import type { PackCheckTarget } from "@/lib/pack-check";
+
+import { PackCheckFlow, PackCheckUnavailable } from "./PackCheckFlow";
+import { PackCheckFrame } from "./PackCheckFrame";
+
+export function VerifyPackScreen({ target }: { target: PackCheckTarget }) {
+  const query = useVisit(target.visitId);
+  if (query.status !== "content") {
+    return (
+      <PackCheckFrame>
+        <QueryStatus query={query} />
+      </PackCheckFrame>
+    );
+  }
+  const medication = query.data.medications.find(({ id }) => id === target.medicationId);
+  if (!medication) return <PackCheckUnavailable />;
+  return <PackCheckFlow visit={query.data} medication={medication} target={target} />;
+}

@@ -1,0 +1,120 @@
+import { findDraft, type Verification } from "@/lib/pack-photos";
+
+import { createApiError, defineFailingRoute, defineRoute } from "../../dev/in-memory-api";
+import { createVerificationRoutes } from "../../dev/in-memory-api/handlers/verifications";
+import {
+  countRequests,
+  createSignedInDevice,
+  flushPromises,
+  HOUR_MS,
+  listSentNotes,
+  MINUTE_MS,
+} from "../support/data-layer";
+
+const BEFORE_JPEG = new TextEncoder().encode("before photo");
+const AFTER_JPEG = new TextEncoder().encode("after photo");
+
+async function createDeviceWithDraft() {
+  const context = await createSignedInDevice();
+  const { api, device, visit } = context;
+  const verifications: Verification[] = [];
+  api.addRoutes(...createVerificationRoutes(verifications));
+  const { medication_id, due_at } = visit.doses[0]!;
+  const subject = { visitId: visit.id, medicationId: medication_id, dueAt: due_at, label: "Dose" };
+  const listPhotoSets = () => device.scope.photoQueue.store.getState().photoSets;
+  await device.scope.photoQueue.saveBeforePhoto(subject, BEFORE_JPEG);
+  const draft = findDraft(listPhotoSets(), subject)!;
+
+  async function submitPhotos() {
+    const body = { visit_id: visit.id, medication_id, due_at, outcome: "given" as const };
+    const action = await context.enqueueAction({ type: "administration", label: "Dose", body });
+    await device.scope.photoQueue.enqueueAfterPhoto(draft, action!.id, AFTER_JPEG);
+    await device.scope.processor.run();
+    await flushPromises();
+  }
+
+  const listFileNames = () => device.adapters.fileStore.listFileNames();
+  return { ...context, draft, verifications, listPhotoSets, listFileNames, submitPhotos };
+}
+
+it("stores a photo encrypted", async () => {
+  const { device, listFileNames } = await createDeviceWithDraft();
+  const content = await device.adapters.fileStore.readFile((await listFileNames())[0]!);
+  expect(String.fromCharCode(...content)).not.toContain("before photo");
+});
+
+it("keeps the before photo across a restart", async () => {
+  const { device, draft, restartApp } = await createDeviceWithDraft();
+  await restartApp();
+  expect([...(await device.scope.photoQueue.loadPhoto(draft.id, "before"))]).toEqual([
+    ...BEFORE_JPEG,
+  ]);
+});
+
+it("uploads queued photos after a restart and then deletes them", async () => {
+  const context = await createDeviceWithDraft();
+  await context.setAirplaneMode(true);
+  await context.submitPhotos();
+  await context.restartApp();
+  expect(await context.listFileNames()).toHaveLength(2);
+
+  await context.setAirplaneMode(false);
+  expect(context.verifications).toMatchObject([{ id: context.draft.id }]);
+  expect(await context.listFileNames()).toEqual([]);
+});
+
+it("waits for the administration", async () => {
+  const { api, submitPhotos } = await createDeviceWithDraft();
+  api.addRoutes(defineFailingRoute("post", "/administrations"));
+  await submitPhotos();
+  expect(countRequests(api, "/verifications")).toBe(0);
+});
+
+it("does not delay actions during a stalled upload", async () => {
+  const { api, visit, enqueueAction, submitPhotos } = await createDeviceWithDraft();
+  api.addRoutes(defineRoute("post", "/verifications", () => new Promise(() => {})));
+  await submitPhotos();
+  await enqueueAction({ type: "note", body: { visit_id: visit.id, body: "Ate well." } });
+  expect(listSentNotes(api)).toEqual(["Ate well."]);
+});
+
+it("retries after a server error", async () => {
+  const { api, verifications, advanceTime, submitPhotos } = await createDeviceWithDraft();
+  const removeRoute = api.addRoutes(defineFailingRoute("post", "/verifications"));
+  await submitPhotos();
+  removeRoute();
+  await advanceTime(MINUTE_MS);
+  expect(verifications).toHaveLength(1);
+});
+
+it("keeps refused photos and sends them again only on the next launch", async () => {
+  const { api, verifications, advanceTime, restartApp, submitPhotos } =
+    await createDeviceWithDraft();
+  const removeRoute = api.addRoutes(
+    defineFailingRoute("post", "/verifications", createApiError(404, "not_found")),
+  );
+  await submitPhotos();
+  removeRoute();
+  await advanceTime(MINUTE_MS);
+  expect(verifications).toHaveLength(0);
+
+  await restartApp();
+  expect(verifications).toHaveLength(1);
+});
+
+it("keeps only the before photo when the queue entry cannot be stored", async () => {
+  const { device, draft, listFileNames, listPhotoSets } = await createDeviceWithDraft();
+  device.adapters.keyValueStore.setWritesFailing(true);
+  await expect(
+    device.scope.photoQueue.enqueueAfterPhoto(draft, "id", AFTER_JPEG),
+  ).rejects.toThrow();
+  expect(listPhotoSets()).toEqual([draft]);
+  expect(await listFileNames()).toHaveLength(1);
+});
+
+it("deletes a before photo that was abandoned for a day", async () => {
+  const { advanceTime, listFileNames, signIn } = await createDeviceWithDraft();
+  await advanceTime(25 * HOUR_MS);
+  await signIn();
+  expect(await listFileNames()).toEqual([]);
+});
