@@ -74,14 +74,17 @@ def _build_scheduled_rows(
     for local_date in dates:
         for due_at, dose_time in map_dose_times(medication, local_date, zone).items():
             key = (medication.id, due_at)
+            dose = doses.get(key)
             is_absent = is_prescribed_at(medication, due_at) and history.is_absent_at(due_at)
-            cells[dose_time, local_date] = _build_cell(
+            cell = cells[dose_time, local_date] = _build_cell(
                 local_date,
                 due_at,
                 administrations_by_dose.get(key, []),
                 find_reported_given(history, key),
-                _get_unrecorded_status(doses.get(key), is_absent),
+                _get_unrecorded_status(dose, is_absent),
             )
+            if dose is not None and dose.visits:
+                cell.visit_id = dose.visits[0].id
     return [
         _build_row(
             medication,
