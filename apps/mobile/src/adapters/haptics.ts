@@ -1,0 +1,5 @@
+export interface HapticsAdapter {
+  /** Confirms that a record was saved. */
+  playConfirmation(): void;
+  playWarning(): void;
+}

@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+
+import { DraftReasonSheet } from "@/components/common/DraftReasonSheet";
+import { Button, Card, IconTile, Text } from "@/components/ui";
+import { useRecordAction } from "@/hooks/useRecordAction";
+import { useTimeFormatter } from "@/hooks/useTimeFormatter";
+import type { Task, Visit } from "@/lib/records";
+
+const NOT_DONE_REASONS = ["declined", "alreadyDone", "notNeeded", "noTime"] as const;
+
+function TaskOutcome({ task, onUndo }: { task: Task; onUndo?: () => void }) {
+  const { t } = useTranslation();
+  const { formatShortTime } = useTimeFormatter();
+  const isDone = task.status === "done";
+  const details = [
+    t(isDone ? "tasks.done" : "tasks.notDone"),
+    task.completed_at && formatShortTime(task.completed_at),
+    task.is_queued && t("visits.queued"),
+    task.late_entry && t("visits.lateEntry", { name: task.late_entry.entered_by_name }),
+  ];
+  return (
+    <Animated.View entering={FadeIn.duration(200)}>
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+        <IconTile icon={isDone ? "check" : "x"} tone={isDone ? "success" : "warning"} />
+        <View accessible className="shrink grow basis-32 gap-0.5">
+          <Text variant="subheading">{task.title}</Text>
+          <Text variant="caption" color="muted">
+            {details.filter(Boolean).join(" · ")}
+          </Text>
+          {!!task.reason && <Text variant="caption">{task.reason}</Text>}
+        </View>
+        {onUndo && (
+          <Button
+            label={t("tasks.undo")}
+            accessibilityLabel={`${t("tasks.undo")}: ${task.title}`}
+            variant="link"
+            size="compact"
+            onPress={onUndo}
+          />
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+export function TaskCard({ visit, task }: { visit: Visit; task: Task }) {
+  const { t } = useTranslation();
+  const recordAction = useRecordAction();
+  const [isReasonOpen, setIsReasonOpen] = useState(false);
+  const isEditable = visit.status === "in_progress";
+
+  function recordStatus(status: Task["status"], reason?: string): Promise<boolean> {
+    const body = { status, reason };
+    return recordAction(visit, { type: "task", taskId: task.id, label: task.title, body });
+  }
+
+  if (task.status !== "open") {
+    return (
+      <Card>
+        <TaskOutcome task={task} onUndo={isEditable ? () => recordStatus("open") : undefined} />
+      </Card>
+    );
+  }
+  return (
+    <Card className="gap-3">
+      <Text variant="subheading">{task.title}</Text>
+      {isEditable && (
+        <View className="flex-row gap-2">
+          <Button
+            label={t("tasks.done")}
+            accessibilityLabel={`${t("tasks.done")}: ${task.title}`}
+            className="flex-1"
+            onPress={() => recordStatus("done")}
+          />
+          <Button
+            label={t("tasks.notDone")}
+            accessibilityLabel={`${t("tasks.notDone")}: ${task.title}`}
+            variant="neutral"
+            className="flex-1"
+            onPress={() => setIsReasonOpen(true)}
+          />
+        </View>
+      )}
+      {isEditable && isReasonOpen && (
+        <DraftReasonSheet
+          draftKey={`task:${task.id}`}
+          title={t("tasks.notDone")}
+          subtitle={task.title}
+          choices={NOT_DONE_REASONS.map((key) => t(`tasks.reasons.${key}`))}
+          onSave={(reason) => recordStatus("not_done", reason)}
+          onClose={() => setIsReasonOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

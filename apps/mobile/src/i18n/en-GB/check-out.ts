@@ -1,0 +1,25 @@
+export const checkOut = {
+  title: "Check out",
+  goTo: { medications: "Go to medications", tasks: "Go to tasks" },
+  blocked: {
+    title: "You can't check out yet.",
+    message: "Record each of these first, even if it wasn't done.",
+    count_one: "1 thing still to record",
+    count_other: "{{count}} things still to record",
+    dose: "Medicine · due {{time}}",
+    task: "Task",
+  },
+  review: {
+    title: "Ready to leave?",
+    description: "Tasks can't be changed after you check out.",
+    duration: "Time at this visit",
+    underOneMinute: "Under a minute",
+    medications: "{{doneCount}} of {{totalCount}} given",
+    tasks: "{{doneCount}} of {{totalCount}} done",
+    noteCount_zero: "No notes",
+    noteCount_one: "1 note",
+    noteCount_other: "{{count}} notes",
+    confirm: "Confirm check-out",
+    cancel: "Not yet",
+  },
+} as const;

@@ -1,0 +1,22 @@
+export const notes = {
+  add: "Add a note",
+  continue: "Finish your note",
+  unsaved: "You started a note and haven't saved it.",
+  newNote: "New note",
+  bodyLabel: "Note",
+  bodyPlaceholder: "How were they? What should the team know?",
+  bodyRequired: "Write your note first.",
+  length: "{{length}} of {{maxLength}} characters",
+  markConcern: "Mark as a concern",
+  concernDescription: "Tells your coordinator",
+  urgentAdvice: "If it's urgent, call the office as well. In an emergency, call 999.",
+  save: "Save note",
+  you: "You",
+  concern: "Concern",
+  sent: "Sent {{time}}",
+  empty: {
+    title: "No notes yet",
+    message: "The office and the next care worker will read what you write.",
+    checkInFirst: "Check in to add a note.",
+  },
+} as const;

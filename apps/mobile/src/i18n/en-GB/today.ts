@@ -1,0 +1,28 @@
+export const today = {
+  greeting: {
+    morning: "Good morning, {{name}}",
+    afternoon: "Good afternoon, {{name}}",
+    evening: "Good evening, {{name}}",
+  },
+  days: { today: "Today", tomorrow: "Tomorrow", yesterday: "Yesterday" },
+  chooseDate: "Choose a date",
+  weekDays: "Days of the week",
+  backToToday: "Back to today",
+  yourVisits: "Your visits",
+  progress: "{{completedCount}} of {{totalCount}} done",
+  progressLabel: "Visits done",
+  now: "Now · {{times}}",
+  next: "Next · {{times}}",
+  from: "From {{date}}",
+  taskCount_zero: "No tasks",
+  taskCount_one: "1 task",
+  taskCount_other: "{{count}} tasks",
+  doseCount_zero: "No medicines due",
+  doseCount_one: "1 medicine",
+  doseCount_other: "{{count}} medicines",
+  withColleagues: "With {{names}}",
+  empty: {
+    title: "No visits scheduled",
+    message: "Pull down to check for new visits. If you expected some, call your coordinator.",
+  },
+} as const;
