@@ -19,8 +19,14 @@ export function isEffective(administration: Administration): boolean {
   return !administration.is_superseded && !administration.is_voided;
 }
 
-export function sortByOccurrence<Row extends { occurred_at: string }>(rows: readonly Row[]): Row[] {
-  return [...rows].sort((a, b) => Date.parse(a.occurred_at) - Date.parse(b.occurred_at));
+/** Oldest first. Ties are broken as on the server, so that both find the same conflicts. */
+export function sortByOccurrence(rows: readonly Administration[]): Administration[] {
+  return [...rows].sort(
+    (a, b) =>
+      Date.parse(a.occurred_at) - Date.parse(b.occurred_at) ||
+      Date.parse(a.recorded_at) - Date.parse(b.recorded_at) ||
+      a.id.localeCompare(b.id),
+  );
 }
 
 /** Returns the latest Given, or else the latest outcome. `effectiveRows` is oldest first. */

@@ -44,7 +44,7 @@ function buildAdministration(action: AdministrationAction, author: Author): Admi
     unit_count: body.unit_count ?? null,
     device_at: action.deviceAt,
     occurred_at: action.originalOccurredAt ?? action.occurredAt,
-    recorded_at: action.occurredAt,
+    recorded_at: action.acknowledgedAt ?? action.occurredAt,
     recorded_by: author.id,
     recorded_by_name: author.full_name,
     superseded_administration_id: body.superseded_administration_id ?? null,

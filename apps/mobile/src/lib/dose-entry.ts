@@ -5,7 +5,6 @@ import {
   HOUR_MS,
   isGiven,
   isStopped,
-  sortByOccurrence,
   type Administration,
   type Dose,
   type GivenDose,
@@ -73,7 +72,7 @@ function findLatestGiven(
   const givens = visit.recent_givens.filter(
     (given) => given.lineage_id === medication.lineage_id && given.is_reported === isReported,
   );
-  return sortByOccurrence(givens).at(-1);
+  return givens.sort((a, b) => Date.parse(a.occurred_at) - Date.parse(b.occurred_at)).at(-1);
 }
 
 export function findLastGivenAt(visit: Visit, medication: Medication): string | null {
