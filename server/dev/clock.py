@@ -18,13 +18,10 @@ class FakeClock:
 
 
 class OffsetClock:
-    """A clock that runs in real time from the instant that it was last set to."""
+    """A clock that runs in real time, `offset` ahead of the system's."""
 
-    def __init__(self) -> None:
-        self._offset = timedelta()
+    def __init__(self, offset: timedelta) -> None:
+        self.offset = offset
 
     def get_time(self) -> datetime:
-        return datetime.now(UTC) + self._offset
-
-    def set_time(self, now: datetime) -> None:
-        self._offset = now - datetime.now(UTC)
+        return datetime.now(UTC) + self.offset

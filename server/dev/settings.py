@@ -14,7 +14,7 @@ MEDIA_DIRECTORY = Path(__file__).parents[1] / ".media"
 
 
 def build_development_settings(
-    database_url: str, public_url: str, media_directory: Path = MEDIA_DIRECTORY
+    database_url: str, public_url: str | None, media_directory: Path = MEDIA_DIRECTORY
 ) -> Settings:
     return Settings(
         database_url=database_url,

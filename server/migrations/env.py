@@ -9,8 +9,13 @@ from homeround.database.metadata import load_metadata
 from homeround.database.session import build_engine_url
 
 
+def is_modelled_name(name: str | None, _kind: str, _parent_names: object) -> bool:
+    """Exclude the job broker's tables, which have no models, from autogeneration."""
+    return not str(name).startswith("kombu_")
+
+
 def run_migrations(connection: Connection) -> None:
-    context.configure(connection=connection, target_metadata=load_metadata())
+    context.configure(connection, target_metadata=load_metadata(), include_name=is_modelled_name)
     with context.begin_transaction():
         context.run_migrations()
 

@@ -62,5 +62,3 @@ def upgrade() -> None:
     op.execute(CREATE_ROLE.format(role="homeround_request"))
     op.execute(CREATE_ROLE.format(role="homeround_job"))
     op.execute(CREATE_FUNCTIONS)
-    op.execute("GRANT SELECT ON periodic_job_run TO homeround_request")
-    op.execute("GRANT SELECT, INSERT, UPDATE ON periodic_job_run TO homeround_job")
