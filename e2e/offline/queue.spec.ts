@@ -4,22 +4,19 @@ import { expect } from "@playwright/test";
 import {
   buildCheckInInput,
   buildFullVisitInputs,
-  buildGivenInput,
   buildNoteInput,
 } from "../../apps/mobile/dev/action-inputs";
 import { createPendingPromise } from "../../apps/mobile/dev/simulated-device";
 import { findTextViolation } from "../../apps/mobile/src/lib/field-limits";
 import type { Visit } from "../../apps/mobile/src/lib/records";
 import type { TestWorker } from "../support/admin-api";
+import { reconnectDevice, signIn, test as base } from "./device-fixtures";
 import {
   disableWorker,
   getVisitRecord,
   listActionEvents,
   listRejectedActions,
-  reconnectDevice,
-  signIn,
-  test as base,
-} from "./device-fixtures";
+} from "./admin-requests";
 
 const HOUR_MS = 3_600_000;
 

@@ -1,7 +1,8 @@
 import { addDays } from "@homeround/formatting";
 import { expect } from "@playwright/test";
 
-import { listRejectedActions, test } from "../offline/device-fixtures";
+import { test } from "../offline/device-fixtures";
+import { listRejectedActions } from "../offline/admin-requests";
 import { countDiscrepancies } from "./discrepancies";
 import { createRandomGenerator } from "./random";
 import { createRota } from "./rota";

@@ -13,21 +13,22 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: jest.fn(),
 }));
 
+type MockNativeObject = { content: Uint8Array };
+
 // expo-crypto's own mock does nothing. This one has its documented signatures, and like the
 // Android module it accepts only bytes.
 jest.mock("expo-crypto", () => {
   const { fakeCipher } = jest.requireActual("../../dev/fakes/cipher");
-  type Wrapper = { content: Uint8Array };
   return {
     AESEncryptionKey: {
       generate: async () => ({ bytes: fakeCipher.generateKey }),
       import: async (content: Uint8Array) => ({ content }),
     },
     AESSealedData: { fromCombined: (content: Uint8Array) => ({ content }) },
-    aesEncryptAsync: async (plaintext: Uint8Array, key: Wrapper) => ({
+    aesEncryptAsync: async (plaintext: Uint8Array, key: MockNativeObject) => ({
       combined: () => fakeCipher.encrypt(key.content, plaintext),
     }),
-    aesDecryptAsync: (sealedData: Wrapper, key: Wrapper) =>
+    aesDecryptAsync: (sealedData: MockNativeObject, key: MockNativeObject) =>
       fakeCipher.decrypt(key.content, sealedData.content),
   };
 });

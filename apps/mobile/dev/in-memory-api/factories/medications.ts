@@ -122,6 +122,7 @@ export function buildMarRow(
       status: doseTime ? "due" : "not_due",
       outcome_code: null,
       is_derived: false,
+      visit_id: null,
       due_at: doseTime && convertToInstant(date, doseTime, "Europe/London"),
       has_conflict: false,
       reported_given: null,
