@@ -37,6 +37,7 @@ export default defineConfig({
   projects: [
     { name: "tests", testIgnore: "screenshots/**" },
     { name: "screenshots", testDir: "screenshots", timeout: 600_000 },
+    { name: "benchmarks", testDir: "benchmarks", testMatch: "*.benchmark.ts", timeout: 900_000 },
   ],
   webServer: runningPreviewUrl
     ? undefined
