@@ -72,6 +72,41 @@ test("MAR chart", async ({ admin, phone, page }) => {
   await capturePhoneScreen(page, "mar-offline-uncached");
 });
 
+test("MAR chart with 60 rows", async ({ admin, phone, page }) => {
+  const worker = await admin.createWorker();
+  const { id: service_user_id } = await admin.createServiceUser({ full_name: LONG_NAME });
+  const times = ["06:00", "09:15", "12:00", "15:00", "18:00", "22:00"];
+  for (const name of [
+    "Baclofen",
+    "Co-beneldopa",
+    "Co-careldopa",
+    "Domperidone",
+    "Entacapone",
+    "Gabapentin",
+    "Hydroxycarbamide",
+    "Midodrine",
+    "Pyridostigmine",
+    "Ropinirole",
+  ]) {
+    await admin.createMedication({ service_user_id, name, times, start_date: "2027-01-01" });
+  }
+  await admin.createVisit({ service_user_id, worker_id: worker.id });
+  await phone.signIn(worker);
+  await page.goto(`/service-users/${service_user_id}/mar`);
+  await phone.getButton(/^Baclofen 5 mg, 09:15, Friday 15 January/).hover();
+
+  const lastCell = page.getByLabel("Ropinirole 5 mg, 22:00, Sunday 31 January");
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await page.mouse.wheel(2000, 0);
+    await expect(lastCell).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 60_000 });
+
+  await expect(phone.getText("Ropinirole 5 mg").last()).toBeInViewport();
+  await expect(phone.getText("31")).toBeInViewport();
+  await capturePhoneScreen(page, "mar-long");
+});
+
 test("Directory, profile and MAR chart without content", async ({ admin, phone, page, server }) => {
   const profilePath = `/service-users/${randomUUID()}`;
   const apiPattern = `${server.url}/service-users{,/**}`;

@@ -13,8 +13,12 @@ import { PinnedCell } from "./PinnedCell";
 
 /** Equals the `w-touch` class of the cells. */
 const DAY_WIDTH = 48;
-const MIN_PINNED_WIDTH = 124;
+const MIN_PINNED_WIDTH = 116;
+/** The visible edge of the next day, which shows that the grid scrolls. */
+const NEXT_DAY_EDGE_WIDTH = 14;
 const MIN_VISIBLE_DAY_COUNT = 2;
+/** The gutters and the card borders on both sides. */
+const CARD_INSET = 42;
 
 function DayHeader({ date, isToday }: { date: string; isToday: boolean }) {
   const day = parseISO(date);
@@ -48,12 +52,14 @@ function ScrollingGrid({ mar, today, onSelectCell, width }: MarGridProps & { wid
   const [scrollX] = useState(() => new Animated.Value(0));
   const dates = mar.rows[0]?.cells.map((cell) => cell.date) ?? [];
 
+  const usableWidth = width - NEXT_DAY_EDGE_WIDTH;
   // The pinned column takes the width that a whole number of days leaves.
   const fittingDayCount = Math.floor(
-    (width - MIN_PINNED_WIDTH * Math.min(fontScale, 1.5)) / DAY_WIDTH,
+    (usableWidth - MIN_PINNED_WIDTH * Math.min(fontScale, 1.5)) / DAY_WIDTH,
   );
   const visibleDayCount = Math.min(dates.length, Math.max(MIN_VISIBLE_DAY_COUNT, fittingDayCount));
-  const pinnedWidth = width - visibleDayCount * DAY_WIDTH;
+  const pinnedWidth = Math.max(0, usableWidth - visibleDayCount * DAY_WIDTH);
+  const contentWidth = pinnedWidth + dates.length * DAY_WIDTH;
   const column = useMemo(() => ({ width: pinnedWidth, scrollX }), [pinnedWidth, scrollX]);
   const handleScroll = useMemo(
     () =>
@@ -66,7 +72,8 @@ function ScrollingGrid({ mar, today, onSelectCell, width }: MarGridProps & { wid
   function scrollToToday() {
     if (hasScrolledToToday.current) return;
     hasScrolledToToday.current = true;
-    const x = Math.max(0, dates.indexOf(today) + 1 - visibleDayCount) * DAY_WIDTH;
+    const todayOffset = (dates.indexOf(today) + 1 - visibleDayCount) * DAY_WIDTH;
+    const x = Math.max(0, Math.min(todayOffset, contentWidth - width));
     scrollX.setValue(x);
     scrollViewRef.current?.scrollTo({ x, animated: false });
   }
@@ -75,6 +82,7 @@ function ScrollingGrid({ mar, today, onSelectCell, width }: MarGridProps & { wid
     <Animated.ScrollView
       ref={scrollViewRef}
       horizontal
+      style={{ flexGrow: 0 }}
       bounces={false}
       overScrollMode="never"
       snapToInterval={DAY_WIDTH}
@@ -83,7 +91,7 @@ function ScrollingGrid({ mar, today, onSelectCell, width }: MarGridProps & { wid
       onScroll={handleScroll}
       onContentSizeChange={scrollToToday}
     >
-      <View style={{ width: pinnedWidth + dates.length * DAY_WIDTH }}>
+      <View style={{ width: contentWidth }}>
         <View aria-hidden className="flex-row border-b border-border">
           <PinnedCell column={column} />
           {dates.map((date) => (
@@ -91,6 +99,7 @@ function ScrollingGrid({ mar, today, onSelectCell, width }: MarGridProps & { wid
           ))}
         </View>
         <FlatList
+          style={{ flexGrow: 0 }}
           data={mar.rows}
           keyExtractor={getRowKey}
           renderItem={({ item }) => (
@@ -116,10 +125,14 @@ function ScrollingGrid({ mar, today, onSelectCell, width }: MarGridProps & { wid
 }
 
 export function MarGrid(props: MarGridProps) {
-  const [width, setWidth] = useState(0);
+  // The estimate is exact on a phone, which avoids mounting the grid twice.
+  const [width, setWidth] = useState(Math.round(useWindowDimensions().width) - CARD_INSET);
   return (
     <Card variant="unpadded" className="shrink">
-      <View className="shrink" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        className="shrink"
+        onLayout={(event) => setWidth(Math.round(event.nativeEvent.layout.width))}
+      >
         <ScrollingGrid key={width} {...props} width={width} />
       </View>
     </Card>

@@ -4,7 +4,11 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { describeFrequency, joinDetails } from "@/components/medications/medication-text";
+import {
+  describeFrequency,
+  joinDetails,
+  preventUnitBreaks,
+} from "@/components/medications/medication-text";
 import { Text } from "@/components/ui";
 import { useOrganisation } from "@/hooks/useCurrentWorker";
 import { getCellKind, getRowKey, listCellMarks, type MarCell, type MarRow } from "@/lib/mar-cells";
@@ -71,7 +75,7 @@ export const MarGridRow = memo(function MarGridRow({
     <View className="min-h-control flex-row">
       <PinnedCell column={column}>
         <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.5}>
-          {name}
+          {preventUnitBreaks(name)}
         </Text>
         <Text variant="micro" color="muted" maxFontSizeMultiplier={1.5}>
           {joinDetails(row.dose, timing)}

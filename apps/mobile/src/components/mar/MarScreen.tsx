@@ -1,7 +1,7 @@
 import { addMonths, formatMediumDate, formatMonth } from "@homeround/formatting";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { QueryStatus } from "@/components/common/QueryBoundary";
 import { AllergyNotice } from "@/components/service-users/AllergyNotice";
@@ -32,7 +32,7 @@ const MIN_HEIGHT_FOR_INLINE_LEGEND = 760;
 function MonthPicker({ month, onChange }: { month: string; onChange: (month: string) => void }) {
   const { t } = useTranslation();
   return (
-    <Card variant="unpadded" className="flex-row items-center">
+    <Card variant="unpadded" className="flex-1 flex-row items-center">
       <IconButton
         variant="plain"
         icon="chevron-left"
@@ -102,24 +102,27 @@ export function MarScreen({ serviceUserId }: { serviceUserId: string }) {
           : serviceUser?.full_name
       }
       onBack={navigateBack}
-      trailing={
-        hasRows &&
-        !isLegendInline && (
-          <IconButton
-            icon="help-circle"
-            accessibilityLabel={t("mar.legend")}
-            onPress={() => setIsLegendOpen(true)}
-          />
-        )
+      toolbar={
+        <View className="flex-row items-center gap-2">
+          <MonthPicker month={month} onChange={changeMonth} />
+          {hasRows && !isLegendInline && (
+            <IconButton
+              icon="help-circle"
+              accessibilityLabel={t("mar.legend")}
+              onPress={() => setIsLegendOpen(true)}
+            />
+          )}
+        </View>
       }
-      toolbar={<MonthPicker month={month} onChange={changeMonth} />}
       isScrollable={!hasRows}
     >
       {hasRows ? (
         <View className="flex-1 px-gutter">
           <View className="flex-1 gap-3">
             <QueryStatus query={query} />
-            <AllergyNotice allergies={mar.service_user.allergies} />
+            <ScrollView style={{ flexGrow: 0, flexShrink: 0, maxHeight: "30%" }}>
+              <AllergyNotice allergies={mar.service_user.allergies} />
+            </ScrollView>
             <MarGrid key={month} mar={mar} today={today} onSelectCell={setSelectedCell} />
             {isLegendInline && (
               <Card variant="unpadded" className="p-3">

@@ -11,9 +11,14 @@ export interface PinnedColumn {
 export function PinnedCell({ column, children }: { column: PinnedColumn; children?: ReactNode }) {
   return (
     <Animated.View
-      style={{ width: column.width, zIndex: 1, transform: [{ translateX: column.scrollX }] }}
+      style={{
+        flexDirection: "row",
+        width: column.width,
+        zIndex: 1,
+        transform: [{ translateX: column.scrollX }],
+      }}
     >
-      <View className="grow justify-center border-r border-border bg-surface py-2 pl-3 pr-1">
+      <View className="flex-1 justify-center border-r border-border bg-surface py-2 pl-3 pr-1">
         {children}
       </View>
     </Animated.View>

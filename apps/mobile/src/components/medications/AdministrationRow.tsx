@@ -46,36 +46,38 @@ export function AdministrationRow({
       <Animated.View entering={ZoomIn.duration(180)}>
         <IconTile {...OUTCOME_STYLES[outcome]} />
       </Animated.View>
-      <View className="min-h-11 flex-1 items-start justify-center gap-px">
-        {heading}
-        <Text variant="caption" weight="semibold" color={OUTCOME_STYLES[outcome].tone}>
-          {summary}
-        </Text>
-        {details !== "" && (
-          <Text variant="caption" color="muted" className="max-w-full">
-            {details}
+      <View className="flex-1 flex-row flex-wrap items-start gap-x-3">
+        <View className="min-h-11 shrink grow basis-3/5 items-start justify-center gap-px">
+          {heading}
+          <Text variant="caption" weight="semibold" color={OUTCOME_STYLES[outcome].tone}>
+            {summary}
           </Text>
+          {details !== "" && (
+            <Text variant="caption" color="muted" className="max-w-full">
+              {details}
+            </Text>
+          )}
+          {administration.flagged && (
+            <View className="pt-1">
+              <StatusChip label={t("medications.record.flagged")} icon="flag" tone="warning" />
+            </View>
+          )}
+          <VerifyPackLink
+            visitId={visitId}
+            medication={medication}
+            dueAt={administration.due_at}
+            administration={administration}
+          />
+        </View>
+        {onChange && (
+          <DoseButton
+            medication={medication}
+            variant="link"
+            label={t("medications.actions.change")}
+            onPress={onChange}
+          />
         )}
-        {administration.flagged && (
-          <View className="pt-1">
-            <StatusChip label={t("medications.record.flagged")} icon="flag" tone="warning" />
-          </View>
-        )}
-        <VerifyPackLink
-          visitId={visitId}
-          medication={medication}
-          dueAt={administration.due_at}
-          administration={administration}
-        />
       </View>
-      {onChange && (
-        <DoseButton
-          medication={medication}
-          variant="link"
-          label={t("medications.actions.change")}
-          onPress={onChange}
-        />
-      )}
     </View>
   );
 }

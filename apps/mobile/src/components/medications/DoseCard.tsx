@@ -12,7 +12,12 @@ import { arePropsEqual, type CardProps } from "./card-props";
 import { OpenEntryButton, OutcomeButtons } from "./DoseActions";
 import { DoseWarnings } from "./DoseWarnings";
 import { LastGiven } from "./LastGiven";
-import { describeDose, describeResponsibleColleague, joinDetails } from "./medication-text";
+import {
+  describeDose,
+  describeResponsibleColleague,
+  joinDetails,
+  preventUnitBreaks,
+} from "./medication-text";
 import { MedicationSummary } from "./MedicationSummary";
 
 type DoseCardProps = CardProps<DoseCardData>;
@@ -31,7 +36,7 @@ function UnrecordedDose(props: DoseContentProps) {
         <LastGiven instant={props.lastGivenAt} />
       </MedicationSummary>
       {props.isColleagueResponsible && (
-        <Notice tone="primary" icon="users" message={describeResponsibleColleague(t, dose)} />
+        <Notice tone="warning" icon="users" message={describeResponsibleColleague(t, dose)} />
       )}
       <DoseWarnings warnings={isRecordMissing ? [{ cause: "no_record" }] : warnings} />
       {isRecordable && hasOneTapButtons && <OutcomeButtons {...props} />}
@@ -49,7 +54,7 @@ function RecordedDose(props: DoseContentProps) {
   const heading = (
     <>
       <Text variant="subheading" className="max-w-full">
-        {formatMedicationName(medication)}
+        {preventUnitBreaks(formatMedicationName(medication))}
       </Text>
       <Text variant="caption" color="muted">
         {isOutstanding

@@ -85,6 +85,7 @@ export function DoseEntrySheet({ visit, entry, onClose }: DoseEntrySheetProps) {
       draftKey={["dose", visit.id, medication.id, dose?.due_at, original?.id].join(":")}
       title={getTitle()}
       subtitle={joinDetails(
+        visit.service_user.full_name,
         formatMedicationName(medication),
         medication.dose,
         dose && t("medications.due", { time: formatShortTime(dose.due_at) }),

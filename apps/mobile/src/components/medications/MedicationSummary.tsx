@@ -1,4 +1,4 @@
-import { formatMedicationName } from "@homeround/formatting";
+import { formatDuration, formatMedicationName } from "@homeround/formatting";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { IconTile, Text, type IconName } from "@/components/ui";
 import type { Medication } from "@/lib/administrations";
 
-import { describeDose, describeLimits, joinDetails } from "./medication-text";
+import { describeDose, joinDetails, preventUnitBreaks } from "./medication-text";
 
 const FORM_ICONS: [RegExp, IconName][] = [
   [/drop|liquid|solution|syrup|suspension|cream|gel|ointment/i, "droplet"],
@@ -28,11 +28,14 @@ interface MedicationSummaryProps {
 export function MedicationSummary({ medication, timing, children }: MedicationSummaryProps) {
   const { t } = useTranslation();
   const { indication, instructions, support_level: supportLevel } = medication;
+  const { min_interval_minutes: intervalMinutes, max_doses_24h: maxDoseCount } = medication;
   const captions = [
     indication && t("medications.indication", { indication }),
     instructions,
     supportLevel !== "administer" && t(`medications.supportLevels.${supportLevel}`),
-    describeLimits(t, medication),
+    intervalMinutes !== null &&
+      t("medications.minInterval", { duration: formatDuration(intervalMinutes) }),
+    maxDoseCount !== null && t("medications.maxDoses", { count: maxDoseCount }),
   ];
   return (
     <View className="flex-row gap-3">
@@ -41,7 +44,7 @@ export function MedicationSummary({ medication, timing, children }: MedicationSu
         tone={supportLevel === "self" ? "muted" : "primary"}
       />
       <View className="flex-1 gap-px">
-        <Text variant="subheading">{formatMedicationName(medication)}</Text>
+        <Text variant="subheading">{preventUnitBreaks(formatMedicationName(medication))}</Text>
         <Text variant="detail">{joinDetails(describeDose(medication), timing)}</Text>
         {captions.filter(Boolean).map((caption, index) => (
           <Text key={index} variant="caption" color="muted">

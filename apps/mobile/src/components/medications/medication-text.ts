@@ -1,4 +1,4 @@
-import { formatDuration, formatWeekdays, getFirstName } from "@homeround/formatting";
+import { formatWeekdays, getFirstName } from "@homeround/formatting";
 import type { TFunction } from "i18next";
 
 import type { Dose, Medication } from "@/lib/administrations";
@@ -7,18 +7,14 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(" · ");
 }
 
+/** Keeps a number on the same line as its unit, as in "5 mg". */
+export function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) (?=[a-zµ])/gi, "$1\u00a0");
+}
+
 /** "1 tablet, by mouth" */
 export function describeDose({ dose, route }: Medication): string {
   return `${dose}, ${route}`;
-}
-
-export function describeLimits(t: TFunction, medication: Medication): string {
-  const { min_interval_minutes: intervalMinutes, max_doses_24h: maxDoseCount } = medication;
-  return joinDetails(
-    intervalMinutes !== null &&
-      t("medications.minInterval", { duration: formatDuration(intervalMinutes) }),
-    maxDoseCount !== null && t("medications.maxDoses", { count: maxDoseCount }),
-  );
 }
 
 export function describeFrequency(t: TFunction, medication: Medication): string {

@@ -36,7 +36,7 @@ export function Dialog({ title, message, icon, tone, children, actions, onDismis
             onAccessibilityEscape={onDismiss}
             className="w-full max-w-md shrink gap-5 rounded-sheet bg-surface p-gutter"
           >
-            <ScrollView>
+            <ScrollView style={{ flexGrow: 0 }}>
               <View className="gap-3">
                 {icon && <IconTile icon={icon} tone={tone} />}
                 <Text role="heading" variant="heading">

@@ -36,7 +36,12 @@ export function Notice({
 }: NoticeProps) {
   useAnnouncement(isAlert ? [title, message].join(" ").trim() : undefined);
   return (
-    <View className={clsx("flex-row gap-2 rounded-control px-3.5 py-2.5", TINT_CLASSES[tone])}>
+    <View
+      className={clsx(
+        "flex-row gap-2 rounded-control px-3.5 py-2.5",
+        tone === "muted" ? "border border-border bg-surface" : TINT_CLASSES[tone],
+      )}
+    >
       <View className="pt-px">
         <Icon name={icon} size={18} color={tone} />
       </View>

@@ -46,7 +46,7 @@ export function Screen({
         {isScrollable ? (
           <FormScrollView
             key={contentKey}
-            className="flex-1"
+            height="fill"
             contentClassName="grow gap-3 px-gutter pb-3"
             refreshControl={refreshControl}
           >

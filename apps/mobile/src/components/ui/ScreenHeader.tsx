@@ -29,8 +29,9 @@ export function ScreenHeader({ title, overline, subtitle, onBack, trailing }: Sc
       {onBack && (
         <IconButton icon="arrow-left" accessibilityLabel={t("ui.back")} onPress={onBack} />
       )}
-      <View className="min-h-touch flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink grow basis-36">
+      <View className="min-h-touch flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
+        {/* A status chip wraps below a long name, but a tab screen's button stays beside its title. */}
+        <View className={onBack ? "shrink grow" : "shrink grow basis-36"}>
           {!!overline && (
             <Text variant="caption" color="muted">
               {overline}
@@ -40,7 +41,7 @@ export function ScreenHeader({ title, overline, subtitle, onBack, trailing }: Sc
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           )}

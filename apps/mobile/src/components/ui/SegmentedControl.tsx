@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                "grow justify-center rounded-control px-1.5 py-2",
+                "min-h-10 justify-center rounded-control px-1.5 py-2",
                 isSelected ? "bg-primary" : "bg-surface",
               )}
             >

@@ -67,14 +67,14 @@ export function Sheet({
                     {title}
                   </Text>
                   {!!subtitle && (
-                    <Text variant="caption" color="muted">
+                    <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
                       {subtitle}
                     </Text>
                   )}
                 </View>
                 <IconButton icon="x" accessibilityLabel={t("ui.close")} onPress={requestClose} />
               </View>
-              <FormScrollView className="shrink" contentClassName="gap-3 px-gutter pb-1">
+              <FormScrollView height="content" contentClassName="gap-3 px-gutter pb-1">
                 {children}
               </FormScrollView>
               {!!footer && <View className="gap-2.5 px-gutter pt-3">{footer}</View>}

@@ -15,7 +15,7 @@ export const medications = {
     offerAgain: "Offer again",
     givePrn: "Record a dose",
   },
-  due: "due {{time}}",
+  due: "due\u00a0{{time}}",
   lastGiven: "Last given {{time}}",
   neverGiven: "No earlier dose recorded",
   indication: "For: {{indication}}",
