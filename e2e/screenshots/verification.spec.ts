@@ -1,0 +1,73 @@
+import { expect, test } from "../support/console";
+import { giveDoseWithPhotos, startMedicationVisit, submitAfterPhoto } from "../support/pack-check";
+import type { Phone } from "../support/phone";
+import { captureConsolePage, capturePhoneScreen } from "../support/screenshots";
+
+async function captureState(phone: Phone, name: string, expectedText: string | RegExp) {
+  await expect(phone.getText(expectedText)).toBeVisible();
+  await capturePhoneScreen(phone.page, `verify-pack-${name}`);
+}
+
+test("verify pack, from the before photo to Verified", async ({ admin, phone, server }) => {
+  const { serviceUser } = await startMedicationVisit(admin, phone);
+  await phone.pressButton(/^Verify pack/);
+  await captureState(phone, "before", "Take before photo");
+  await phone.pressButton("Take before photo");
+  await captureState(phone, "record", "Before photo saved");
+  await phone.pressButton(/^Given/);
+  await captureState(phone, "after", "Take after photo");
+  await phone.pressButton("Take after photo");
+  await captureState(phone, "review", "Check pack");
+  await phone.setAirplaneMode(true);
+  await phone.pressButton("Check pack");
+  await captureState(phone, "queued", "Queued");
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText("Checking")).toBeVisible();
+  await server.runPeriodicJobs();
+  await captureState(phone, "verified", "Verified");
+  await phone.pressButton("Back to medications");
+  await captureState(phone, "dose-card", "Pack check: Verified");
+  await phone.page.goto(`/service-users/${serviceUser.id}/mar`);
+  await phone.pressButton(/Friday 15 January, Given/);
+  await captureState(phone, "mar-record", "After");
+});
+
+test("verify pack, from Unable to check to Mismatch", async ({
+  admin,
+  adminConsole,
+  phone,
+  server,
+}) => {
+  const { visit } = await startMedicationVisit(admin, phone);
+  await giveDoseWithPhotos(phone, "table");
+  await captureState(phone, "pending", "Checking");
+  await server.runPeriodicJobs();
+  await captureState(phone, "unable", "Unable to check");
+  await phone.pressButton("Retake after photo");
+  await submitAfterPhoto(phone, "emptied-2");
+  await expect(phone.getText("Checking")).toBeVisible();
+  await server.runPeriodicJobs();
+  await captureState(phone, "mismatch", "Mismatch");
+
+  await adminConsole.signIn(admin.credentials, `/?visit=${visit.id}`);
+  await adminConsole.page
+    .getByRole("img", { name: "The pack after the dose" })
+    .scrollIntoViewIfNeeded();
+  await captureConsolePage(adminConsole.page, "pack-check");
+});
+
+test("verify pack without a camera or storage", async ({ admin, phone }) => {
+  await startMedicationVisit(admin, phone);
+  await phone.callAdapter("camera", "setPermission", false);
+  await phone.pressButton(/^Verify pack/);
+  await captureState(phone, "permission-denied", "Camera access is off");
+  await phone.callAdapter("camera", "setPermission", true);
+  await phone.callAdapter("photoCamera", "setFailure", "start");
+  await phone.callAdapter("appState", "setActive", true);
+  await captureState(phone, "camera-error", "The camera did not start");
+  await phone.callAdapter("photoCamera", "setFailure", null);
+  await phone.callAdapter("fileStore", "setWritesFailing", true);
+  await phone.pressButton("Try again");
+  await phone.pressButton("Take before photo");
+  await captureState(phone, "not-saved", /^The photo was not saved/);
+});
