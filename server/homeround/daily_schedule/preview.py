@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from homeround.core.context import ServiceContext
 from homeround.daily_schedule.schemas import ChangePreview, ProposedVisit, VisitSlot, WorkerOverlap
-from homeround.daily_schedule.service import build_overlap_condition
+from homeround.daily_schedule.service import SERVICE_USER_NAME, build_overlap_condition
 from homeround.database.queries import get_row
 from homeround.doses.schemas import UnallocatedDose
 from homeround.doses.unallocated import list_doses_losing_visit
@@ -74,11 +74,10 @@ async def _list_overlapping_slots(
         select(
             Visit.id.label("visit_id"),
             Visit.worker_id,
-            ServiceUser.full_name.label("service_user_name"),
+            SERVICE_USER_NAME,
             Visit.planned_start,
             Visit.planned_end,
         )
-        .join(ServiceUser, ServiceUser.id == Visit.service_user_id)
         .where(
             Visit.worker_id == slot.worker_id,
             build_overlap_condition(slot.planned_start, slot.planned_end),

@@ -1,34 +1,40 @@
 from datetime import date, datetime
 
-from sqlalchemy import ColumnElement, and_, literal, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Text, and_, func, literal, select
 
 from homeround.core.context import ServiceContext
 from homeround.core.local_time import get_day_bounds
-from homeround.daily_schedule.schemas import DailySchedule
+from homeround.daily_schedule.schemas import DailySchedule, DailyScheduleVisit
 from homeround.service_users.models import ServiceUser
 from homeround.visits.enums import VisitStatus
 from homeround.visits.models import Visit
 from homeround.visits.rules import MAX_VISIT_DURATION
 from homeround.workers.models import Worker
 
-SELECT_VISITS = (
-    select(
-        Visit.id,
-        Visit.version,
-        Visit.worker_id,
-        Visit.service_user_id,
-        ServiceUser.full_name.label("service_user_name"),
-        Visit.planned_start,
-        Visit.planned_end,
-        Visit.status,
-        Visit.missed_reason,
-        Visit.check_in_at,
-        Visit.check_out_at,
-        Visit.entered_by.is_not(None).label("is_late_entry"),
-    )
-    .join(ServiceUser, ServiceUser.id == Visit.service_user_id)
-    .order_by(Visit.planned_start, Visit.id)
+VISITS_ADAPTER = TypeAdapter(list[DailyScheduleVisit])
+
+# Policies make the planner underestimate both tables, and a join then compares every pair of rows.
+SERVICE_USER_NAME = (
+    select(ServiceUser.full_name)
+    .where(ServiceUser.id == Visit.service_user_id)
+    .scalar_subquery()
+    .label("service_user_name")
 )
+SELECT_VISITS = select(
+    Visit.id,
+    Visit.version,
+    Visit.worker_id,
+    Visit.service_user_id,
+    SERVICE_USER_NAME,
+    Visit.planned_start,
+    Visit.planned_end,
+    Visit.status,
+    Visit.missed_reason,
+    Visit.check_in_at,
+    Visit.check_out_at,
+    Visit.entered_by.is_not(None).label("is_late_entry"),
+).order_by(Visit.planned_start, Visit.id)
 SELECT_WORKERS = select(
     Worker.id, Worker.full_name, Worker.role, Worker.phone, Worker.active, Worker.last_synced_at
 ).order_by(Worker.full_name, Worker.id)
@@ -51,7 +57,10 @@ async def load_daily_schedule(context: ServiceContext, local_date: date) -> Dail
     condition = build_overlap_condition(day_start, day_end)
     if day_start <= context.now < day_end:
         condition |= IS_IN_PROGRESS
-    visits = (await context.session.execute(SELECT_VISITS.where(condition))).all()
+    # Pydantic parses thousands of visits faster as one JSON array than as rows.
+    rows = SELECT_VISITS.where(condition).subquery()
+    document = await context.session.scalar(select(func.json_agg(rows.table_valued()).cast(Text)))
+    visits = VISITS_ADAPTER.validate_json(document or "[]")
 
     worker_ids = {visit.worker_id for visit in visits}
     workers = [

@@ -18,6 +18,7 @@ class TargetVisit(NamedTuple):
     planned_end: datetime
     is_holder: bool
     """The caller holds the visit, or held it before a reassignment."""
+    open_follow_up_causes: list[str]
 
 
 async def find_target_visit(context: RequestContext, submission: Submission) -> TargetVisit | None:

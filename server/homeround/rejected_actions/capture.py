@@ -27,54 +27,30 @@ IMMEDIATE_REJECTION_PERIOD = timedelta(minutes=1)
 async def capture_rejection(
     context: RequestContext, submission: Submission, error: ApiError
 ) -> None:
-    fields = submission.fields
     visit = await find_target_visit(context, submission)
-    visit_id, service_user_id = (visit.id, visit.service_user_id) if visit else (None, None)
     times = submission.derive_times((visit.planned_start, visit.planned_end) if visit else None)
-    rejected_action_id = uuid4()
 
-    if not _can_worker_retry(submission, times, error):
-        statement = insert(RejectedAction).values(
-            id=rejected_action_id,
-            org_id=context.org_id,
-            worker_id=context.actor_id,
-            client_id=fields.client_id or rejected_action_id,
-            request_hash=submission.request_hash,
-            action_type=submission.action_type,
-            visit_id=visit_id,
-            service_user_id=service_user_id,
-            payload=submission.payload,
-            error_code=error.code,
-            task_id=submission.task_id,
-            medication_id=fields.medication_id,
-            due_at=fields.due_at,
-            is_reported_given=bool(visit and visit.is_holder and _is_given(submission)),
-            device_at=times.device_at,
-            occurred_at=times.occurred_at,
-            recorded_at=times.recorded_at,
-            time_marks=[mark.value for mark in times.marks],
-        )
-        statement_once = statement.on_conflict_do_nothing().returning(RejectedAction.id)
-        if await context.session.scalar(statement_once) is None:
-            return
-        await _withdraw_corrected_given(context, fields.superseded_administration_id)
-        await _request_review(context, visit_id, service_user_id)
-        if visit is not None:
-            await publish_event(context, "visit", visit.id, [visit.worker_id])
-            await _escalate_no_access(context, submission, visit)
+    if _can_worker_retry(submission, times, error):
+        entity_id = submission.fields.client_id or uuid4()
+    elif rejected_action_id := await _insert_once(context, submission, visit, times, error):
+        entity_id = rejected_action_id
+        await _withdraw_corrected_given(context, submission.fields.superseded_administration_id)
+        await _notify_office(context, submission, visit)
+    else:
+        return
 
     await record_audit_event(
         context,
         entity=RejectedAction.__tablename__,
-        entity_id=rejected_action_id,
+        entity_id=entity_id,
         action="reject",
         new_values={
             "action_type": submission.action_type,
             "error_code": error.code,
             "error_details": error.details,
         },
-        service_user_id=service_user_id,
-        visit_id=visit_id,
+        service_user_id=visit.service_user_id if visit else None,
+        visit_id=visit.id if visit else None,
         device_at=times.device_at,
         occurred_at=times.occurred_at,
         time_marks=times.marks,
@@ -110,40 +86,80 @@ async def _withdraw_corrected_given(context: RequestContext, superseded_id: UUID
         )
 
 
-async def _request_review(
-    context: RequestContext, visit_id: UUID | None, service_user_id: UUID | None
-) -> None:
-    # Follow-ups are unique per visit, so those without a visit are limited to one here.
-    if visit_id is None:
-        pending_count = await context.session.scalar(
-            select(func.count(RejectedAction.id)).filter_by(
-                worker_id=context.actor_id, visit_id=None, status=ReviewStatus.PENDING
-            )
-        )
-        if pending_count != 1:
-            return
-    await open_follow_up(
-        context,
-        FollowUpCause.REJECTED_ACTIONS,
-        title="Entries to review",
-        summary=f"Entries from {context.actor.full_name} are not in the care record yet.",
-        visit_id=visit_id,
-        service_user_id=service_user_id,
-        raised_by=context.actor_id,
+async def _insert_once(
+    context: RequestContext,
+    submission: Submission,
+    visit: TargetVisit | None,
+    times: ActionTimes,
+    error: ApiError,
+) -> UUID | None:
+    """Return the id of the new row, or None if the same request is already stored."""
+    fields = submission.fields
+    statement = insert(RejectedAction).values(
+        org_id=context.org_id,
+        worker_id=context.actor_id,
+        client_id=fields.client_id or uuid4(),
+        request_hash=submission.request_hash,
+        action_type=submission.action_type,
+        visit_id=visit.id if visit else None,
+        service_user_id=visit.service_user_id if visit else None,
+        payload=submission.payload,
+        error_code=error.code,
+        task_id=submission.task_id,
+        medication_id=fields.medication_id,
+        due_at=fields.due_at,
+        is_reported_given=bool(visit and visit.is_holder and _is_given(submission)),
+        device_at=times.device_at,
+        occurred_at=times.occurred_at,
+        recorded_at=times.recorded_at,
+        time_marks=[mark.value for mark in times.marks],
+    )
+    return await context.session.scalar(
+        statement.on_conflict_do_nothing().returning(RejectedAction.id)
     )
 
 
-async def _escalate_no_access(
-    context: RequestContext, submission: Submission, visit: TargetVisit
+async def _notify_office(
+    context: RequestContext, submission: Submission, visit: TargetVisit | None
 ) -> None:
-    """The service user may be at risk, so the office is alerted without waiting for the review."""
+    author_name = context.actor.full_name
+    if visit is not None or await _count_actions_without_visit(context) == 1:
+        summary = f"Entries from {author_name} are not in the care record yet."
+        await _open_follow_up_once(
+            context, visit, FollowUpCause.REJECTED_ACTIONS, "Entries to review", summary
+        )
+    if visit is None:
+        return
+
+    # The service user may be at risk, so this does not wait for the review.
     if submission.action_type == ActionType.NO_ACCESS and visit.is_holder:
+        summary = f"{author_name} got no answer: {submission.fields.reason or ''}"
+        await _open_follow_up_once(context, visit, FollowUpCause.NO_ACCESS, "No answer", summary)
+    await publish_event(context, "visit", visit.id, [visit.worker_id])
+
+
+async def _count_actions_without_visit(context: RequestContext) -> int:
+    statement = select(func.count(RejectedAction.id)).filter_by(
+        worker_id=context.actor_id, visit_id=None, status=ReviewStatus.PENDING
+    )
+    return (await context.session.execute(statement)).scalar_one()
+
+
+async def _open_follow_up_once(
+    context: RequestContext,
+    visit: TargetVisit | None,
+    cause: FollowUpCause,
+    title: str,
+    summary: str,
+) -> None:
+    """An open follow-up is not extended, because policies may hide it from a former holder."""
+    if visit is None or cause not in visit.open_follow_up_causes:
         await open_follow_up(
             context,
-            FollowUpCause.NO_ACCESS,
-            title="No answer",
-            summary=f"{context.actor.full_name} got no answer: {submission.fields.reason or ''}",
-            visit_id=visit.id,
-            service_user_id=visit.service_user_id,
+            cause,
+            title=title,
+            summary=summary,
+            visit_id=visit.id if visit else None,
+            service_user_id=visit.service_user_id if visit else None,
             raised_by=context.actor_id,
         )

@@ -12,7 +12,7 @@ from sqlalchemy import select
 from homeround.alerts.enums import AlertType
 from homeround.alerts.service import send_alert
 from homeround.core.context import ServiceContext
-from homeround.core.local_time import format_clock_time, format_day_and_time
+from homeround.core.local_time import format_clock_time, format_day, get_local_date
 from homeround.events.service import publish_event
 from homeround.service_users.models import ServiceUser
 from homeround.visits.models import Visit
@@ -83,20 +83,27 @@ def _describe_change(change: VisitChange, zone: ZoneInfo) -> Iterator[tuple[UUID
 
     old_window = _format_window(old, zone)
     if change.visit.is_cancelled:
-        detail = f"{old_window} is cancelled ({change.visit.cancel_reason})."
+        detail = f"{old_window} is cancelled. {change.visit.cancel_reason}"
         yield old.worker_id, "Visit cancelled", detail
     elif old.worker_id != new.worker_id:
         yield old.worker_id, "Visit reassigned", f"{old_window} is no longer your visit."
         yield new.worker_id, "New visit", f"new visit on {new_window}."
     elif old != new:
-        yield new.worker_id, "Visit moved", f"was {old_window}, now {new_window}."
+        if get_local_date(old.planned_start, zone) == get_local_date(new.planned_start, zone):
+            old_window = _format_time_range(old, zone)
+        yield new.worker_id, "Visit moved", f"now {new_window}, was {old_window}."
     else:
         detail = f"what you are to do on {new_window} has changed."
         yield new.worker_id, "Visit details changed", detail
 
 
 def _format_window(plan: VisitPlan, zone: ZoneInfo) -> str:
-    start = format_day_and_time(plan.planned_start, zone)
+    day = format_day(get_local_date(plan.planned_start, zone))
+    return f"{day} {_format_time_range(plan, zone)}"
+
+
+def _format_time_range(plan: VisitPlan, zone: ZoneInfo) -> str:
+    start = format_clock_time(plan.planned_start, zone)
     return f"{start} to {format_clock_time(plan.planned_end, zone)}"
 
 
@@ -106,13 +113,16 @@ async def _send_change_alert(
     texts = [line.text for line in lines[:MAX_ALERT_LINE_COUNT]]
     if len(lines) > MAX_ALERT_LINE_COUNT:
         texts.append(f"And {len(lines) - MAX_ALERT_LINE_COUNT} more.")
-    first_line = lines[0]
+    held_lines = [
+        line for line in lines if line.visit.worker_id == worker_id and not line.visit.is_cancelled
+    ]
+    linked_line = (held_lines or lines)[0]
     await send_alert(
         context,
         [worker_id],
         AlertType.SCHEDULE_CHANGE,
-        title=first_line.title if len(lines) == 1 else f"{len(lines)} visits changed",
+        title=linked_line.title if len(lines) == 1 else f"{len(lines)} visits changed",
         body="\n".join(texts),
-        visit_id=first_line.visit.id,
-        service_user_id=first_line.visit.service_user_id,
+        visit_id=linked_line.visit.id,
+        service_user_id=linked_line.visit.service_user_id,
     )

@@ -61,12 +61,7 @@ SELECT_NOTE = f"""
 
 NOTES = f"{SELECT_NOTE} WHERE visit_id = v.id AND has_details ORDER BY occurred_at, created_at"
 
-LAST_NOTE = f"""
-    {SELECT_NOTE}
-    WHERE service_user_id = v.service_user_id AND visit_id <> v.id
-        AND occurred_at <= v.last_note_cutoff AND has_details
-    ORDER BY occurred_at DESC LIMIT 1
-"""
+LAST_NOTE = f"{SELECT_NOTE} WHERE id = v.last_note_id AND has_details"
 
 
 def _select_object(query: str) -> str:
@@ -78,12 +73,14 @@ def _select_array(query: str) -> str:
 
 
 def _build_statement(visit_query: str) -> TextClause:
-    """Bounds are materialised as columns: under a policy, an expression cannot use an index."""
+    """Keys are materialised as columns: under a policy, an expression cannot use an index."""
     return text(f"""
         WITH v AS MATERIALIZED (
             SELECT *, status <> 'cancelled' OR :is_office AS has_details,
                 planned_start - :max_duration AS earliest_overlapping_start,
-                coalesce(check_out_at, closed_at, 'infinity') AS last_note_cutoff
+                find_last_note_id(
+                    service_user_id, id, coalesce(check_out_at, closed_at, 'infinity')
+                ) AS last_note_id
             FROM ({visit_query}) selected
         )
         SELECT to_json(item)::text FROM (

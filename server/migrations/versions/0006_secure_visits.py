@@ -17,17 +17,21 @@ down_revision = "0005"
 
 # `find_action_visit` links a rejected action to a visit that its author may no longer see.
 # `get_visit_card` gives the name and address on a worker's own visit, even a cancelled one.
+# `find_last_note_id` reads one index entry, where a query under policies sorts every note.
 CREATE_FUNCTIONS = """
 CREATE FUNCTION find_action_visit(visit_id uuid, task_id uuid)
 RETURNS TABLE (
     id uuid, service_user_id uuid, worker_id uuid, planned_start timestamptz,
-    planned_end timestamptz, is_holder boolean
+    planned_end timestamptz, is_holder boolean, open_follow_up_causes text[]
 )
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
     SELECT id, service_user_id, worker_id, planned_start, planned_end,
         worker_id IS NOT DISTINCT FROM get_worker_id() OR EXISTS (
             SELECT FROM visit_release r
             WHERE r.visit_id = visit.id AND r.worker_id = get_worker_id()
+        ),
+        ARRAY(
+            SELECT cause::text FROM follow_up f WHERE f.visit_id = visit.id AND resolved_at IS NULL
         )
     FROM visit
     WHERE org_id = get_org_id()
@@ -41,8 +45,19 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
     WHERE visit.id = $1 AND visit.org_id = get_org_id() AND visit.worker_id = get_worker_id()
 $$;
 
-REVOKE EXECUTE ON FUNCTION find_action_visit, get_visit_card FROM PUBLIC;
-GRANT EXECUTE ON FUNCTION find_action_visit, get_visit_card TO homeround_request;
+CREATE FUNCTION find_last_note_id(service_user_id uuid, excluded_visit_id uuid, cutoff timestamptz)
+RETURNS uuid LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    RETURN (
+        SELECT id FROM note
+        WHERE org_id = get_org_id() AND note.service_user_id = $1
+            AND visit_id <> $2 AND occurred_at <= $3
+        ORDER BY occurred_at DESC LIMIT 1
+    );
+END $$;
+
+REVOKE EXECUTE ON FUNCTION find_action_visit, get_visit_card, find_last_note_id FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION find_action_visit, get_visit_card, find_last_note_id TO homeround_request;
 """
 
 

@@ -156,3 +156,18 @@ async def test_list_is_paged_in_upload_order(worker_client, admin_client, visit)
     second = await fetch_json(admin_client, "/admin/rejected-actions", cursor=first["next_cursor"])
 
     assert [item["payload"]["body"] for item in first["items"] + second["items"]] == ["A", "B", "C"]
+
+
+async def test_second_former_holder_is_captured_under_the_same_follow_up(
+    worker_client, admin_client, create_client, database, factory, visit
+):
+    colleague = factory.create_worker()
+    await patch_visit(admin_client, visit, worker_id=colleague.id)
+    await cancel_visit(admin_client, visit)
+    await post_no_access(worker_client, visit)
+
+    response = await post_no_access(create_client(colleague), visit)
+
+    assert get_error(response) == (409, "visit_cancelled")
+    assert len(database.list_rows(RejectedAction)) == 2
+    assert list_open_causes(database) == ["no_access", "rejected_actions"]

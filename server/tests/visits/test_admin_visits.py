@@ -111,10 +111,7 @@ async def test_move_alerts_the_worker_with_both_times(admin_client, database, wo
 
     alert = database.get_row(Alert, worker_id=worker.id)
     assert (alert.type, alert.visit_id) == ("schedule_change", visit.id)
-    assert (
-        alert.body
-        == "Margaret Ellis: was Fri 15 Jan 09:00 to 09:30, now Fri 15 Jan 15:00 to 15:30."
-    )
+    assert alert.body == "Margaret Ellis: now Fri 15 Jan 15:00 to 15:30, was 09:00 to 09:30."
 
 
 async def test_moving_only_the_start_past_the_end_is_refused(admin_client, visit):
@@ -196,6 +193,23 @@ async def test_reassigning_a_day_sends_one_alert_to_each_worker(
     assert database.get_row(Alert, worker_id=colleague.id).body.count("new visit") == 3
 
 
+async def test_alert_for_a_swap_links_the_visit_that_the_worker_now_holds(
+    admin_client, database, factory, service_user, worker, visit
+):
+    colleague = factory.create_worker()
+    later_visit = factory.create_visit(
+        service_user, colleague, planned_start=build_instant("12:00")
+    )
+    assignments = [
+        {"visit_id": visit.id, "worker_id": colleague.id},
+        {"visit_id": later_visit.id, "worker_id": worker.id},
+    ]
+
+    await admin_client.post("/admin/visits/reassign", json={"assignments": assignments})
+
+    assert database.get_row(Alert, worker_id=worker.id).visit_id == later_visit.id
+
+
 async def test_reassigning_a_day_changes_all_visits_or_none(
     admin_client, database, factory, service_user, worker, visit
 ):
@@ -215,7 +229,7 @@ async def test_cancelling_alerts_the_worker_and_resolves_lateness(
     await cancel_visit(admin_client, visit)
 
     assert (
-        "cancelled (In hospital)"
+        "cancelled. In hospital"
         in database.get_row(Alert, worker_id=worker.id, type="schedule_change").body
     )
     assert database.get_row(FollowUp, cause="late_check_in").resolved_at is not None
