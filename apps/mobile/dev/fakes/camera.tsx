@@ -7,7 +7,13 @@ import type { QrScannerProps } from "@/adapters/camera";
 
 function Viewfinder({ isTorchOn }: { isTorchOn: boolean }) {
   return (
-    <Svg style={StyleSheet.absoluteFill} viewBox="0 0 60 60" preserveAspectRatio="xMidYMid slice">
+    <Svg
+      style={StyleSheet.absoluteFill}
+      width="100%"
+      height="100%"
+      viewBox="0 0 60 60"
+      preserveAspectRatio="xMidYMid slice"
+    >
       <Rect width={60} height={60} fill={isTorchOn ? "#8d877c" : "#3d3b37"} />
       <Rect x={18} y={18} width={24} height={24} rx={1} fill="#f4f2ec" />
       <Path d="M21 21h6v6h-6zM33 21h6v6h-6zM21 33h6v6h-6z" fill="none" stroke="#222" />

@@ -7,7 +7,13 @@ import { usePalette } from "@/components/ui";
 function MapPreview({ color }: MapPreviewProps) {
   const palette = usePalette();
   return (
-    <Svg style={StyleSheet.absoluteFill} viewBox="0 0 350 130" preserveAspectRatio="xMidYMid slice">
+    <Svg
+      style={StyleSheet.absoluteFill}
+      width="100%"
+      height="100%"
+      viewBox="0 0 350 130"
+      preserveAspectRatio="xMidYMid slice"
+    >
       <Rect width={350} height={130} fill={palette.background} />
       <Rect x={218} y={10} width={88} height={40} rx={8} fill={palette.success} opacity={0.18} />
       <Path d="M-5 94L355 62" stroke={palette.surface} strokeWidth={12} />

@@ -24,10 +24,9 @@ export function PreviewLayout({ children, panel }: PreviewLayoutProps) {
         role="main"
         className={clsx(
           "h-full overflow-hidden bg-background",
-          isFramed ? "max-h-[864px] w-[410px] rounded-[36px] border-[10px] border-black" : "flex-1",
+          isFramed ? "max-h-[864px] w-[410px] rounded-[28px] border-[10px] border-black" : "flex-1",
         )}
       >
-        <View className={isFramed ? "h-6" : "h-2"} />
         {children}
       </View>
       {isFramed && (

@@ -8,6 +8,7 @@ import {
   classifyPosition,
   type Coordinates,
   type GeofenceMeasurement,
+  type Position,
 } from "@/lib/geofence";
 
 import { useOrganisation } from "./useCurrentWorker";
@@ -20,11 +21,14 @@ interface GpsEvidenceOptions {
   destination: Coordinates;
   /** Cancels a read in progress, which starts again when this turns false. */
   isPaused: boolean;
+  /** Receives every position, including one that is refused. */
+  onPositionRead: (position: Position) => void;
   onSubmit: SubmitEvidence;
 }
 
 /** Reads the position on mount and on each retry, and submits it if it is inside the geofence. */
-export function useGpsEvidence({ destination, isPaused, onSubmit }: GpsEvidenceOptions) {
+export function useGpsEvidence(options: GpsEvidenceOptions) {
+  const { destination, isPaused, onPositionRead, onSubmit } = options;
   const { haptics, location } = useAdapters();
   const { geofence_m: geofenceM } = useOrganisation();
   const [attempt, setAttempt] = useState<GpsAttempt>({ status: "reading" });
@@ -38,6 +42,7 @@ export function useGpsEvidence({ destination, isPaused, onSubmit }: GpsEvidenceO
   const handleReading = useEffectEvent(async (reading: PositionReading) => {
     if (reading.status !== "found") return failAttempt(reading);
     const { position } = reading;
+    onPositionRead(position);
     const distanceM = calculateDistanceM(destination, position);
     const measurement = { distanceM, accuracyM: position.accuracyM, geofenceM };
     const status = classifyPosition(measurement);

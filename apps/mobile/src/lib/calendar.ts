@@ -1,4 +1,5 @@
 import { addDays, formatTime } from "@homeround/formatting";
+import { format } from "date-fns/format";
 import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
 
@@ -6,6 +7,11 @@ import { parseISO } from "date-fns/parseISO";
 export function listWeekDates(date: string): string[] {
   const monday = addDays(date, 1 - getISODay(parseISO(date)));
   return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+}
+
+/** "Friday" */
+export function formatWeekday(date: string): string {
+  return format(parseISO(date), "EEEE");
 }
 
 export function getDayPeriod(time: Date, timeZone: string): "morning" | "afternoon" | "evening" {

@@ -38,6 +38,18 @@ test("a late manual check-in sends its reason and the position that was read", a
   ]);
 });
 
+test("a manual check-in keeps the refused position when no newer one arrives", async () => {
+  const app = await renderVisit({}, { organisation: MANUAL_ALLOWED });
+  app.adapters.location.setPosition({ distanceM: 400, accuracyM: 7 });
+  await app.pressButton("Check in");
+  app.adapters.location.setPosition("pending");
+  await app.pressButton("I can't check in");
+  await app.pressButton(/^Check in manually/);
+  await app.user.press(screen.getByRole("radio", { name: "Map pin is wrong" }));
+  await app.pressButton("Check in");
+  expect(app.listPostedBodies("/check-in")).toMatchObject([{ method: "manual", accuracy_m: 7 }]);
+});
+
 test("a manual check-in needs a reason", async () => {
   const { pressButton, listPostedBodies } = await openHelp({ organisation: MANUAL_ALLOWED });
   await pressButton(/^Check in manually/);

@@ -5,6 +5,7 @@ import { ListCard, ListRow, Sheet } from "@/components/ui";
 import { CallOfficeRow } from "@/components/visits/CallOfficeRow";
 import type { CheckIn } from "@/hooks/useCheckIn";
 import { useOrganisation } from "@/hooks/useCurrentWorker";
+import type { Position } from "@/lib/geofence";
 import type { Visit } from "@/lib/records";
 
 import { ManualEvidenceSheet } from "./ManualEvidenceSheet";
@@ -13,12 +14,14 @@ import { NoAccessSheet } from "./NoAccessSheet";
 interface CheckInHelpProps {
   visit: Visit;
   checkIn: CheckIn;
+  lastPosition?: Position;
   onClose: () => void;
   onNoAccessRecorded?: () => void;
 }
 
 /** The "I can't check in" sheet, and the sheets that it leads to. */
-export function CheckInHelp({ visit, checkIn, onClose, onNoAccessRecorded }: CheckInHelpProps) {
+export function CheckInHelp(props: CheckInHelpProps) {
+  const { visit, checkIn, lastPosition, onClose, onNoAccessRecorded } = props;
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const [choice, setChoice] = useState<"manual" | "no_access" | null>(null);
@@ -36,6 +39,7 @@ export function CheckInHelp({ visit, checkIn, onClose, onNoAccessRecorded }: Che
       <ManualEvidenceSheet
         visit={visit}
         purpose="check_in"
+        lastPosition={lastPosition}
         onSubmit={checkIn.submitCheckIn}
         onClose={onClose}
       />

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StateMessage, type ButtonProps } from "@/components/ui";
 import { useCheckIn } from "@/hooks/useCheckIn";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
+import type { Position } from "@/lib/geofence";
 import type { Visit } from "@/lib/records";
 import { isAwaitingCheckIn } from "@/lib/visits";
 
@@ -19,6 +20,7 @@ export function CheckInScreen({ visit }: { visit: Visit }) {
   const checkIn = useCheckIn(visit);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const [isNoAccessRecorded, setIsNoAccessRecorded] = useState(false);
+  const [lastPosition, setLastPosition] = useState<Position>();
   const visitPath = `/visits/${visit.id}`;
   const isCheckedIn = visit.status === "in_progress";
   const canCheckIn = isAwaitingCheckIn(visit) && checkIn.standardWindow !== "too_early";
@@ -44,6 +46,7 @@ export function CheckInScreen({ visit }: { visit: Visit }) {
           purpose="check_in"
           fallbackAction={helpAction}
           isPaused={isHelpOpen}
+          onPositionRead={setLastPosition}
           onSubmit={checkIn.submitCheckIn}
         />
       ) : (
@@ -60,6 +63,7 @@ export function CheckInScreen({ visit }: { visit: Visit }) {
         <CheckInHelp
           visit={visit}
           checkIn={checkIn}
+          lastPosition={lastPosition}
           onClose={() => setIsHelpOpen(false)}
           onNoAccessRecorded={() => setIsNoAccessRecorded(true)}
         />

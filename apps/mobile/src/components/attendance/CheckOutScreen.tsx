@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useRecordAction } from "@/hooks/useRecordAction";
 import { findCheckOutBlockers } from "@/lib/check-out-blockers";
 import type { Evidence } from "@/lib/evidence";
+import type { Position } from "@/lib/geofence";
 import type { Visit } from "@/lib/records";
 
 import { CheckOutBlockedStep } from "./CheckOutBlockedStep";
@@ -17,6 +18,7 @@ export function CheckOutScreen({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const recordAction = useRecordAction();
   const [step, setStep] = useState<"review" | "evidence" | "manual">("review");
+  const [lastPosition, setLastPosition] = useState<Position>();
   const blockers = findCheckOutBlockers(visit);
   const isStarted = visit.status === "in_progress" || visit.status === "completed";
 
@@ -48,12 +50,14 @@ export function CheckOutScreen({ visit }: { visit: Visit }) {
           onPress: () => setStep("manual"),
         }}
         isPaused={step === "manual"}
+        onPositionRead={setLastPosition}
         onSubmit={submitCheckOut}
       />
       {step === "manual" && (
         <ManualEvidenceSheet
           visit={visit}
           purpose="check_out"
+          lastPosition={lastPosition}
           onSubmit={submitCheckOut}
           onClose={() => setStep("evidence")}
         />

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StateMessage, type ButtonProps } from "@/components/ui";
 import { useOrganisation } from "@/hooks/useCurrentWorker";
 import type { SubmitEvidence } from "@/lib/evidence";
-import { getCoordinates } from "@/lib/geofence";
+import { getCoordinates, type Position } from "@/lib/geofence";
 
 import { AttendanceScreen, type AttendanceProps } from "./AttendanceScreen";
 import { GpsStep } from "./GpsStep";
@@ -16,6 +16,7 @@ interface EvidenceStepProps extends AttendanceProps {
   fallbackAction: ButtonProps;
   /** Stops the position read or the camera, so that nothing is submitted behind a sheet. */
   isPaused: boolean;
+  onPositionRead: (position: Position) => void;
   onSubmit: SubmitEvidence;
 }
 

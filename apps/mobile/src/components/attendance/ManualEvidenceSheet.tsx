@@ -4,6 +4,7 @@ import { DraftReasonSheet } from "@/components/common/DraftReasonSheet";
 import { Notice } from "@/components/ui";
 import { useOptionalPosition } from "@/hooks/useOptionalPosition";
 import { buildPositionFields, type SubmitEvidence } from "@/lib/evidence";
+import type { Position } from "@/lib/geofence";
 
 import type { AttendanceProps } from "./AttendanceScreen";
 
@@ -13,6 +14,8 @@ const REASON_KEYS = {
 } as const;
 
 interface ManualEvidenceSheetProps extends AttendanceProps {
+  /** The position of a refused attempt, submitted unless a newer one arrives first. */
+  lastPosition?: Position;
   onSubmit: SubmitEvidence;
   onClose: () => void;
 }
@@ -20,11 +23,12 @@ interface ManualEvidenceSheetProps extends AttendanceProps {
 export function ManualEvidenceSheet({
   visit,
   purpose,
+  lastPosition,
   onSubmit,
   onClose,
 }: ManualEvidenceSheetProps) {
   const { t } = useTranslation();
-  const position = useOptionalPosition();
+  const position = useOptionalPosition() ?? lastPosition;
   return (
     <DraftReasonSheet
       draftKey={`${purpose}:${visit.id}`}

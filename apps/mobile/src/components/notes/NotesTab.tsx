@@ -13,7 +13,7 @@ export function NotesTab({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const { hasDraft } = useNoteDraft(visit.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const canAddNote = visit.status !== "scheduled";
+  const canAddNote = visit.status !== "scheduled" || hasDraft;
   const addAction: ButtonProps = {
     label: t(hasDraft ? "notes.continue" : "notes.add"),
     icon: hasDraft ? "edit-3" : "plus",

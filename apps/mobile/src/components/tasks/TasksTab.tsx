@@ -18,7 +18,9 @@ export function TasksTab({ visit }: { visit: Visit }) {
   }
   return (
     <TapGuard layoutKey={visit.tasks.map((task) => task.status).join()} className="gap-3">
-      {visit.status === "scheduled" && <Notice tone="muted" message={t("tasks.checkInFirst")} />}
+      {visit.status === "scheduled" && (
+        <Notice tone="muted" icon="lock" message={t("tasks.checkInFirst")} />
+      )}
       {visit.tasks.map((task) => (
         <TaskCard key={task.id} visit={visit} task={task} />
       ))}

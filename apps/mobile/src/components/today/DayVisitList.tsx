@@ -38,7 +38,7 @@ export function DayVisitList({ date, isToday, onReturnToToday }: DayVisitListPro
     }
   }, [currentIndex, isListLoaded]);
 
-  return (
+  const list = (
     <FlashList
       ref={listRef}
       data={visits}
@@ -65,7 +65,7 @@ export function DayVisitList({ date, isToday, onReturnToToday }: DayVisitListPro
             />
           )}
           {visits.length > 0 && <DayProgress visits={visits} />}
-          <QueryStatus query={query} skeleton={<DaySkeleton />} />
+          {query.status !== "content" && <QueryStatus query={query} skeleton={<DaySkeleton />} />}
           {query.status === "content" && visits.length === 0 && (
             <EmptyState
               icon="coffee"
@@ -76,5 +76,17 @@ export function DayVisitList({ date, isToday, onReturnToToday }: DayVisitListPro
         </View>
       }
     />
+  );
+
+  // The age of cached visits stays outside the list, which may open already scrolled.
+  return (
+    <>
+      {query.status === "content" && query.isStale && (
+        <View className="px-gutter pb-2">
+          <QueryStatus query={query} />
+        </View>
+      )}
+      {list}
+    </>
   );
 }

@@ -1,13 +1,12 @@
-import { formatLongDate, getFirstName } from "@homeround/formatting";
+import { formatFullDate, formatLongDate, getFirstName } from "@homeround/formatting";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton, Screen } from "@/components/ui";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useCurrentWorker } from "@/hooks/useCurrentWorker";
-import { useDayLabel } from "@/hooks/useDayLabel";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
-import { getDayPeriod } from "@/lib/calendar";
+import { formatWeekday, getDayPeriod } from "@/lib/calendar";
 
 import { DatePickerOverlay } from "./DatePickerOverlay";
 import { DayVisitList } from "./DayVisitList";
@@ -23,7 +22,6 @@ export function TodayScreen() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = selectedDate ?? today;
   const isToday = date === today;
-  const dayLabel = useDayLabel(date);
 
   const closePicker = useCallback(() => setIsPickerOpen(false), []);
   const selectDate = useCallback(
@@ -37,8 +35,8 @@ export function TodayScreen() {
   const greeting = t(`today.greeting.${dayPeriod}`, { name: getFirstName(worker.full_name) });
   return (
     <Screen
-      overline={formatLongDate(date)}
-      title={isToday ? greeting : dayLabel}
+      overline={isToday ? formatLongDate(date) : formatFullDate(date)}
+      title={isToday ? greeting : formatWeekday(date)}
       trailing={
         <IconButton
           icon="calendar"

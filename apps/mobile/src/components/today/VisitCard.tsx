@@ -49,7 +49,7 @@ function CurrentVisitContent({ visit, facts, timeZone }: CardContentProps) {
 
 function OtherVisitContent({ visit, facts, timeZone }: CardContentProps) {
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       <View className="min-w-12">
         <Text variant="subheading">{formatTime(visit.planned_start, timeZone)}</Text>
         <Text variant="caption" color="muted">

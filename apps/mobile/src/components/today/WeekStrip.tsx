@@ -67,6 +67,7 @@ export function WeekStrip({ date, today, onSelect }: WeekStripProps) {
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        style={{ flexGrow: 0 }}
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
         onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}

@@ -36,8 +36,8 @@ export function AddressCard({ serviceUser, hasMap }: AddressCardProps) {
         </View>
       )}
       <View className="gap-3 px-4 py-3.5">
-        <View className="flex-row flex-wrap items-center gap-3">
-          <View className="shrink grow basis-36">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <View className="shrink grow basis-28">
             <Text variant="subheading">{firstLine}</Text>
             {!!otherLines && (
               <Text variant="caption" color="muted">

@@ -77,11 +77,8 @@ export function VisitScreen({ visit, query }: VisitScreenProps) {
     <Screen {...screenProps} footer={isAwaitingCheckIn(visit) && <CheckInFooter visit={visit} />}>
       <QueryStatus query={query} />
       {visit.status === "missed" && <MissedNotice visit={visit} />}
-      {visit.status === "completed" ? (
-        <AttendanceCard visit={visit} />
-      ) : (
-        <AllergyNotice allergies={serviceUser.allergies} />
-      )}
+      {visit.status === "completed" && <AttendanceCard visit={visit} />}
+      <AllergyNotice allergies={serviceUser.allergies} />
       <AddressCard serviceUser={serviceUser} hasMap />
       <VisitSummaryCard visit={visit} />
       {tabBar}
