@@ -9,7 +9,6 @@ from celery.beat import EmbeddedService, Scheduler
 from homeround.core.clock import Clock
 from homeround.core.dependencies import Resources
 from homeround.database.session import Database, DatabaseRole
-from homeround.jobs.broker import build_broker_url
 from homeround.jobs.registry import list_periodic_jobs, run_periodic_job
 from homeround.mail.mailer import Mailer
 from homeround.settings import Settings
@@ -40,8 +39,9 @@ def create_celery_app(
     locks_by_name = {name: asyncio.Lock() for name in jobs_by_name}
     loop = _start_event_loop()
 
-    app = Celery("homeround", broker=build_broker_url(settings.database_url), set_as_current=False)
+    app = Celery("homeround", broker=settings.database_url, set_as_current=False)
     app.conf.update(
+        broker_transport="homeround.jobs.broker:ReconnectingTransport",
         broker_transport_options={"pool_pre_ping": True},
         broker_connection_max_retries=None,
         task_ignore_result=True,
