@@ -27,31 +27,10 @@ const CONSOLE_VARIANTS: Variant[] = [
   { name: "tablet", width: 820, height: 1180, colorScheme: "light" },
 ];
 
-/** Imitates a phone's text size setting, which scales text but not the boxes around it. */
-function scaleText(fontScale: number) {
-  for (const element of document.querySelectorAll<HTMLElement>("[data-is-scaled]")) {
-    element.style.fontSize = element.style.lineHeight = "";
-    delete element.dataset.isScaled;
-  }
-  if (fontScale === 1) return;
-
-  const elements = document.querySelectorAll<HTMLElement>("[dir], [dir] span, input, textarea");
-  const measurements = [...elements].map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontFamily, fontSize, lineHeight };
-  });
-  for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
-    if (/feather/i.test(fontFamily)) continue;
-    element.dataset.isScaled = "true";
-    element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
-  }
-}
-
 async function applyVariant(page: Page, { width, height, colorScheme, fontScale = 1 }: Variant) {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(scaleText, fontScale);
+  await page.evaluate((scale) => Reflect.get(window, "preview")?.setTextScale(scale), fontScale);
   // Layout callbacks, and the renders that they cause, finish before the browser is idle.
   await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
   await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
