@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from homeround.alerts.enums import AlertType
 from homeround.alerts.inbox import NEWEST_FIRST, build_cursor_condition, get_sort_key
@@ -14,7 +14,6 @@ from homeround.core.context import RequestContext
 from homeround.core.pagination import PageQuery, split_page
 from homeround.core.schemas import Page
 from homeround.database.queries import get_row
-from homeround.visits.models import Visit
 from homeround.workers.errors import WorkerDisabledError
 from homeround.workers.models import Worker
 
@@ -43,17 +42,15 @@ async def send_general_alert(context: RequestContext, request: GeneralAlertCreat
 
 
 async def list_unread_changes(context: RequestContext, query: PageQuery) -> Page[UnreadChange]:
-    """List unread visit and medication changes, except those to visits that have ended."""
+    """List the recent visit and medication changes that active workers have not read."""
     result = await context.session.execute(
         select(Alert, Worker)
         .join(Worker, Worker.id == Alert.worker_id)
-        .outerjoin(Visit, Visit.id == Alert.visit_id)
         .where(
             Alert.type == AlertType.SCHEDULE_CHANGE,
             Alert.read_at.is_(None),
             Alert.created_at > context.now - UNREAD_CHANGE_MAX_AGE,
             Worker.active,
-            or_(Visit.id.is_(None), Visit.planned_end > context.now),
             build_cursor_condition(query.cursor),
         )
         .order_by(*NEWEST_FIRST)

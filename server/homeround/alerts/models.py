@@ -22,4 +22,4 @@ class Alert(OrganisationEntity):
     visit_id: Mapped[VisitId | None] = mapped_column(index=True)
     service_user_id: Mapped[ServiceUserId | None]
     read_at: Mapped[datetime | None]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)

@@ -21,9 +21,21 @@ def _convert_empty_to_none(text: str | None) -> str | None:
     return text or None
 
 
+def _is_complete_phone_number(text: str) -> bool:
+    try:
+        number = phonenumbers.parse(text, DEFAULT_PHONE_REGION)
+    except phonenumbers.NumberParseException:
+        return False
+    # `is_possible_number` would also accept a number that lacks its area code.
+    result = phonenumbers.is_possible_number_with_reason(number)
+    return result == phonenumbers.ValidationResult.IS_POSSIBLE
+
+
 def _validate_phone_number(text: str | None) -> str | None:
-    if text and not phonenumbers.is_possible_number_string(text, DEFAULT_PHONE_REGION):
-        raise ValueError("must be a UK phone number, or an international one that starts with +")
+    if text and not _is_complete_phone_number(text):
+        raise ValueError(
+            "must be a full UK phone number, or an international one that starts with +"
+        )
     return text
 
 

@@ -413,6 +413,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(op.f("ix_alert_created_at"), "alert", ["created_at"], unique=False)
     op.create_index(
         "ix_alert_unread",
         "alert",

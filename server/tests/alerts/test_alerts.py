@@ -1,5 +1,6 @@
 import pytest
 
+from homeround.alerts.jobs import purge_old_alerts
 from homeround.alerts.models import Alert
 
 
@@ -119,8 +120,22 @@ async def test_change_is_listed_until_it_is_read(admin_client, worker_client, cr
     assert await list_titles(admin_client, "/admin/unread-changes") == []
 
 
-async def test_change_to_an_ended_visit_is_not_listed(admin_client, clock, visit, create_alert):
+@pytest.mark.parametrize(("age_days", "expected_titles"), [(27, ["Visit moved"]), (28, [])])
+async def test_unread_change_is_listed_for_28_days(
+    admin_client, clock, visit, create_alert, age_days, expected_titles
+):
     create_alert(visit_id=visit.id)
-    clock.set_time(visit.planned_end)
+    clock.advance_time(days=age_days)
 
-    assert await list_titles(admin_client, "/admin/unread-changes") == []
+    assert await list_titles(admin_client, "/admin/unread-changes") == expected_titles
+
+
+async def test_purge_keeps_90_days(worker_client, clock, job_resources, create_alert):
+    create_alert("Older")
+    clock.advance_time(days=1)
+    create_alert("Newer")
+    clock.advance_time(days=90)
+
+    await purge_old_alerts(job_resources)
+
+    assert await list_titles(worker_client) == ["Newer"]

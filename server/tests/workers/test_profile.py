@@ -31,7 +31,7 @@ async def test_phone_number_is_stored_as_typed(worker_client, phone):
     assert (await worker_client.get("/me")).json()["phone"] == phone
 
 
-@pytest.mark.parametrize("phone", ["none", "123", "07700 900103 900103", "07700\x00900103"])
+@pytest.mark.parametrize("phone", ["none", "07700", "07700 900103 900103", "07700\x00900103"])
 async def test_impossible_phone_number_is_rejected(worker_client, phone):
     response = await worker_client.patch("/me", json={"phone": phone})
 
