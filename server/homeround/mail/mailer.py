@@ -23,7 +23,7 @@ class MailMessage:
 
 
 class MailDeliveryError(Exception):
-    """The mail server was unreachable or refused the message."""
+    """The message could not be encoded, or the mail server was unreachable or refused it."""
 
 
 class Mailer(Protocol):
@@ -63,7 +63,7 @@ class SmtpMailer:
                 start_tls=True if requires_starttls else None,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except (aiosmtplib.SMTPException, OSError) as error:
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             raise MailDeliveryError(
                 f"SMTP delivery via {self._hostname} failed: {error}"
             ) from error

@@ -39,3 +39,10 @@ async def test_remote_server_without_starttls_is_refused(smtp_server, monkeypatc
 
     with pytest.raises(MailDeliveryError, match="STARTTLS"):
         await SmtpMailer(f"smtp://{address}").send_message(MESSAGE)
+
+
+async def test_unencodable_header_is_a_delivery_error(smtp_server):
+    mailer = SmtpMailer(f"smtp://{await smtp_server.start_listening()}")
+
+    with pytest.raises(MailDeliveryError):
+        await mailer.send_message(MailMessage("zoe@example.com", "Two\nlines", "Hello"))
