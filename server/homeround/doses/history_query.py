@@ -21,7 +21,22 @@ def _select_worker_name(column: str) -> str:
     return f"(SELECT full_name FROM worker WHERE worker.id = {column})"
 
 
-# A visit lasts at most 25 hours, and takes doses up to 60 minutes outside its window.
+# Under row-level security a comparison that contains arithmetic cannot use an index, so the
+# bounds are computed here. A visit lasts at most 25 hours and reaches doses 1 hour outside it.
+# The subqueries hide the array lengths from the planner, so that it reuses one generic plan.
+SCOPES = """
+    SELECT id, start_at, end_at,
+        start_at - interval '26 hours' AS first_visit_at,
+        end_at + interval '1 hour' AS last_visit_at,
+        start_at - interval '1 day' AS first_record_at,
+        end_at + interval '1 day' AS last_record_at
+    FROM unnest(
+        (SELECT CAST(:ids AS uuid[])),
+        (SELECT CAST(:starts AS timestamptz[])),
+        (SELECT CAST(:ends AS timestamptz[]))
+    ) requested (id, start_at, end_at)
+"""
+
 # A correction has the `due_at` and `occurred_at` of the row it supersedes: both load together.
 COMMON_TABLES = """
     medications AS MATERIALIZED (
@@ -32,15 +47,14 @@ COMMON_TABLES = """
             closed_at, is_primary_medication_visit, frozen_doses
         FROM visit
         WHERE service_user_id = scope.id
-            AND planned_start >= scope.start_at - interval '26 hours'
-            AND planned_start <= scope.end_at + interval '1 hour'
+            AND planned_start BETWEEN scope.first_visit_at AND scope.last_visit_at
             AND planned_end >= scope.start_at - interval '1 hour'
     ),
     administrations AS MATERIALIZED (
         SELECT * FROM med_administration
         WHERE service_user_id = scope.id AND due_at BETWEEN scope.start_at AND scope.end_at
-            OR service_user_id = scope.id AND occurred_at
-                BETWEEN scope.start_at - interval '1 day' AND scope.end_at + interval '1 day'
+            OR service_user_id = scope.id
+                AND occurred_at BETWEEN scope.first_record_at AND scope.last_record_at
     ),
     superseded AS MATERIALIZED (
         SELECT superseded_administration_id AS id FROM administrations
@@ -54,7 +68,7 @@ COMMON_TABLES = """
 
 MEDICATIONS = """
     SELECT * FROM medications
-    WHERE coalesce(stopped_at >= scope.start_at - interval '1 day', true)
+    WHERE coalesce(stopped_at >= scope.first_record_at, true)
             AND coalesce(end_date >= scope.start_at::date - 1, true)
         OR id IN (SELECT medication_id FROM administrations)
         OR id IN (SELECT medication_id FROM reported)
@@ -133,7 +147,7 @@ GIVENS = f"""
             SELECT id, occurred_at, recorded_by FROM med_administration older
             WHERE (SELECT count(*) FROM recent) < 2
                 AND medication_id = m.id AND outcome = 'given' AND NOT is_voided
-                AND occurred_at < scope.start_at - interval '1 day'
+                AND occurred_at < scope.first_record_at
                 AND id NOT IN (SELECT id FROM recent)
                 AND NOT EXISTS (
                     SELECT FROM med_administration WHERE superseded_administration_id = older.id
@@ -160,12 +174,11 @@ def _build_statement(givens: str) -> TextClause:
         for name, query in lists.items()
     )
     return text(f"""
+        WITH scope AS MATERIALIZED ({SCOPES})
         SELECT (
             WITH {COMMON_TABLES} SELECT json_build_object('service_user_id', scope.id, {fields})
         )::text
-        FROM unnest(
-            CAST(:ids AS uuid[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
-        ) scope (id, start_at, end_at)
+        FROM scope
     """)
 
 

@@ -2,7 +2,7 @@ from datetime import date, datetime, time
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, PlainSerializer
+from pydantic import AfterValidator, BeforeValidator, Field, PlainSerializer
 
 from homeround.core.fields import (
     CalendarDate,
@@ -22,8 +22,8 @@ MAX_DOSES_PER_DAY = 24
 MAX_INTERVAL_DAYS = 366
 
 
-def _convert_empty_to_none(text: str) -> str | None:
-    return text or None
+def _convert_empty_to_none(value: object) -> object:
+    return value or None
 
 
 def _normalise_ingredient_group(text: str) -> str | None:
@@ -57,7 +57,7 @@ class OptionalMedicationFields(RequestModel):
     strength: OptionalShortText = None
     instructions: OptionalLongText = None
     indication: OptionalShortText = None
-    days_of_week: DaysOfWeek | None = None
+    days_of_week: Annotated[DaysOfWeek | None, BeforeValidator(_convert_empty_to_none)] = None
     interval_days: IntervalDays | None = None
     end_date: CalendarDate | None = None
     min_interval_minutes: IntervalMinutes | None = None
