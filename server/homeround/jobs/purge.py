@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete, text
 
+from homeround.alerts.jobs import purge_old_alerts
 from homeround.auth.jobs import purge_expired_credentials
 from homeround.core.dependencies import Resources
 from homeround.jobs.models import HandledDeadline
@@ -12,6 +13,7 @@ from homeround.visits.models import Visit
 async def purge_expired_rows(resources: Resources) -> None:
     await purge_expired_credentials(resources)
     await purge_action_receipts(resources)
+    await purge_old_alerts(resources)
     async with resources.database.begin_transaction(None) as session:
         await session.execute(
             delete(HandledDeadline).where(
