@@ -12,6 +12,13 @@ export default defineConfig({
     emptyOutDir: true,
     // The Content-Security-Policy allows no data: URLs.
     assetsInlineLimit: 0,
+    rolldownOptions: {
+      output: {
+        codeSplitting: {
+          groups: [{ name: "react", test: /node_modules\/react(-dom|-router)?\// }],
+        },
+      },
+    },
   },
   server: {
     proxy: {

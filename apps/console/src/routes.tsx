@@ -23,6 +23,14 @@ const officeRoutes: RouteObject[] = [
     path: "late-entries",
     Component: lazy(() => import("@/features/late-entries/LateEntriesPage")),
   },
+  {
+    path: "service-users",
+    Component: lazy(() => import("@/features/service-users/ServiceUsersPage")),
+  },
+  {
+    path: "service-users/:serviceUserId",
+    Component: lazy(() => import("@/features/service-users/ServiceUserPage")),
+  },
   { path: "workers", Component: lazy(() => import("@/features/workers/WorkersPage")) },
 ];
 

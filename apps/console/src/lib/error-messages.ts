@@ -1,18 +1,23 @@
 import { ApiError, type ErrorCode, NetworkError } from "@homeround/api-client";
 
 const MESSAGES: Partial<Record<ErrorCode, string>> = {
+  absence_overlap: "Another absence already covers some of this time. Change that one instead.",
   account_disabled: "This account has been disabled. Ask an administrator in your office.",
   action_not_acceptable:
     "One of these entries no longer fits the record, so none was accepted. Add them as a late entry, then dismiss them.",
   already_corrected: "Someone has already corrected this record. Cancel to see their correction.",
+  care_ended: "Their care has ended. Restart it before making this change.",
   console_access_denied:
     "This is for office staff. Care workers sign in on the Homeround phone app.",
   email_in_use: "Another account already uses that email address.",
   forbidden: "Your account isn't allowed to do this. Ask an administrator in your office.",
+  incorrect_password: "That isn't your current password.",
   invalid_credentials: "That email address and password don't match. Check them and try again.",
   invalid_dose:
     "One of the doses no longer matches the medicine's times. Check the person's medicines.",
   last_administrator: "This is your only administrator. Make someone else an administrator first.",
+  medication_stopped:
+    "Someone else has just changed or stopped this medicine, so yours has not been saved. Cancel to see the latest details.",
   not_found: "That record is no longer there. Close this and check the latest details.",
   rate_limited: "There have been too many attempts. Wait a few minutes, then try again.",
   request_too_large: "That is too large to send. Try a smaller one.",

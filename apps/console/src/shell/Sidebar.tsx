@@ -1,17 +1,13 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { clsx } from "clsx";
-import { useState } from "react";
-import { LogOut } from "react-feather";
 import { NavLink } from "react-router";
 
-import { signOut } from "@/api/session";
-import { ConfirmDialog } from "@/components/form";
-import { IconButton, Logo } from "@/components/ui";
+import { Logo } from "@/components/ui";
 import { openFollowUpCountQuery } from "@/features/follow-ups/queries";
-import { ROLE_LABELS } from "@/features/workers/roles";
 import { formatBadgeCount } from "@/lib/text";
-import { useCurrentWorker, useIsAdministrator } from "@/session/current-worker";
+import { useIsAdministrator } from "@/session/current-worker";
 
+import { AccountControls } from "./AccountControls";
 import { NAVIGATION_ITEMS, type NavigationItem } from "./navigation";
 
 function FollowUpCount() {
@@ -45,9 +41,7 @@ function SidebarLink({ item }: { item: NavigationItem }) {
 
 /** A full sidebar on a desktop, a rail on a tablet and a top bar on anything narrower. */
 export function Sidebar() {
-  const worker = useCurrentWorker();
   const isAdministrator = useIsAdministrator();
-  const [isSigningOut, setIsSigningOut] = useState(false);
   const items = NAVIGATION_ITEMS.filter((item) => isAdministrator || !item.isAdministratorOnly);
 
   return (
@@ -58,22 +52,7 @@ export function Sidebar() {
           <SidebarLink key={item.path} item={item} />
         ))}
       </nav>
-      <div className="flex items-center gap-2 border-border xl:border-t xl:pl-3 xl:pt-4">
-        <p className="min-w-0 flex-1 max-xl:hidden">
-          <span className="block truncate text-label font-semibold">{worker.full_name}</span>
-          <span className="block text-caption text-muted">{ROLE_LABELS[worker.role]}</span>
-        </p>
-        <IconButton icon={LogOut} label="Sign out" isPlain onClick={() => setIsSigningOut(true)} />
-      </div>
-      {isSigningOut && (
-        <ConfirmDialog
-          title="Sign out?"
-          description={`You are signed in as ${worker.full_name}.`}
-          submitLabel="Sign out"
-          save={signOut}
-          onClose={() => setIsSigningOut(false)}
-        />
-      )}
+      <AccountControls />
     </header>
   );
 }

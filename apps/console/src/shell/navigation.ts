@@ -1,4 +1,4 @@
-import { Bell, Calendar, Edit3, type Icon, Settings, UserCheck } from "react-feather";
+import { Bell, Calendar, Edit3, type Icon, Settings, UserCheck, Users } from "react-feather";
 
 export interface NavigationItem {
   path: string;
@@ -11,6 +11,7 @@ export interface NavigationItem {
 export const NAVIGATION_ITEMS: NavigationItem[] = [
   { path: "/", label: "Day board", icon: Calendar },
   { path: "/needs-attention", label: "Needs attention", icon: Bell, hasFollowUpCount: true },
+  { path: "/service-users", label: "Service users", icon: Users },
   { path: "/workers", label: "Workers", icon: UserCheck },
   { path: "/late-entries", label: "Late entries", icon: Edit3 },
   { path: "/settings", label: "Settings", icon: Settings, isAdministratorOnly: true },

@@ -8,8 +8,8 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // jsdom has no layout, and the day board renders only the rows that fit its height.
 Object.defineProperties(HTMLElement.prototype, {
-  offsetHeight: { value: 640 },
-  offsetWidth: { value: 1024 },
+  clientHeight: { value: 640 },
+  clientWidth: { value: 1024 },
 });
 
 afterEach(cleanup);

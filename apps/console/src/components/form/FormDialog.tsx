@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { type FormEvent, type ReactNode, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
@@ -47,9 +48,17 @@ export function FormDialog<Input extends FieldValues, Output, Result>({
     else onClose();
   }
 
-  function submitForm(event: FormEvent) {
+  function submitForm(event: FormEvent<HTMLFormElement>) {
     // React bubbles events through portals, which would also submit a parent dialog's form.
     event.stopPropagation();
+    event.preventDefault();
+    // A partly typed date or time has an empty value, which an optional field would accept.
+    const inputs = [...event.currentTarget.querySelectorAll("input")];
+    const incompleteInput = inputs.find((input) => input.validity.badInput);
+    if (incompleteInput) {
+      incompleteInput.reportValidity();
+      return;
+    }
     void form.handleSubmit((values) => {
       mutation.mutate(values, { onError: (error) => showFieldErrors(form, error) });
     })(event);
@@ -58,7 +67,11 @@ export function FormDialog<Input extends FieldValues, Output, Result>({
   return (
     <Dialog {...dialogProps} onClose={requestClose}>
       <form noValidate onSubmit={submitForm} className="flex min-h-0 grow flex-col">
-        <DialogBody>{children}</DialogBody>
+        <DialogBody
+          className={clsx(dialogProps.variant === "wide" && "border-t border-border pt-4")}
+        >
+          {children}
+        </DialogBody>
         <DialogFooter>
           {notice && <div className="w-full">{notice}</div>}
           <SaveError error={mutation.error} />

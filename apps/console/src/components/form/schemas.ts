@@ -69,7 +69,7 @@ export const reasonSchema = createTextSchema(
   MAX_LONG_TEXT_LENGTH,
   3,
 );
-export const dateSchema = z.iso.date("Enter a date");
+export const dateSchema = z.iso.date("Enter a date").regex(/^(19|20|21)/, "Check the year");
 export const timeSchema = z.iso.time({ precision: -1, error: "Enter a time" });
 export const emailSchema = z
   .string()

@@ -1,10 +1,13 @@
+import { formatFullDate } from "@homeround/formatting";
 import { clsx } from "clsx";
 import type { ComponentProps } from "react";
 import type { FieldValues } from "react-hook-form";
 
 import { INPUT_CLASSES, Select, type SelectProps } from "@/components/ui";
+import { joinDetails } from "@/lib/text";
 
 import { Field, type FieldProps, useField } from "./Field";
+import { dateSchema } from "./schemas";
 
 type InputProps = Pick<
   ComponentProps<"input">,
@@ -14,8 +17,10 @@ type InputProps = Pick<
 /** Its value is always a string, also for dates, times and numbers: the schema converts it. */
 export function TextField<Values extends FieldValues>(props: FieldProps<Values> & InputProps) {
   const { field, frameProps, ariaProps, otherProps } = useField<Values, InputProps>(props);
+  // A browser set to US English puts the month first, so a date is repeated in words.
+  const date = props.type === "date" && dateSchema.safeParse(field.value).data;
   return (
-    <Field {...frameProps}>
+    <Field {...frameProps} hint={joinDetails(date && formatFullDate(date), props.hint)}>
       <input
         autoComplete="off"
         className={INPUT_CLASSES}

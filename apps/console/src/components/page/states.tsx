@@ -17,10 +17,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
   return (
-    <Card className="flex flex-col items-center px-6 py-14 text-center">
+    <Card className="flex flex-col items-center justify-center px-6 py-14 text-center">
       <IconTile icon={icon} tone={tone} />
       <h2 className="mt-4 text-heading font-bold">{title}</h2>
-      <p className="mt-1.5 max-w-md text-muted">{message}</p>
+      <p className="mt-1.5 max-w-md text-balance text-muted">{message}</p>
       {action && <div className="mt-5">{action}</div>}
     </Card>
   );

@@ -24,7 +24,7 @@ function HeaderCell<Row>({ header }: { header: Header<Row, unknown> }) {
     <th
       scope="col"
       aria-sort={sort?.ariaSort}
-      className="h-touch whitespace-nowrap px-3 text-caption font-semibold text-muted first:pl-5 last:pr-5"
+      className="h-touch whitespace-nowrap px-2 text-caption font-semibold text-muted first:pl-4 lg:px-3 lg:first:pl-5 lg:last:pr-5"
     >
       {column.getCanSort() ? (
         <button
@@ -73,7 +73,10 @@ export function DataTable<Row>({ label, columns, rows, getRowId }: DataTableProp
           {table.getRowModel().rows.map((row) => (
             <tr key={row.id} className="border-t border-border">
               {row.getVisibleCells().map((cell) => (
-                <td key={cell.id} className="p-3 first:pl-5 last:pr-5">
+                <td
+                  key={cell.id}
+                  className="px-2 py-3 first:pl-4 lg:px-3 lg:first:pl-5 lg:last:pr-5"
+                >
                   {flexRender(cell.column.columnDef.cell, cell.getContext())}
                 </td>
               ))}

@@ -33,6 +33,12 @@ export function Dialog({ title, description, variant = "narrow", onClose, childr
     (content?.querySelector<HTMLElement>("input, select, textarea") ?? content)?.focus();
   }
 
+  function keepOpenForCombobox(event: KeyboardEvent) {
+    // Escape closes an open list of suggestions first.
+    if (contentRef.current?.querySelector("[role=combobox][aria-expanded=true]"))
+      event.preventDefault();
+  }
+
   function restoreFocus() {
     if (previousActiveElement instanceof HTMLElement) previousActiveElement.focus();
   }
@@ -46,6 +52,7 @@ export function Dialog({ title, description, variant = "narrow", onClose, childr
           ref={contentRef}
           onOpenAutoFocus={focusFirstField}
           onCloseAutoFocus={restoreFocus}
+          onEscapeKeyDown={keepOpenForCombobox}
           {...(!description && { "aria-describedby": undefined })}
           className={clsx(
             "fixed z-40 flex flex-col overflow-hidden border border-border bg-surface shadow-overlay",
@@ -76,7 +83,7 @@ export function DialogBody({ className, children }: { className?: string; childr
     <div
       tabIndex={0}
       className={clsx(
-        "relative min-h-0 grow overflow-y-auto focus-visible:-outline-offset-2",
+        "relative min-h-0 grow scroll-py-10 overflow-y-auto focus-visible:-outline-offset-2",
         className,
       )}
     >

@@ -23,13 +23,13 @@ export function Tabs({ label, tabs }: { label: string; tabs: [Tab, ...Tab[]] }) 
     >
       <RadixTabs.List
         aria-label={label}
-        className="flex max-w-full gap-1 self-start overflow-x-auto rounded-card border border-border bg-surface p-1 print:hidden"
+        className="flex flex-wrap gap-1 self-start rounded-card border border-border bg-surface p-1 print:hidden"
       >
         {tabs.map((tab) => (
           <RadixTabs.Trigger
             key={tab.value}
             value={tab.value}
-            className="group flex min-h-10 shrink-0 items-center gap-2 rounded-control px-3.5 text-label font-semibold text-muted hover:bg-muted-tint active:opacity-70 data-[state=active]:bg-primary data-[state=active]:text-on-primary coarse:min-h-touch"
+            className="group flex min-h-10 shrink-0 items-center gap-2 rounded-control px-2.5 text-label font-semibold text-muted hover:bg-muted-tint active:opacity-70 data-[state=active]:bg-primary data-[state=active]:text-on-primary coarse:min-h-touch lg:px-3.5"
           >
             {tab.label}{" "}
             {tab.count !== undefined && tab.count > 0 && (

@@ -23,13 +23,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {toast && (
         <Toast.Root
           key={toast.id}
-          className="flex items-center gap-2.5 rounded-card bg-foreground px-5 py-3.5 font-semibold text-surface shadow-overlay motion-safe:data-[state=open]:animate-slide-up"
+          className="!pointer-events-none flex items-center gap-2.5 rounded-card bg-foreground px-5 py-3.5 font-semibold text-surface shadow-overlay motion-safe:data-[state=open]:animate-slide-up"
         >
           <CheckCircle aria-hidden size={20} className="shrink-0" />
           <Toast.Description>{toast.message}</Toast.Description>
         </Toast.Root>
       )}
-      <Toast.Viewport className="fixed inset-x-4 top-4 z-50 mx-auto w-fit print:hidden" />
+      <Toast.Viewport className="pointer-events-none fixed inset-x-4 bottom-24 z-50 mx-auto w-fit print:hidden" />
     </Toast.Provider>
   );
 }

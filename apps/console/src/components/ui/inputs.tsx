@@ -1,6 +1,8 @@
 import { clsx } from "clsx";
-import { type ComponentProps, useState } from "react";
-import { ChevronDown, Search } from "react-feather";
+import { type ComponentProps, useRef, useState } from "react";
+import { Calendar, ChevronDown, Search } from "react-feather";
+
+import { IconButton } from "./Button";
 
 export const INPUT_CLASSES =
   "block min-h-touch w-full min-w-0 rounded-control border border-control bg-surface px-3.5 text-body placeholder:text-muted focus-visible:-outline-offset-1 disabled:bg-muted-tint disabled:text-muted aria-[invalid=true]:border-danger aria-[invalid=true]:outline-danger";
@@ -82,6 +84,30 @@ export function DateInput({ label, value, onChange, className }: LabelledInputPr
         }}
         onBlur={() => setDraft(null)}
         className={INPUT_CLASSES}
+        {...DATE_LIMITS}
+      />
+    </div>
+  );
+}
+
+/** A round button that opens the browser's own calendar. */
+export function DatePickerButton({ label, value, onChange, className }: LabelledInputProps) {
+  const inputRef = useRef<HTMLInputElement>(null);
+  const showPicker = () => inputRef.current?.showPicker();
+  return (
+    <div className={clsx("relative flex active:opacity-70", className)}>
+      <IconButton icon={Calendar} label={label} onClick={showPicker} />
+      {/* Safari on an iPad opens its calendar only for a tap on the input itself. */}
+      <input
+        ref={inputRef}
+        type="date"
+        required
+        aria-hidden
+        tabIndex={-1}
+        value={value}
+        onClick={showPicker}
+        onChange={({ target }) => target.validity.valid && onChange(target.value)}
+        className="pointer-events-none absolute inset-0 size-full appearance-none opacity-0 coarse:pointer-events-auto"
         {...DATE_LIMITS}
       />
     </div>

@@ -5,7 +5,7 @@ import { Calendar, ChevronLeft, ChevronRight, Plus } from "react-feather";
 
 import { dateSchema } from "@/components/form";
 import { EmptyState, ListSkeleton, Page, QueryContent, Skeleton } from "@/components/page";
-import { Button, Card, DateInput, IconButton } from "@/components/ui";
+import { Button, Card, DatePickerButton, IconButton } from "@/components/ui";
 import { SetupGate } from "@/features/setup/SetupGate";
 import { AddVisitDialog } from "@/features/visits/AddVisitDialog";
 import { useSearchParam } from "@/hooks/useSearchParam";
@@ -56,7 +56,7 @@ export default function DailySchedulePage() {
             label="Previous day"
             onClick={() => setDate(addDays(date, -1))}
           />
-          <DateInput label="Go to date" value={date} onChange={setDate} />
+          <DatePickerButton label="Go to date" value={date} onChange={setDate} />
           <IconButton
             icon={ChevronRight}
             label="Next day"

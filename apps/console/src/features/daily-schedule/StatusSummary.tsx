@@ -29,13 +29,13 @@ export function StatusSummary({ visits, selectedGroup, onSelect }: StatusSummary
             onClick={() => onSelect(group === selectedGroup ? null : group)}
             className={clsx(
               CARD_CLASSES,
-              "flex items-center gap-2.5 py-3.5 pl-3.5 text-left ring-primary transition hover:border-control active:opacity-70 aria-pressed:border-primary aria-pressed:ring-1 lg:max-xl:gap-1.5 lg:max-xl:pl-2",
+              "flex items-center gap-2.5 py-3.5 pl-3.5 text-left ring-primary transition hover:border-control active:opacity-70 aria-pressed:border-primary aria-pressed:ring-1 lg:max-[1360px]:gap-1.5 lg:max-[1360px]:pl-2",
             )}
           >
             <IconTile icon={group.icon} tone={visitCount > 0 ? group.tone : "muted"} />
             <span>
               <span className="block text-title font-bold tabular-nums">{visitCount}</span>{" "}
-              <span className="block whitespace-nowrap text-caption text-muted lg:max-xl:text-micro">
+              <span className="block whitespace-nowrap text-caption text-muted lg:max-[1360px]:text-micro">
                 {group.label}
               </span>
             </span>

@@ -38,20 +38,23 @@ export function VisitBlock({ visit, axis, timeFormat, to, onDragStart }: VisitBl
       onDragStart={onDragStart}
       style={{ left, width: convertToOffset(axis, endMs) - left - BLOCK_GAP }}
       className={clsx(
-        "absolute inset-y-2 flex scroll-ml-64 select-none flex-col justify-center overflow-hidden rounded-[10px] px-1.5 text-micro ring-inset ring-current hover:ring-1 active:opacity-70",
+        "absolute inset-y-2 flex scroll-ml-64 select-none items-center overflow-clip rounded-[10px] px-1.5 text-micro ring-inset ring-current hover:ring-1 active:opacity-70",
         status === "unassigned"
           ? "border border-dashed border-danger bg-surface text-danger"
           : TONE_CLASSES[chip.tone],
       )}
     >
-      <span className={clsx("truncate font-semibold", status === "cancelled" && "line-through")}>
-        {abbreviateName(visit.service_user_name)}
-      </span>
-      {/* What does not fit wraps out of sight, so a time is never shown cut short. */}
-      <span className="flex h-4 flex-wrap items-center gap-x-1 overflow-hidden">
-        <chip.icon aria-hidden size={12} strokeWidth={2.5} className="h-4 shrink-0" />
-        {visit.is_late_entry && <Edit3 aria-hidden size={12} strokeWidth={2.5} />}
-        {timeFormat.formatTime(visit.planned_start)}
+      {/* Sticky, so that a long visit keeps its label in view. */}
+      <span className="left-[254px] flex min-w-0 flex-col sm:sticky">
+        <span className={clsx("truncate font-semibold", status === "cancelled" && "line-through")}>
+          {abbreviateName(visit.service_user_name)}
+        </span>
+        {/* What does not fit wraps out of sight, so a time is never shown cut short. */}
+        <span className="flex h-4 flex-wrap items-center gap-x-1 overflow-hidden">
+          <chip.icon aria-hidden size={12} strokeWidth={2.5} className="h-4 shrink-0" />
+          {visit.is_late_entry && <Edit3 aria-hidden size={12} strokeWidth={2.5} />}
+          {timeFormat.formatTime(visit.planned_start)}
+        </span>
       </span>
     </Link>
   );

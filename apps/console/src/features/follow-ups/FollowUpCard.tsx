@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { AlertTriangle } from "react-feather";
+import { AlertTriangle, Smartphone } from "react-feather";
 
 import { Button, ButtonLink, CARD_CLASSES, Chip, IconTile, Notice } from "@/components/ui";
 import { useVisitLink } from "@/features/visits/useVisitLink";
@@ -59,9 +59,12 @@ function FollowUpActions({ followUp, onResolve, onReassign }: FollowUpCardProps)
 
 export function FollowUpCard(props: FollowUpCardProps) {
   const { followUp, isCompact } = props;
-  const { worker, planned_start, resolved_at, resolved_by_name } = followUp;
+  const { worker, service_user_name, resolved_at, resolved_by_name } = followUp;
   const { formatRecentTime, formatLastSync } = useTimeFormat();
   const { icon, tone, isLateness } = CAUSE_APPEARANCES[followUp.cause];
+  const unmentionedNames = [service_user_name, worker?.full_name].filter(
+    (name) => name && !followUp.summary.includes(name),
+  );
   const indentClasses = !isCompact && "sm:pl-14";
 
   return (
@@ -72,10 +75,7 @@ export function FollowUpCard(props: FollowUpCardProps) {
           <div className="min-w-0">
             <p className="font-semibold">{followUp.title}</p>
             <p className="text-label text-muted">
-              {joinDetails(
-                followUp.service_user_name,
-                planned_start && formatRecentTime(planned_start),
-              )}
+              {joinDetails(...unmentionedNames, `Raised ${formatRecentTime(followUp.created_at)}`)}
             </p>
           </div>
           {followUp.is_urgent && !resolved_at && (
@@ -83,17 +83,16 @@ export function FollowUpCard(props: FollowUpCardProps) {
           )}
         </div>
       </div>
-      <div className={clsx("flex flex-col gap-1", indentClasses)}>
+      <div className={clsx("flex flex-col gap-2", indentClasses)}>
         <p className={clsx("whitespace-pre-line", isCompact && "line-clamp-4 text-label")}>
           {followUp.summary}
         </p>
-        <p className="text-caption text-muted">
-          {joinDetails(
-            worker?.full_name,
-            worker && isLateness && !resolved_at && formatLastSync(worker.last_synced_at),
-            !isCompact && `Raised ${formatRecentTime(followUp.created_at)}`,
-          )}
-        </p>
+        {worker && isLateness && !resolved_at && (
+          <p className="flex items-center gap-1.5 text-caption text-muted">
+            <Smartphone aria-hidden size={14} />
+            {formatLastSync(worker.last_synced_at)}
+          </p>
+        )}
         {resolved_at && (
           <Notice
             tone="success"

@@ -2,10 +2,11 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { Archive, Check } from "react-feather";
 
 import { EmptyState, LoadMoreButton, Page, QueryContent } from "@/components/page";
-import { Tabs } from "@/components/ui";
+import { Button, Tabs } from "@/components/ui";
 import { rejectedActionGroupsQuery } from "@/features/rejected-actions/queries";
 import { RejectedActionsTab } from "@/features/rejected-actions/RejectedActionsTab";
 import { SetupGate } from "@/features/setup/SetupGate";
+import { useSearchParam } from "@/hooks/useSearchParam";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
 import { FollowUpList } from "./FollowUpList";
@@ -36,10 +37,24 @@ const EMPTY_STATES = {
   ),
 };
 
-function FollowUpsTab({ status }: { status: keyof typeof EMPTY_STATES }) {
+function FollowUpsTab() {
+  const [statusParam, setStatusParam] = useSearchParam("status");
+  const status = statusParam === "resolved" ? "resolved" : "open";
   const query = useInfiniteQuery(createFollowUpsQuery({ status }));
   return (
     <div className="flex flex-col gap-3">
+      <div className="-my-1 flex items-center justify-between pl-1">
+        <p className="text-label text-muted">
+          {status === "open" ? "Open, urgent first" : "Resolved"}
+        </p>
+        <Button
+          variant="ghost"
+          size="small"
+          onClick={() => setStatusParam(status === "open" ? "resolved" : null)}
+        >
+          {status === "open" ? "Show resolved" : "Show open"}
+        </Button>
+      </div>
       <QueryContent query={query}>
         {(followUps) => <FollowUpList followUps={followUps} emptyState={EMPTY_STATES[status]} />}
       </QueryContent>
@@ -65,7 +80,7 @@ export default function FollowUpsPage() {
               value: "open",
               label: "Follow-ups",
               count: openCount,
-              content: <FollowUpsTab status="open" />,
+              content: <FollowUpsTab />,
             },
             {
               value: "rejected",
@@ -85,7 +100,6 @@ export default function FollowUpsPage() {
               count: unreadCount,
               content: <UnreadChangesTab />,
             },
-            { value: "resolved", label: "Resolved", content: <FollowUpsTab status="resolved" /> },
           ]}
         />
       </SetupGate>

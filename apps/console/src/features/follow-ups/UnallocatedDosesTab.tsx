@@ -2,10 +2,11 @@ import type { Schemas } from "@homeround/api-client";
 import { formatMedicationName } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { AlertCircle, Check, Plus } from "react-feather";
+import { AlertCircle, Check, Inbox, Plus } from "react-feather";
 
 import { EmptyState, QueryContent } from "@/components/page";
 import { Button, ButtonLink, Chip, Section } from "@/components/ui";
+import { rejectedActionGroupsQuery } from "@/features/rejected-actions/queries";
 import { AddVisitDialog } from "@/features/visits/AddVisitDialog";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { type Group, groupBy } from "@/lib/group-by";
@@ -15,6 +16,29 @@ import { createUnallocatedDosesQuery } from "./queries";
 
 type UnallocatedDose = Schemas["UnallocatedDose"];
 
+function DoseLine({ dose }: { dose: UnallocatedDose }) {
+  const { nowMs } = useTimeFormat();
+  const dueMs = Date.parse(dose.due_at);
+  const pendingActions = useQuery(rejectedActionGroupsQuery).data?.flat();
+  const isReportedGiven = pendingActions?.some(
+    ({ payload }) =>
+      payload.outcome === "given" &&
+      payload.medication_id === dose.medication_id &&
+      Date.parse(payload.due_at ?? "") === dueMs,
+  );
+  return (
+    <p className="flex flex-wrap items-center gap-x-3 py-0.5">
+      {joinDetails(formatMedicationName(dose), dose.dose)}
+      {isReportedGiven && (
+        <Chip label="Reported given, awaiting review" icon={Inbox} tone="warning" />
+      )}
+      {isReportedGiven === false && dueMs < nowMs && (
+        <Chip label="Overdue" icon={AlertCircle} tone="danger" />
+      )}
+    </p>
+  );
+}
+
 function ServiceUserDoses({
   doses,
   onAddVisit,
@@ -22,7 +46,7 @@ function ServiceUserDoses({
   doses: Group<UnallocatedDose>;
   onAddVisit: (dose: UnallocatedDose) => void;
 }) {
-  const { nowMs, formatDateTime } = useTimeFormat();
+  const { formatDateTime } = useTimeFormat();
   const [{ service_user_id, service_user_name }] = doses;
   return (
     <Section
@@ -47,10 +71,9 @@ function ServiceUserDoses({
             <p className="w-40 font-semibold">{formatDateTime(dueAt)}</p>
             <div className="min-w-0 flex-1 basis-40">
               {dueDoses.map((dose) => (
-                <p key={dose.medication_id}>{joinDetails(formatMedicationName(dose), dose.dose)}</p>
+                <DoseLine key={dose.medication_id} dose={dose} />
               ))}
             </div>
-            {Date.parse(dueAt) < nowMs && <Chip label="Overdue" icon={AlertCircle} tone="danger" />}
             <Button
               variant="secondary"
               size="small"

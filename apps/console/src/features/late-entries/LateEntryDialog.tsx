@@ -50,7 +50,7 @@ export function LateEntryDialog({
   return (
     <FormDialog
       title={`Late entry for ${visit.service_user.full_name}`}
-      description={`Planned for ${timeFormat.formatDateTime(visit.planned_start)} to ${timeFormat.formatTime(visit.planned_end)}. What you enter is marked with your name and your reason.`}
+      description={`Planned for ${timeFormat.formatDateTime(visit.planned_start)} to ${timeFormat.formatTime(visit.planned_end)}. It will be marked with your name and reason.`}
       variant="wide"
       submitLabel="Save late entry"
       successMessage="Late entry saved"

@@ -96,11 +96,12 @@ export function VisitPickerDialog({
   onClose,
   ...selectionProps
 }: VisitPickerDialogProps) {
-  const [date, setDate] = useState(useTimeFormat().today);
+  const { today, formatLongDate } = useTimeFormat();
+  const [date, setDate] = useState(today);
   const [search, setSearch] = useState("");
   const query = useQuery(createDailyScheduleQuery(date));
   return (
-    <Dialog title={title} variant="drawer" onClose={onClose}>
+    <Dialog title={title} description={formatLongDate(date)} variant="drawer" onClose={onClose}>
       <DialogBody>
         <div className="flex flex-wrap gap-3">
           <DateInput label="Date of the visit" value={date} onChange={setDate} />

@@ -44,7 +44,7 @@ export function SignInPage({ status }: { status: SessionStatus }) {
             strokeLinecap="round"
           />
         </svg>
-        <p className="max-w-md text-display font-bold tracking-tight">
+        <p className="max-w-md text-balance text-display font-bold tracking-tight">
           Know how every visit is going.
         </p>
         <ul className="mt-8 space-y-4 text-body">

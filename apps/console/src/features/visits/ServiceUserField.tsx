@@ -38,7 +38,6 @@ export function ServiceUserField<Values extends FieldValues>(props: FieldProps<V
     useCombobox<ServiceUserOption>({
       items,
       initialSelectedItem: selectedItem,
-      defaultHighlightedIndex: search ? 0 : -1,
       itemToString: (item) => item?.full_name ?? "",
       // Typing clears the selection, so the text can never name one person while another is saved.
       stateReducer: (_state, { type, changes }) =>
@@ -48,14 +47,14 @@ export function ServiceUserField<Values extends FieldValues>(props: FieldProps<V
       onInputValueChange: ({ inputValue }) => setSearch(inputValue),
       onSelectedItemChange: (changes) => field.onChange(changes.selectedItem),
     });
-  const emptyMessage = data ? "Nobody matches that name." : "Searching…";
+  const emptyMessage = data ? "Nobody matches." : "Searching…";
 
   return (
     <Field {...frameProps}>
       <div className="relative">
         <input
           {...getInputProps({ ...ariaProps, ref: field.ref, "aria-label": props.label })}
-          placeholder="Search by name"
+          placeholder="Search by name or address"
           maxLength={MAX_SHORT_TEXT_LENGTH}
           className={INPUT_CLASSES}
         />

@@ -20,7 +20,10 @@ import { createWorkerOptions, workersQuery } from "@/features/workers/queries";
 const MAX_TASK_COUNT = 50;
 
 export const visitSchema = z.object({
-  service_user: z.object({ id: z.string(), full_name: z.string() }, "Choose a service user"),
+  service_user: z.object(
+    { id: z.string(), full_name: z.string() },
+    "Choose a service user from the list",
+  ),
   worker_id: z.string().transform((workerId) => workerId || null),
   date: dateSchema,
   start_time: timeSchema,

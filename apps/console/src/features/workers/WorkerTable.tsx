@@ -32,7 +32,7 @@ const COLUMNS: ColumnDef<WorkerAccount>[] = [
     header: "Name",
     accessorKey: "full_name",
     cell: ({ row: { original: worker } }) => (
-      <div className="flex min-w-48 items-center gap-3 [overflow-wrap:anywhere]">
+      <div className="flex min-w-32 items-center gap-3 [overflow-wrap:anywhere]">
         <span className="max-lg:hidden">
           <Avatar fullName={worker.full_name} tone={worker.active ? "primary" : "muted"} />
         </span>
