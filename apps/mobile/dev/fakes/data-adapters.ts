@@ -42,6 +42,11 @@ function createFakeAppState(): FakeAppState {
 export function createFakeDataAdapters(options: FakeDataAdapterOptions): FakeDataAdapters {
   const { baseUrl, fetch, storage = createMemoryStorage(), clock = systemClock } = options;
   const connectivity = createFakeConnectivity(storage);
+
+  function assertConnected(): void {
+    if (connectivity.isAirplaneMode()) throw new TypeError("Network request failed");
+  }
+
   return {
     secureStore: createFakeKeyValueStore(storage, "secure-store:"),
     keyValueStore: createFakeKeyValueStore(storage, "key-value-store:"),
@@ -53,8 +58,8 @@ export function createFakeDataAdapters(options: FakeDataAdapterOptions): FakeDat
     http: {
       baseUrl,
       async fetch(request, init) {
-        if (connectivity.isAirplaneMode()) throw new TypeError("Network request failed");
-        return fetch(request, init);
+        assertConnected();
+        return fetch(request, init).finally(assertConnected);
       },
     },
   };

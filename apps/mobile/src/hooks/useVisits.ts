@@ -1,7 +1,7 @@
 import { addDays, getLocalDate } from "@homeround/formatting";
 import { useCallback, useMemo } from "react";
 
-import { useRuntime, useWorkerScope } from "@/contexts/RuntimeContext";
+import { useRuntime } from "@/contexts/RuntimeContext";
 import { applyActionsToVisit, applyActionsToVisits } from "@/lib/apply-actions";
 import type { QueryState } from "@/lib/query-state";
 import type { QueuedAction } from "@/lib/queued-action";
@@ -10,12 +10,12 @@ import { findVisitSnapshot } from "@/services/cache/cached-visits";
 import { createDayVisitsQuery, createVisitQuery } from "@/services/visits.service";
 
 import { useAppliedActions } from "./useAppliedActions";
+import { useCachedDay } from "./useCachedDay";
 import { useQueryState, useSnapshotQuery } from "./useCachedQuery";
 import { useCacheSelector } from "./useCacheSelector";
 import { useOrganisation } from "./useCurrentWorker";
 
 export function useDayVisits(date: string): QueryState<Visit[]> {
-  const { cache } = useWorkerScope();
   const { timezone } = useOrganisation();
   const isToday = getLocalDate(useRuntime().serverClock.getCurrentTime(), timezone) === date;
   const query = useSnapshotQuery(createDayVisitsQuery(date));
@@ -23,10 +23,11 @@ export function useDayVisits(date: string): QueryState<Visit[]> {
 
   // Today's list also holds yesterday's visit that is still in progress. The server cannot have
   // included it if the list was fetched in advance, or if the check-in is still queued.
-  const previousSnapshot = useCacheSelector(() =>
-    isToday ? cache.getSnapshot(createDayVisitsQuery(addDays(date, -1))) : undefined,
+  const previousSnapshot = useCachedDay(addDays(date, -1));
+  const previousVisits = useAppliedActions(
+    isToday ? previousSnapshot : undefined,
+    applyActionsToVisits,
   );
-  const previousVisits = useAppliedActions(previousSnapshot, applyActionsToVisits);
   const isFetchedInAdvance = getLocalDate(query.snapshot?.fetchedAtMs ?? 0, timezone) < date;
 
   const visits = useMemo(() => {

@@ -77,7 +77,11 @@ export async function openWorkerScope(
     serverClock,
     queue,
     freeStorage: cache.snapshotStorage.freeSpace,
-    onEnqueued: synchroniser.processor.runIfConnected,
+    onEnqueued() {
+      // TalkBack activates a button without a touch event.
+      session.recordActivity();
+      synchroniser.processor.runIfConnected();
+    },
   });
   const photoQueue = await loadPhotoQueue(device, { api, cache, queue, storage });
   synchroniser.registerUploader(photoQueue);

@@ -1,9 +1,8 @@
-import { formatDateTime } from "@homeround/formatting";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
 import { type IconName, ListRow } from "@/components/ui";
-import { useOrganisation } from "@/hooks/useCurrentWorker";
+import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import { isPending, type QueuedAction } from "@/lib/queued-action";
 
 const ICONS: Record<QueuedAction["type"], IconName> = {
@@ -15,34 +14,33 @@ const ICONS: Record<QueuedAction["type"], IconName> = {
   note: "file-text",
 };
 
-function describeAction(action: QueuedAction, t: TFunction): string {
+function describeAction(action: QueuedAction, t: TFunction): { title: string; result?: string } {
   switch (action.type) {
     case "administration": {
-      const result = t(`sync.action.${action.body.is_voided ? "voided" : action.body.outcome}`);
-      return t("sync.action.labelled", { label: action.label, result });
+      const { is_voided, outcome } = action.body;
+      return { title: action.label, result: t(`sync.action.${is_voided ? "voided" : outcome}`) };
     }
-    case "task": {
-      const result = t(`sync.action.${action.body.status}`);
-      return t("sync.action.labelled", { label: action.label, result });
-    }
+    case "task":
+      return { title: action.label, result: t(`sync.action.${action.body.status}`) };
     case "note":
-      return t(`sync.action.${action.body.is_concern ? "concern" : "note"}`);
+      return { title: t(`sync.action.${action.body.is_concern ? "concern" : "note"}`) };
     default:
-      return t(`sync.action.${action.type}`);
+      return { title: t(`sync.action.${action.type}`) };
   }
 }
 
 export function QueuedActionRow({ action }: { action: QueuedAction }) {
   const { t } = useTranslation();
-  const { timezone } = useOrganisation();
-  const time = formatDateTime(action.occurredAt, timezone);
+  const { formatShortTime } = useTimeFormatter();
+  const { title, result } = describeAction(action, t);
   const isDelayed = isPending(action) && action.serverErrorCount !== undefined;
+  const details = [result, formatShortTime(action.occurredAt), isDelayed && t("sync.delayed")];
   return (
     <ListRow
       icon={ICONS[action.type]}
       tone={isDelayed ? "warning" : "muted"}
-      title={describeAction(action, t)}
-      description={isDelayed ? `${time} · ${t("sync.delayed")}` : time}
+      title={title}
+      description={details.filter(Boolean).join(" · ")}
     />
   );
 }

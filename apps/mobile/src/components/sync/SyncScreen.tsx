@@ -6,6 +6,7 @@ import { QueuedPhotoList } from "@/components/verification/QueuedPhotoList";
 import { useQueueStatus } from "@/hooks/useQueueStatus";
 import { groupActionsByVisit } from "@/lib/queued-action";
 
+import { OfflineDayList } from "./OfflineDayList";
 import { QueuedActionRow } from "./QueuedActionRow";
 import { SyncSummaryCard } from "./SyncSummaryCard";
 
@@ -48,6 +49,7 @@ export function SyncScreen() {
         </Section>
       ))}
       <QueuedPhotoList />
+      <OfflineDayList />
     </Screen>
   );
 }

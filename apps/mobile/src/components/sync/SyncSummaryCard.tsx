@@ -3,15 +3,7 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  Card,
-  Divider,
-  type IconName,
-  IconTile,
-  Text,
-  type Tone,
-  useAnnouncement,
-} from "@/components/ui";
+import { Divider, type IconName, StateMessage, Text, type Tone } from "@/components/ui";
 import { useOrganisation } from "@/hooks/useCurrentWorker";
 import type { QueueStatus } from "@/hooks/useQueueStatus";
 
@@ -43,22 +35,9 @@ function summariseStatus({ isOffline, pendingCount }: QueueStatus, t: TFunction)
 export function SyncSummaryCard({ status }: { status: QueueStatus }) {
   const { t } = useTranslation();
   const { timezone } = useOrganisation();
-  const { icon, tone, title, message } = summariseStatus(status, t);
-  useAnnouncement(status.isSending ? undefined : title);
 
   return (
-    <Card variant="hero" className="gap-4">
-      <View className="items-center">
-        <IconTile icon={icon} tone={tone} size="large" />
-      </View>
-      <View className="gap-2">
-        <Text role="heading" variant="heading" className="text-center">
-          {title}
-        </Text>
-        <Text variant="detail" color="muted" className="text-center">
-          {message}
-        </Text>
-      </View>
+    <StateMessage {...summariseStatus(status, t)}>
       <Divider />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="detail" color="muted">
@@ -70,6 +49,6 @@ export function SyncSummaryCard({ status }: { status: QueueStatus }) {
             : t("sync.neverSynced")}
         </Text>
       </View>
-    </Card>
+    </StateMessage>
   );
 }

@@ -20,15 +20,22 @@ export const sync = {
   neverSynced: "Not since you signed in",
   delayed: "The office's system isn't taking this yet",
   sendNow: "Send now",
-  stillOffline: "Still no connection. Move somewhere with signal or Wi-Fi, then try again.",
+  stillOffline: "Still no connection. Try again where you have signal.",
   stillQueued: "The office's system isn't answering properly. If it's urgent, call the office.",
+  days: {
+    title: "Saved on this phone",
+    description: "You can work on saved days with no signal.",
+    saved_zero: "No visits · updated {{time}}",
+    saved_one: "{{count}} visit · updated {{time}}",
+    saved_other: "{{count}} visits · updated {{time}}",
+    notSaved: "Not saved yet. It downloads when you have signal.",
+  },
   action: {
     check_in: "Check-in",
     check_out: "Check-out",
     no_access: "No answer",
     note: "Note",
     concern: "Concern",
-    labelled: "{{label}}: {{result}}",
     given: "Given",
     refused: "Refused",
     missed: "Missed",
@@ -40,7 +47,7 @@ export const sync = {
   },
   rejection: {
     title: "Not added to {{name}}'s visit",
-    heldByOffice: "The office has a copy to review, so don't enter it again.",
+    heldByOffice: "Your coordinator has a copy of your entries, so don't repeat them.",
     nextStep: "Check the visit and try again, or call the office.",
     causes: {
       visit_cancelled: "The office cancelled this visit.",

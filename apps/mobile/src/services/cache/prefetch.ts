@@ -14,6 +14,10 @@ const PREFETCH_DAY_OFFSETS = [0, 1, 2];
 const LIST_MAX_AGE_MS = 5 * 60_000;
 const SERVICE_USER_MAX_AGE_MS = 60 * 60_000;
 
+export function listOfflineDates(today: string): string[] {
+  return PREFETCH_DAY_OFFSETS.map((dayOffset) => addDays(today, dayOffset));
+}
+
 /**
  * Fetches whatever is missing, invalidated or old among the data for `today` and the next two
  * days. Rejects at the first request that the API does not answer.
@@ -35,7 +39,7 @@ export async function prefetchOfflineData(
     }
   }
 
-  const dates = PREFETCH_DAY_OFFSETS.map((dayOffset) => addDays(today, dayOffset));
+  const dates = listOfflineDates(today);
   const listQueries = [...dates.map(createDayVisitsQuery), createMeQuery(), createDirectoryQuery()];
   for (const definition of listQueries) await refreshQuery(definition, LIST_MAX_AGE_MS);
 
