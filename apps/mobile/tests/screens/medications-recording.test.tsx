@@ -129,6 +129,20 @@ test("Android's back button asks before discarding a typed reason", async () => 
   expect(screen.getByLabelText("Add more detail")).toHaveDisplayValue("Spat it out");
 });
 
+test("a save that fails is reported over the sheet, which keeps its reason", async () => {
+  const tab = await renderMedicationsTab();
+  await tab.pressButton(/^Refused/);
+  await tab.selectChoice("Feeling sick");
+  tab.adapters.keyValueStore.setWritesFailing(true);
+
+  await tab.pressButton("Save");
+  expect(screen.queryByRole("radio")).toBeNull();
+  await tab.user.press(screen.getByRole("button"));
+
+  expect(screen.getByRole("radio", { name: "Feeling sick" })).toBeChecked();
+  expect(tab.listEntries()).toEqual([]);
+});
+
 test("a typed reason survives a restart", async () => {
   const tab = await renderMedicationsTab();
   await tab.pressButton(/^Refused/);

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card, Notice, Text } from "@/components/ui";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
-import { isGiven, isStopped, type Outcome } from "@/lib/administrations";
+import { isGiven, isStopped } from "@/lib/administrations";
 import type { DoseCardData } from "@/lib/medication-cards";
 
 import { AdministrationRow } from "./AdministrationRow";

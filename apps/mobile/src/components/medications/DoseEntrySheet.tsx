@@ -65,6 +65,12 @@ export function DoseEntrySheet({ visit, entry, onClose }: DoseEntrySheetProps) {
     ...(original ? [{ value: "voided" as const, label: t("medications.entry.withdraw") }] : []),
   ];
 
+  const doseDescription = joinDetails(
+    formatMedicationName(medication),
+    medication.dose,
+    dose && t("medications.due", { time: formatShortTime(dose.due_at) }),
+  );
+
   function getTitle(): string {
     if (original) return t("medications.entry.changeTitle");
     if (entry.outcome === "given" && warnings.length > 0)
@@ -84,12 +90,7 @@ export function DoseEntrySheet({ visit, entry, onClose }: DoseEntrySheetProps) {
     <DraftReasonSheet
       draftKey={["dose", visit.id, medication.id, dose?.due_at, original?.id].join(":")}
       title={getTitle()}
-      subtitle={joinDetails(
-        visit.service_user.full_name,
-        formatMedicationName(medication),
-        medication.dose,
-        dose && t("medications.due", { time: formatShortTime(dose.due_at) }),
-      )}
+      subtitle={`${visit.service_user.full_name}\n${doseDescription}`}
       choices={reasonGroup ? t(`medications.reasons.${reasonGroup}`, { returnObjects: true }) : []}
       isRequired={reasonGroup !== null}
       question={

@@ -1,9 +1,10 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Dialog } from "@/components/ui";
 import { useAdapters } from "@/contexts/AdaptersContext";
 import { useRuntime } from "@/contexts/RuntimeContext";
+import { useLatestCallback } from "@/hooks/useLatestCallback";
 import { useRecordAdministration } from "@/hooks/useRecordAdministration";
 import { isColleagueResponsible, listGivenWarnings, type DoseEntry } from "@/lib/dose-entry";
 import type { Visit } from "@/lib/records";
@@ -26,7 +27,8 @@ export function useDoseEntry(visit: Visit): DoseEntryControls {
   const [needsConfirmation, setNeedsConfirmation] = useState(false);
   const closeEntry = () => setOpenEntry(null);
 
-  function handleStart(entry: DoseEntry) {
+  // A callback that changed with `visit` would re-render every card after each record.
+  const startEntry = useLatestCallback((entry: DoseEntry) => {
     const isColleagueDose = entry.dose !== null && isColleagueResponsible(visit, entry.dose);
     const isNewGiven = entry.outcome === "given" && !entry.original;
     const hasWarnings =
@@ -38,14 +40,7 @@ export function useDoseEntry(visit: Visit): DoseEntryControls {
     if (hasWarnings) haptics.playWarning();
     setNeedsConfirmation(isColleagueDose);
     setOpenEntry(entry);
-  }
-
-  // A callback that changed with `visit` would re-render every card after each record.
-  const handleStartRef = useRef(handleStart);
-  useLayoutEffect(() => {
-    handleStartRef.current = handleStart;
   });
-  const startEntry = useCallback((entry: DoseEntry) => handleStartRef.current(entry), []);
 
   const entryOverlay =
     needsConfirmation && openEntry?.dose ? (

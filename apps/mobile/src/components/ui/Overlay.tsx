@@ -4,7 +4,6 @@ import {
   use,
   useCallback,
   useEffect,
-  useEffectEvent,
   useId,
   useMemo,
   useState,
@@ -12,6 +11,8 @@ import {
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+
+import { useLatestCallback } from "@/hooks/useLatestCallback";
 
 /** Subscribes to Android's back button and returns the unsubscribe function. */
 type BackPressSubscriber = (handler: () => boolean) => () => void;
@@ -73,14 +74,14 @@ interface OverlayProps {
 export function Overlay({ children, onBackPress }: OverlayProps) {
   const overlayId = useId();
   const { topOverlayId, registerOverlay, subscribeToBackPress } = useOverlayContext();
-  const handleBackPress = useEffectEvent(() => {
+  const handleBackPress = useLatestCallback(() => {
     onBackPress?.();
     return true;
   });
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => registerOverlay(overlayId), [registerOverlay, overlayId]);
-  useEffect(() => subscribeToBackPress(() => handleBackPress()), [subscribeToBackPress]);
+  useEffect(() => subscribeToBackPress(handleBackPress), [subscribeToBackPress, handleBackPress]);
 
   return (
     <Portal name={overlayId}>

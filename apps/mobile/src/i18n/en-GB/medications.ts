@@ -66,7 +66,7 @@ export const medications = {
   warnings: {
     interval_violation: "Too soon after the last dose. The next can be given from {{time}}.",
     daily_limit_violation: "The 24-hour limit is reached. The next can be given from {{time}}.",
-    reported_given: "Reported given, awaiting review. {{name}}, {{time}}. Don't repeat it.",
+    reported_given: "Reported given, awaiting review. {{name}}, {{time}}. Check before giving.",
     already_given: "{{name}} has already given this, {{time}}. Don't repeat it.",
     possibly_given: "{{name}} may have given this. Check before giving.",
     not_due_yet: "This isn't due until {{time}}.",
