@@ -83,7 +83,7 @@ def _build_scheduled_rows(
                 find_reported_given(history, key),
                 _get_unrecorded_status(dose, is_absent),
             )
-            if dose is not None and dose.visits:
+            if dose is not None and dose.visits and not cell.administrations:
                 cell.visit_id = dose.visits[0].id
     return [
         _build_row(

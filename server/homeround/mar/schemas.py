@@ -33,7 +33,9 @@ class MarCell(ResponseModel):
     outcome_code: OutcomeCode | None = None
     is_derived: bool = False
     due_at: datetime | None = None
-    visit_id: UUID | None = Field(default=None, description="A visit that the dose is due at.")
+    visit_id: UUID | None = Field(
+        default=None, description="A visit that an unrecorded dose is due at."
+    )
     has_conflict: bool = False
     reported_given: ReportedGiven | None = None
     administrations: list[AdministrationResponse] = Field(
