@@ -20,11 +20,17 @@ function describeDates([firstDate = "", ...otherDates]: string[]): string {
 export function UnallocatedDosesNotice({ serviceUserId }: { serviceUserId: string }) {
   const { nowMs, formatTime, getLocalDate } = useTimeFormat();
   const params = { query: { service_user_id: serviceUserId, day_count: DAY_COUNT } };
-  const { data } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: ["unallocated-doses", params],
     queryFn: () => unwrapResponse(api.GET("/admin/unallocated-doses", { params })),
     meta: { refetchOn: ["service_user", "visit"] },
   });
+  if (isError && !data)
+    return (
+      <Notice tone="warning">
+        We couldn&apos;t check for doses with no visit. Reload the page to try again.
+      </Notice>
+    );
 
   const datesByDose = new Map<string, string[]>();
   for (const dose of data?.items.filter(({ due_at }) => Date.parse(due_at) >= nowMs) ?? []) {

@@ -40,6 +40,7 @@ export function AdoptPositionDialog({ serviceUser, onClose }: ServiceUserDialogP
     <FormDialog
       title="Use a check-in position"
       description="Choose one made at the front door. GPS check-ins are measured from it from now on."
+      variant="wide"
       submitLabel="Use this position"
       successMessage="Coordinates saved"
       isSubmitDisabled={options.length === 0}

@@ -43,7 +43,7 @@ const COLUMNS: ColumnDef<ServiceUser>[] = [
       <>
         <p className="min-w-32 [overflow-wrap:anywhere]">{serviceUser.address}</p>
         {serviceUser.active && serviceUser.lat === null && (
-          <p className="text-caption text-warning">No coordinates for GPS check-in</p>
+          <p className="text-caption text-warning">No GPS coordinates</p>
         )}
       </>
     ),
@@ -56,9 +56,9 @@ const COLUMNS: ColumnDef<ServiceUser>[] = [
       },
     }) =>
       allergies ? (
-        <p className="line-clamp-2 max-w-64">{allergies}</p>
+        <p className="line-clamp-2 min-w-28 max-w-64 lg:min-w-40">{allergies}</p>
       ) : (
-        <p className="text-warning">Not recorded</p>
+        <p className="whitespace-nowrap text-warning">Not recorded</p>
       ),
   },
   {
