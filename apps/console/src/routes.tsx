@@ -31,6 +31,8 @@ const officeRoutes: RouteObject[] = [
     path: "service-users/:serviceUserId",
     Component: lazy(() => import("@/features/service-users/ServiceUserPage")),
   },
+  { path: "reports", Component: lazy(() => import("@/features/reports/ReportsPage")) },
+  { path: "audit-trail", Component: lazy(() => import("@/features/audit/AuditTrailPage")) },
   { path: "workers", Component: lazy(() => import("@/features/workers/WorkersPage")) },
 ];
 

@@ -1,4 +1,14 @@
-import { Bell, Calendar, Edit3, type Icon, Settings, UserCheck, Users } from "react-feather";
+import {
+  BarChart2,
+  Bell,
+  Calendar,
+  Edit3,
+  type Icon,
+  List,
+  Settings,
+  UserCheck,
+  Users,
+} from "react-feather";
 
 export interface NavigationItem {
   path: string;
@@ -14,5 +24,7 @@ export const NAVIGATION_ITEMS: NavigationItem[] = [
   { path: "/service-users", label: "Service users", icon: Users },
   { path: "/workers", label: "Workers", icon: UserCheck },
   { path: "/late-entries", label: "Late entries", icon: Edit3 },
+  { path: "/reports", label: "Reports", icon: BarChart2 },
+  { path: "/audit-trail", label: "Audit trail", icon: List },
   { path: "/settings", label: "Settings", icon: Settings, isAdministratorOnly: true },
 ];

@@ -48,9 +48,17 @@ interface DataTableProps<Row> {
   columns: ColumnDef<Row>[];
   rows: Row[];
   getRowId: (row: Row) => string;
+  /** Applied after sorting. */
+  maxRowCount?: number;
 }
 
-export function DataTable<Row>({ label, columns, rows, getRowId }: DataTableProps<Row>) {
+export function DataTable<Row>({
+  label,
+  columns,
+  rows,
+  getRowId,
+  maxRowCount,
+}: DataTableProps<Row>) {
   const table = useReactTable({
     columns,
     data: rows,
@@ -59,6 +67,7 @@ export function DataTable<Row>({ label, columns, rows, getRowId }: DataTableProp
     getSortedRowModel: getSortedRowModel(),
     manualPagination: true,
   });
+  const visibleRows = table.getRowModel().rows.slice(0, maxRowCount);
   return (
     <Card role="region" aria-label={label} tabIndex={0} className="relative overflow-x-auto">
       <table aria-label={label} className="w-full text-left">
@@ -70,7 +79,7 @@ export function DataTable<Row>({ label, columns, rows, getRowId }: DataTableProp
           </tr>
         </thead>
         <tbody>
-          {table.getRowModel().rows.map((row) => (
+          {visibleRows.map((row) => (
             <tr key={row.id} className="border-t border-border">
               {row.getVisibleCells().map((cell) => (
                 <td

@@ -43,8 +43,7 @@ export function ScheduleBoard({
     [schedule, appliedFilters, axis, nowMs],
   );
   const cancelledCount = schedule.visits.filter((visit) => visit.status === "cancelled").length;
-  // A new key scrolls to the visits that are now shown. Live updates leave the position alone.
-  const timelineKey = [
+  const scrollKey = [
     schedule.date,
     hourWidth,
     appliedFilters.search,
@@ -99,7 +98,7 @@ export function ScheduleBoard({
             <div className="relative flex flex-1 flex-col items-center justify-center gap-3">
               {rows.length > 0 ? (
                 <Timeline
-                  key={timelineKey}
+                  scrollKey={scrollKey}
                   rows={rows}
                   axis={axis}
                   onOpenDialog={setDialogRequest}

@@ -14,16 +14,18 @@ const HOUR_HEADER_HEIGHT = 36;
 interface TimelineProps {
   rows: TimelineRow[];
   axis: TimeAxis;
+  /** A new value scrolls to the visits nearest the current time. Live updates never scroll. */
+  scrollKey: string;
   onOpenDialog: (request: DialogRequest) => void;
 }
 
-/** Workers against time. On mount it scrolls to the visits nearest the current time. */
-export function Timeline({ rows, axis, onOpenDialog }: TimelineProps) {
+/** Workers against time. Only the rows in view are rendered. */
+export function Timeline({ rows, axis, scrollKey, onOpenDialog }: TimelineProps) {
   const timeFormat = useTimeFormat();
   const { nowMs } = timeFormat;
   const drag = useVisitDrag(axis, timeFormat, onOpenDialog);
   const scrollRef = useRef<HTMLDivElement>(null);
-  const isScrollInitialised = useRef(false);
+  const appliedScrollKey = useRef<string>(null);
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scrollRef.current,
@@ -33,8 +35,9 @@ export function Timeline({ rows, axis, onOpenDialog }: TimelineProps) {
 
   useLayoutEffect(() => {
     const element = scrollRef.current;
-    if (!element || isScrollInitialised.current) return;
-    isScrollInitialised.current = true;
+    if (!element || appliedScrollKey.current === scrollKey) return;
+    appliedScrollKey.current = scrollKey;
+    element.scrollTop = 0;
     const targetMs = findScrollTargetMs(
       rows.flatMap((row) => row.visits),
       axis,
@@ -42,7 +45,7 @@ export function Timeline({ rows, axis, onOpenDialog }: TimelineProps) {
     );
     element.scrollLeft =
       convertToOffset(axis, targetMs) - (element.clientWidth - ROW_HEADER_WIDTH) * 0.4;
-  }, [rows, axis, nowMs]);
+  }, [rows, axis, nowMs, scrollKey]);
 
   return (
     <div

@@ -1,8 +1,9 @@
 import type { Schemas } from "@homeround/api-client";
 import { formatDuration } from "@homeround/formatting";
-import { AlertTriangle, LogIn, LogOut, Watch, WifiOff } from "react-feather";
+import { LogIn, LogOut } from "react-feather";
 
-import { Chip, type ChipProps, IconTile, Section } from "@/components/ui";
+import { Chip, IconTile, Section } from "@/components/ui";
+import { TIME_MARK_CHIPS } from "@/features/audit/time-marks";
 import type { VisitRecord } from "@/features/visits/queries";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
@@ -15,12 +16,6 @@ const METHOD_LABELS: Record<Schemas["CheckMethod"], string> = {
   gps: "Location",
   qr: "QR code",
   manual: "Manual",
-};
-
-const TIME_MARK_CHIPS: Record<Schemas["TimeMark"], ChipProps> = {
-  delayed_sync: { label: "Sent later", icon: WifiOff, tone: "muted" },
-  clock_skew: { label: "Phone's clock was wrong", icon: Watch, tone: "warning" },
-  time_unverified: { label: "Time not verified", icon: AlertTriangle, tone: "danger" },
 };
 
 function Evidence({

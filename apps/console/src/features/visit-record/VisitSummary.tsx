@@ -1,6 +1,7 @@
 import { Link } from "react-router";
 
 import { Avatar, Card, Chip, DescriptionList, Notice } from "@/components/ui";
+import { getAuditTrailPath } from "@/features/audit/paths";
 import { LateEntryNotice } from "@/features/late-entries/LateEntryNotice";
 import type { VisitRecord } from "@/features/visits/queries";
 import { getVisitChip } from "@/features/visits/status";
@@ -45,6 +46,14 @@ export function VisitSummary({ visit }: { visit: VisitRecord }) {
           { label: "Address", value: serviceUser.address },
           { label: "Schedule", value: visit.schedule?.description ?? "One-off visit" },
           { label: "Double-up with", value: colleagueNames.join(", ") || null },
+          {
+            label: "History",
+            value: (
+              <Link className="text-link" to={getAuditTrailPath("visit_id", visit.id)}>
+                Audit trail for this visit
+              </Link>
+            ),
+          },
         ]}
       />
     </Card>
