@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { Archive, Edit2, Pause, RotateCcw } from "react-feather";
+import { Archive, Edit2, List, Pause, RotateCcw } from "react-feather";
 
-import { Button, Menu, type MenuItem } from "@/components/ui";
+import { Button, ButtonLink, Menu, type MenuItem } from "@/components/ui";
+import { getAuditTrailPath } from "@/features/audit/paths";
 
 import { AddAbsenceDialog } from "./absence-dialogs";
 import { EndCareDialog, ResumeCareDialog } from "./care-status-dialogs";
@@ -25,6 +26,13 @@ export function ServiceUserActions({ serviceUser }: ServiceUserProps) {
 
   return (
     <>
+      <ButtonLink
+        variant="outline"
+        icon={List}
+        to={getAuditTrailPath("service_user_id", serviceUser.id)}
+      >
+        Audit trail
+      </ButtonLink>
       <Button variant="outline" icon={Edit2} onClick={() => setOpenDialog("edit")}>
         Edit details
       </Button>
