@@ -11,6 +11,7 @@ import { useSearchParam } from "@/hooks/useSearchParam";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
 import { MarCellDialog } from "./MarCellDialog";
+import { MarDownloadButtons } from "./MarDownloadButtons";
 import { MarLegend } from "./MarLegend";
 import { MarTable } from "./MarTable";
 import { createMarChartQuery, getRowKey, type MarChart } from "./queries";
@@ -75,6 +76,7 @@ export function MarTab({ serviceUser }: ServiceUserProps) {
           label="Next month"
           onClick={() => showMonth(addMonths(month, 1))}
         />
+        <MarDownloadButtons serviceUser={serviceUser} month={month} />
       </TabHeader>
       <QueryContent query={query}>{(chart) => <MarChartContent chart={chart} />}</QueryContent>
     </div>
