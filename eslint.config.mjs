@@ -11,6 +11,12 @@ const DEV_IMPORT_PATTERN = {
   message: "Only dev/ and tests may import from dev/ or tests/.",
 };
 
+/** Metro removes no unused export, so each of these adds hundreds of kilobytes to the app. */
+const OVERSIZED_IMPORT_PATTERN = {
+  regex: "^(zod|zod/(mini|v4.*)|@hookform/resolvers/zod|date-fns|@expo/vector-icons)$",
+  message: "Use zod/v3 with standardSchemaResolver, and subpaths of date-fns and the icon package.",
+};
+
 /** Each directory of the app's source, with the directories that it must not import. */
 const FORBIDDEN_MOBILE_IMPORTS = {
   lib: ["app", "components", "hooks", "contexts", "services", "stores", "adapters"],
@@ -28,10 +34,11 @@ function createLayerConfig([directory, forbiddenDirectories]) {
     regex: `^(@/|(\\.\\./)+)(${forbiddenDirectories.join("|")})(/|$)`,
     message: `Imports run one way: src/${directory} must not import a layer above it.`,
   };
+  const patterns = [DEV_IMPORT_PATTERN, OVERSIZED_IMPORT_PATTERN, layerPattern];
   return {
     files: [`apps/mobile/src/${directory}/**`],
     ignores: TEST_FILES,
-    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORT_PATTERN, layerPattern] }] },
+    rules: { "no-restricted-imports": ["error", { patterns }] },
   };
 }
 

@@ -22,14 +22,14 @@ export function CameraControls({ adapters }: { adapters: FakeAdapters }) {
       <SwitchRow label="Camera permission" value={isPermitted} onChange={camera.setPermission} />
       <View className="flex-row gap-2">
         <Button
-          label="Scan this home's code"
+          label="This home's code"
           variant="tinted"
           size="compact"
           className="flex-1"
           onPress={scanSeededCode}
         />
         <Button
-          label="Scan another code"
+          label="A wrong code"
           variant="tinted"
           size="compact"
           className="flex-1"

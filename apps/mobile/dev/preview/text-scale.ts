@@ -5,7 +5,7 @@ const FONT_SIZES = preset.theme?.extend?.fontSize as Record<string, [string, str
 /** A browser ignores `maxFontSizeMultiplier`, so these selectors repeat the app's limits. */
 const MAX_SCALE_BY_SELECTOR = {
   '[role="heading"]': 1.5,
-  '[aria-hidden="true"]': 1,
+  '.rounded-full[aria-hidden="true"]': 1,
 };
 
 const styleElement = document.head.appendChild(document.createElement("style"));
@@ -21,5 +21,6 @@ export function setTextScale(scale: number): void {
       line-height: calc(${lineHeight} * var(--text-scale, ${scale}));
     }`,
   );
-  styleElement.textContent = [...limitRules, ...sizeRules].join("\n");
+  const inputRule = `#device-screen :is(input, textarea) { font-size: ${scale}rem }`;
+  styleElement.textContent = [...limitRules, ...sizeRules, inputRule].join("\n");
 }

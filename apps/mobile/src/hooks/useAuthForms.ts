@@ -1,9 +1,9 @@
 import { hasErrorCode, NetworkError, unwrapResponse } from "@homeround/api-client";
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import type { TFunction } from "i18next";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { useRuntime } from "@/contexts/RuntimeContext";
 
@@ -18,7 +18,10 @@ function describeAuthError(t: TFunction, error: unknown): string {
 }
 
 function createEmailSchema(t: TFunction) {
-  return z.string().check(z.trim(), z.regex(/^\S+@\S+$/, t("auth.errors.emailRequired")));
+  return z
+    .string()
+    .trim()
+    .regex(/^\S+@\S+$/, t("auth.errors.emailRequired"));
 }
 
 export function useSignInForm() {
@@ -26,10 +29,10 @@ export function useSignInForm() {
   const { signIn } = useSession();
   const schema = z.object({
     email: createEmailSchema(t),
-    password: z.string().check(z.minLength(1, t("auth.errors.passwordRequired"))),
+    password: z.string().min(1, t("auth.errors.passwordRequired")),
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { email: "", password: "" },
   });
   const submit = form.handleSubmit(async ({ email, password }) => {
@@ -46,7 +49,7 @@ export function usePasswordResetForm(defaultEmail: string) {
   const { t } = useTranslation();
   const { publicApi } = useRuntime();
   const form = useForm({
-    resolver: zodResolver(z.object({ email: createEmailSchema(t) })),
+    resolver: standardSchemaResolver(z.object({ email: createEmailSchema(t) })),
     defaultValues: { email: defaultEmail },
   });
   const submit = form.handleSubmit(async (body) => {

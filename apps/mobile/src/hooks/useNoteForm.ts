@@ -1,8 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { FIELD_LIMITS, findTextViolation } from "@/lib/field-limits";
 import type { Visit } from "@/lib/records";
@@ -23,18 +23,18 @@ export function useNoteForm(visit: Visit, onClose: () => void) {
   const recordAction = useRecordAction();
   const { draft, setDraft, clearDraft, hasDraft } = useNoteDraft(visit.id);
   const schema = z.object({
-    body: z.string().check(({ value, issues }) => {
+    body: z.string().superRefine((value, context) => {
       const violation = findTextViolation("note_body", value);
       if (!violation) return;
       const message =
         violation === "too_short"
           ? t("notes.bodyRequired")
           : t(`ui.reason.${violation}`, FIELD_LIMITS.note_body);
-      issues.push({ code: "custom", input: value, message });
+      context.addIssue({ code: "custom", message });
     }),
     isConcern: z.boolean(),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: draft });
+  const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues: draft });
 
   useEffect(
     () =>

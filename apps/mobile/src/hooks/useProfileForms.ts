@@ -1,10 +1,10 @@
 import { ApiError, hasErrorCode, NetworkError, unwrapResponse } from "@homeround/api-client";
 import { countCodePoints } from "@homeround/formatting";
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import type { TFunction } from "i18next";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { useWorkerScope } from "@/contexts/RuntimeContext";
 import { queryKeys } from "@/services/query-keys";
@@ -56,13 +56,13 @@ export function useChangePasswordForm(onSaved: () => void) {
   const { api } = useWorkerScope();
   const tooShortMessage = t("profile.errors.passwordTooShort", { count: MIN_PASSWORD_LENGTH });
   const schema = z.object({
-    current_password: z.string().check(z.minLength(1, t("profile.errors.passwordRequired"))),
+    current_password: z.string().min(1, t("profile.errors.passwordRequired")),
     new_password: z
       .string()
-      .check(z.refine((text) => countCodePoints(text) >= MIN_PASSWORD_LENGTH, tooShortMessage)),
+      .refine((text) => countCodePoints(text) >= MIN_PASSWORD_LENGTH, tooShortMessage),
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { current_password: "", new_password: "" },
   });
 

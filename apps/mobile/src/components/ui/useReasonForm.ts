@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { FIELD_LIMITS, findTextViolation } from "@/lib/field-limits";
 
@@ -44,18 +44,18 @@ export function useReasonForm({
 }: ReasonFormOptions): ReasonForm {
   const { t } = useTranslation();
   const schema = z
-    .object({ choice: z.nullable(z.string()), detail: z.string() })
-    .check(({ value, issues }) => {
+    .object({ choice: z.string().nullable(), detail: z.string() })
+    .superRefine((value, context) => {
       const reason = composeReason(value, choices);
       const violation = isRequired || reason !== "" ? findTextViolation("reason", reason) : null;
       if (!violation) return;
       const messageKey =
         violation === "too_short" && choices.length > 0 ? "choiceRequired" : violation;
       const message = t(`ui.reason.${messageKey}`, FIELD_LIMITS.reason);
-      issues.push({ code: "custom", path: ["detail"], input: value, message });
+      context.addIssue({ code: "custom", path: ["detail"], message });
     });
   const { control, handleSubmit, formState } = useForm<ReasonValues>({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { choice: null, detail: defaultDetail },
     // Focusing the input would open the keyboard over the one-tap choices.
     shouldFocusError: choices.length === 0,

@@ -20,7 +20,7 @@ export function CheckInFooter({ visit }: { visit: Visit }) {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   if (checkIn.standardWindow === "too_early") {
-    const time = formatShortTime(getCheckInOpeningTime(visit));
+    const time = formatShortTime(getCheckInOpeningTime(visit).toISOString());
     return <Notice tone="primary" icon="clock" message={t("checkIn.opensAt", { time })} />;
   }
   const isOpen = checkIn.standardWindow === "open";

@@ -3,7 +3,6 @@ import { attendance } from "./attendance";
 import { auth } from "./auth";
 import { checkIn } from "./check-in";
 import { checkOut } from "./check-out";
-import { errors } from "./errors";
 import { mar } from "./mar";
 import { medications } from "./medications";
 import { notes } from "./notes";
@@ -23,7 +22,6 @@ export const catalogue = {
   auth,
   checkIn,
   checkOut,
-  errors,
   mar,
   medications,
   notes,
