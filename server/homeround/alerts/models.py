@@ -1,6 +1,8 @@
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homeround.alerts.enums import AlertType
@@ -21,5 +23,9 @@ class Alert(OrganisationEntity):
     body: Mapped[str] = mapped_column(Encrypted)
     visit_id: Mapped[VisitId | None] = mapped_column(index=True)
     service_user_id: Mapped[ServiceUserId | None]
+    # The service users besides `service_user_id` that `body` names, for export and erasure.
+    other_service_user_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
     read_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(index=True)

@@ -17,8 +17,13 @@ async def send_alert(
     body: str,
     visit_id: UUID | None = None,
     service_user_id: UUID | None = None,
+    named_service_user_ids: Iterable[UUID] = (),
 ) -> None:
-    """Create one alert for each worker. Users read `title` and `body` as they are."""
+    """Create one alert for each worker. Users read `title` and `body` as they are.
+
+    If they name several service users, `named_service_user_ids` must hold them all.
+    """
+    other_service_user_ids = list(set(named_service_user_ids) - {service_user_id})
     alerts = [
         Alert(
             id=uuid4(),
@@ -29,6 +34,7 @@ async def send_alert(
             body=body,
             visit_id=visit_id,
             service_user_id=service_user_id,
+            other_service_user_ids=other_service_user_ids,
             created_at=context.now,
         )
         for worker_id in set(worker_ids)

@@ -150,6 +150,7 @@ FIELDS = {
     "allow_manual_checkin": AuditField("Manual check-in allowed"),
     "mar_flag_roles": AuditField("Follow-ups alert", format_choice),
     "office_phone": AuditField("Office phone"),
+    "retention_years": AuditField("Years that records are kept"),
     # Rejected actions and follow-ups
     "action_type": AuditField("Entry", create_label_formatter(labels.ACTION_TYPE_LABELS)),
     "error_code": AuditField("Why rejected", create_label_formatter(labels.REJECTION_LABELS)),

@@ -6,6 +6,7 @@ from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from homeround.core.access_log import describe_request
 from homeround.core.clock import Clock
 from homeround.core.error_handlers import build_error_response
 from homeround.core.errors import InternalError
@@ -87,6 +88,6 @@ class InternalErrorMiddleware:
         except Exception:
             if scope["type"] != "http" or has_response_started:
                 raise
-            logger.exception("Unhandled exception in %s %s", scope["method"], scope["path"])
+            logger.exception("Unhandled exception in %s", describe_request(scope))
             response = build_error_response(InternalError("The server raised an unexpected error"))
             await response(scope, receive, send)

@@ -8,6 +8,7 @@ from urllib.parse import parse_qs, unquote, urlsplit
 
 import aiosmtplib
 
+from homeround.core.logs import describe_exception
 from homeround.settings import Settings, SettingsError
 
 DEFAULT_PORT_BY_SCHEME = {"smtp": 587, "smtps": 465}
@@ -65,7 +66,7 @@ class SmtpMailer:
             )
         except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             raise MailDeliveryError(
-                f"SMTP delivery via {self._hostname} failed: {error}"
+                f"SMTP delivery via {self._hostname} failed: {describe_exception(error)}"
             ) from error
 
     def _get_default_sender(self) -> str:

@@ -24,3 +24,5 @@ class Organisation(Entity, Versioned):
     allow_manual_checkin: Mapped[bool] = mapped_column(default=False)
     manual_checkin_decided_at: Mapped[datetime | None]
     office_phone: Mapped[str | None]
+    # The years after the end of care for which a service user's record cannot be erased.
+    retention_years: Mapped[int] = mapped_column(default=8, server_default="8")

@@ -28,6 +28,7 @@ class OrganisationUpdate(VersionedRequest):
     mar_flag_roles: Omittable[FlagRoles] = None
     allow_manual_checkin: Omittable[bool] = None
     office_phone: OptionalPhoneNumber = None
+    retention_years: Omittable[Annotated[int, Field(ge=1, le=100)]] = None
 
 
 class OrganisationSummary(ResponseModel):
@@ -42,6 +43,7 @@ class OrganisationSummary(ResponseModel):
 
 class OrganisationSettings(OrganisationSummary):
     mar_flag_roles: list[FlagRole]
+    retention_years: int
     version: int
 
 

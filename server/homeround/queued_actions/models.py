@@ -3,7 +3,7 @@ from typing import Any
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from homeround.database.base import OrganisationEntity, WorkerId
+from homeround.database.base import OrganisationEntity, ServiceUserId, WorkerId
 from homeround.database.types import Encrypted
 
 
@@ -17,4 +17,6 @@ class ActionReceipt(OrganisationEntity):
     # Null only within the transaction that inserts the row.
     status_code: Mapped[int | None]
     response_body: Mapped[Any | None] = mapped_column(Encrypted)
+    # The service user whose data `response_body` can hold.
+    service_user_id: Mapped[ServiceUserId | None]
     recorded_at: Mapped[datetime] = mapped_column(index=True)

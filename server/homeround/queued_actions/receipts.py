@@ -1,6 +1,7 @@
 """Idempotency: the first outcome of each `client_id` is stored and returned for its repeats."""
 
 from typing import Any, NamedTuple
+from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -41,11 +42,14 @@ async def claim_client_id(context: RequestContext, submission: Submission) -> Ac
 
 
 async def store_outcome(
-    context: RequestContext, submission: Submission, outcome: ActionOutcome
+    context: RequestContext,
+    submission: Submission,
+    outcome: ActionOutcome,
+    service_user_id: UUID | None,
 ) -> None:
     await context.session.execute(
         update(ActionReceipt)
         .where(ActionReceipt.id == submission.fields.client_id)
-        .values(outcome._asdict())
+        .values(service_user_id=service_user_id, **outcome._asdict())
         .execution_options(synchronize_session=False)
     )

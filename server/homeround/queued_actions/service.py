@@ -33,10 +33,7 @@ async def process_submission(
     try:
         async with open_request_context(resources, claims) as context:
             outcome = await claim_client_id(context, submission)
-            if outcome is None:
-                outcome = await _apply_submission(context, definition, submission)
-                await store_outcome(context, submission, outcome)
-            return outcome
+            return outcome or await _apply_submission(context, definition, submission)
     except (InvalidTokenError, AccountDisabledError):
         # The device keeps the action after these errors.
         raise
@@ -62,7 +59,8 @@ async def _reject_submission(
     try:
         if original_outcome := await claim_client_id(context, submission):
             return original_outcome
-        await store_outcome(context, submission, outcome)
+        visit = await find_target_visit(context, submission)
+        await store_outcome(context, submission, outcome, visit.service_user_id if visit else None)
     except IdempotencyConflictError as conflict:
         error = conflict
         outcome = ActionOutcome(error.status_code, build_error_body(error))
@@ -88,7 +86,9 @@ async def _apply_submission(
     )
     response = await definition.run_handler(context, action, request)
     await publish_care_event(context, visit)
-    return ActionOutcome(200, response.model_dump(mode="json"))
+    outcome = ActionOutcome(200, response.model_dump(mode="json"))
+    await store_outcome(context, submission, outcome, visit.service_user_id)
+    return outcome
 
 
 async def _lock_own_visit(context: RequestContext, submission: Submission) -> Visit:

@@ -50,4 +50,4 @@ class RejectedAction(OrganisationEntity):
     decided_at: Mapped[datetime | None]
     dismissal_reason: Mapped[str | None] = mapped_column(Encrypted)
     # Differs from `visit_id` if another worker had attended that visit as well.
-    accepted_visit_id: Mapped[VisitId | None]
+    accepted_visit_id: Mapped[VisitId | None] = mapped_column(index=True)

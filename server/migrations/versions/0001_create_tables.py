@@ -24,6 +24,7 @@ def upgrade() -> None:
         sa.Column("allow_manual_checkin", sa.Boolean(), nullable=False),
         sa.Column("manual_checkin_decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("office_phone", sa.Text(), nullable=True),
+        sa.Column("retention_years", sa.Integer(), server_default="8", nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -216,8 +217,10 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.Text(), nullable=False),
         sa.Column("status_code", sa.Integer(), nullable=True),
         sa.Column("response_body", sa.LargeBinary(), nullable=True),
+        sa.Column("service_user_id", sa.Uuid(), nullable=True),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
+        sa.ForeignKeyConstraint(["service_user_id"], ["service_user.id"]),
         sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -405,6 +408,12 @@ def upgrade() -> None:
         sa.Column("body", sa.LargeBinary(), nullable=False),
         sa.Column("visit_id", sa.Uuid(), nullable=True),
         sa.Column("service_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "other_service_user_ids",
+            postgresql.ARRAY(sa.Uuid()),
+            server_default="{}",
+            nullable=False,
+        ),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisation.id"]),
@@ -653,6 +662,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["worker_id"], ["worker.id"]),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("worker_id", "request_hash"),
+    )
+    op.create_index(
+        op.f("ix_rejected_action_accepted_visit_id"),
+        "rejected_action",
+        ["accepted_visit_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_rejected_action_org_id_status_sequence_number"),
