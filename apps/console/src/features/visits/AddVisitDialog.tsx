@@ -2,7 +2,6 @@ import { unwrapResponse } from "@homeround/api-client";
 
 import { api } from "@/api/client";
 import { useZodForm } from "@/components/form";
-import type { ServiceUserOption } from "@/features/service-users/ServiceUserCombobox";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
 import type { ProposedVisit, VisitRecord } from "./queries";
