@@ -22,7 +22,7 @@ class PillVerification(OrganisationEntity):
     )
 
     administration_id: Mapped[UUID] = mapped_column(ForeignKey("med_administration.id"))
-    visit_id: Mapped[VisitId]
+    visit_id: Mapped[VisitId] = mapped_column(index=True)
     service_user_id: Mapped[ServiceUserId] = mapped_column(index=True)
     before_image_ref: Mapped[str]
     after_image_ref: Mapped[str]

@@ -4,12 +4,15 @@ import asyncio
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.exc import IntegrityError
+
 from homeround.administrations.models import Administration
 from homeround.audit.service import record_audit_event
 from homeround.core.context import RequestContext
-from homeround.core.errors import ForbiddenError, InvalidFieldError
+from homeround.core.errors import ForbiddenError
 from homeround.database.queries import acquire_advisory_lock, get_row
 from homeround.events.service import publish_event
+from homeround.queued_actions.errors import IdempotencyConflictError
 from homeround.verifications.enums import UnableCause, VerificationStatus
 from homeround.verifications.errors import RetakeNotAllowedError
 from homeround.verifications.media_store import MediaStore
@@ -62,7 +65,7 @@ async def create_verification(
     await acquire_advisory_lock(context.session, client_id)
     if existing := await context.session.get(PillVerification, client_id):
         if existing.administration_id != administration_id:
-            raise InvalidFieldError("client_id", "is already used for another administration_id")
+            raise IdempotencyConflictError(client_id)
         return build_response(existing, context.now)
 
     verification = PillVerification(
@@ -78,7 +81,11 @@ async def create_verification(
         lease_expires_at=context.now,
     )
     context.session.add(verification)
-    await context.session.flush()
+    try:
+        await context.session.flush()
+    except IntegrityError as error:
+        # The id belongs to a row that the policies hide.
+        raise IdempotencyConflictError(client_id) from error
     await record_audit_event(
         context,
         entity=PillVerification.__tablename__,

@@ -7,7 +7,7 @@ UNABLE_SUMMARIES = {
     UnableCause.NO_PACK_AFTER: "No pack could be seen in the after photo.",
     UnableCause.UNMATCHED_POCKETS: (
         "The pockets in the two photos could not be matched. "
-        "Both photos need to show the whole of the same pack."
+        "Both photos need to show the whole of the same pack, in the same position."
     ),
     UnableCause.UNCLEAR_BEFORE: "Not every pocket was clear enough in the before photo.",
     UnableCause.UNCLEAR_AFTER: "Not every pocket was clear enough in the after photo.",

@@ -793,3 +793,6 @@ def upgrade() -> None:
         ["service_user_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_pill_verification_visit_id"), "pill_verification", ["visit_id"], unique=False
+    )

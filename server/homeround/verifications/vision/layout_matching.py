@@ -31,7 +31,7 @@ def compute_distances(first: FloatArray, second: FloatArray) -> FloatArray:
 
 
 def align_centres(before: FloatArray, after: FloatArray, angle: float) -> IndexArray | None:
-    """Run iterative closest point from a rotation by `angle`; return None unless all pockets fit."""
+    """Run iterative closest point from a rotation by `angle`. Return None for a poor fit."""
     rotated = before @ np.array([[np.cos(angle), np.sin(angle)], [-np.sin(angle), np.cos(angle)]])
     x, y = rotated.T
     terms = np.column_stack([np.ones_like(x), x, y, x * y, x * x, y * y])
@@ -64,8 +64,8 @@ def find_alignments(before_boxes: FloatArray, after_boxes: FloatArray) -> list[t
     if len(before_boxes) != len(after_boxes) or len(before_boxes) < MIN_POCKET_COUNT:
         return []
     before, after = normalise_boxes(before_boxes), normalise_boxes(after_boxes)
-    sizes = [np.median(np.sqrt(boxes[:, 2] * boxes[:, 3])) for boxes in (before, after)]
-    if max(sizes) / min(sizes) > MAX_POCKET_SIZE_RATIO:
+    log_sides = [np.log(np.median(np.sort(boxes[:, 2:]), axis=0)) for boxes in (before, after)]
+    if np.abs(log_sides[0] - log_sides[1]).max() > np.log(MAX_POCKET_SIZE_RATIO):
         return []
     results = (align_centres(before[:, :2], after[:, :2], angle) for angle in INITIAL_ANGLES)
     return list(

@@ -12,8 +12,8 @@ FloatArray = NDArray[np.float32]
 
 # The detector predicts, per cell of this many pixels: logit, x and y offset, log width, log height.
 DETECTOR_STRIDE = 8
-CROP_SIZE = 48
-CROP_CONTEXT_RATIO = 1.3
+CROP_SIZE = 40
+CROP_CONTEXT_RATIO = 1.2
 
 
 class CropClass(IntEnum):
@@ -27,13 +27,17 @@ def resize_image(image: RgbImage, width: int, height: int) -> RgbImage:
     return np.asarray(cv2.resize(image, (width, height), interpolation=interpolation), np.uint8)
 
 
-def crop_pocket(image: RgbImage, box: FloatArray) -> RgbImage:
-    """Return `box` (centre x, centre y, width, height, in pixels) stretched to a square."""
-    width, height = (max(2, round(float(length) * CROP_CONTEXT_RATIO)) for length in box[2:4])
+def crop_pocket(image: RgbImage, box: FloatArray, size: int = CROP_SIZE) -> RgbImage:
+    """Return `box` (centre x, centre y, width, height, in pixels) stretched to a square.
+
+    A `size` above `CROP_SIZE` adds surroundings at the same scale.
+    """
+    ratio = CROP_CONTEXT_RATIO * size / CROP_SIZE
+    width, height = (max(2, round(float(length) * ratio)) for length in box[2:4])
     patch = cv2.getRectSubPix(image, (width, height), (float(box[0]), float(box[1])))
-    return resize_image(np.asarray(patch, np.uint8), CROP_SIZE, CROP_SIZE)
+    return resize_image(np.asarray(patch, np.uint8), size, size)
 
 
 def build_batch(images: Sequence[RgbImage]) -> FloatArray:
     """Return an NCHW array with values from 0 to 1."""
-    return np.stack(images).transpose(0, 3, 1, 2) / np.float32(255)
+    return np.stack(images).astype(np.float32).transpose(0, 3, 1, 2) / 255

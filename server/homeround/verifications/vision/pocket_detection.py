@@ -5,8 +5,9 @@ from pathlib import Path
 
 import cv2
 import numpy as np
-import onnxruntime
+import onnxruntime  # type: ignore[import-untyped]
 
+from homeround.verifications.analyzer import PocketBox
 from homeround.verifications.vision.network_inputs import (
     DETECTOR_STRIDE,
     CropClass,
@@ -20,7 +21,6 @@ from homeround.verifications.vision.network_inputs import (
 DETECTOR_INPUT_SIZE = 224
 # The detector halves its input five times.
 DETECTOR_SIZE_MULTIPLE = 32
-MIN_CANDIDATE_SCORE = 0.2
 MIN_POCKET_SCORE = 0.4
 MAX_BOX_OVERLAP = 0.25
 MAX_CANDIDATE_COUNT = 64
@@ -31,8 +31,8 @@ class DetectedPocket:
     """`box` is centre x, centre y, width and height, in pixels."""
 
     box: FloatArray
+    relative_box: PocketBox
     crop: RgbImage
-    score: float
     full_probability: float
 
 
@@ -56,9 +56,9 @@ class PocketDetector:
                 float(probabilities[CropClass.FULL]),
                 float(probabilities[CropClass.EMPTY]),
             )
-            score = centre_score * (full + empty)
-            if score >= MIN_POCKET_SCORE:
-                pockets.append(DetectedPocket(box, crop, score, full / (full + empty)))
+            if centre_score * (full + empty) >= MIN_POCKET_SCORE:
+                relative_box = PocketBox(*(box / np.tile(image.shape[1::-1], 2)).tolist())
+                pockets.append(DetectedPocket(box, relative_box, crop, full / (full + empty)))
         return pockets
 
     def _find_candidates(self, image: RgbImage) -> list[tuple[FloatArray, float]]:
@@ -68,7 +68,7 @@ class PocketDetector:
         input_size = multiples.astype(int) * DETECTOR_SIZE_MULTIPLE
         cells = self._predict_cells(resize_image(image, *input_size))
         scores = 1 / (1 + np.exp(-cells[0]))
-        rows, columns = np.nonzero(scores >= MIN_CANDIDATE_SCORE)
+        rows, columns = np.nonzero(scores >= MIN_POCKET_SCORE)
         centres = np.column_stack([columns, rows]) + 0.5 + cells[1:3, rows, columns].T
         sizes = np.exp(cells[3:, rows, columns].T)
         candidate_scores = scores[rows, columns].tolist()

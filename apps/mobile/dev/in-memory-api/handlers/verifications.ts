@@ -24,7 +24,8 @@ export function buildVerification(fields: Partial<Verification> = {}): Verificat
 /** An upload appends a pending row to `verifications`; a test then sets its result. */
 export function createVerificationRoutes(verifications: Verification[]): Route[] {
   async function storeUpload({ request, params, now }: HandlerContext): Promise<Verification> {
-    const form = await request.formData();
+    // Jest runs Node's FormData; React Native's type for this result has no `get`.
+    const form = (await request.formData()) as unknown as FormData;
     const verification = buildVerification({
       id: String(form.get("client_id")),
       administration_id: String(

@@ -1,15 +1,19 @@
 import { palettes } from "@homeround/theme";
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
 import { usePhotoUri } from "@/hooks/usePackPhotos";
 
 /** The height of the header, steps, instruction and footer around the frame. */
 const RESERVED_HEIGHT = 330;
 const MIN_FRAME_HEIGHT = 260;
-const CORNER_PATH =
-  "M20 64V36a16 16 0 0 1 16-16h28M236 20h28a16 16 0 0 1 16 16v28M280 336v28a16 16 0 0 1-16 16h-28M64 380H36a16 16 0 0 1-16-16v-28";
+const CORNER_CLASSES = [
+  "left-5 top-5 rounded-tl-card border-l-4 border-t-4",
+  "right-5 top-5 rounded-tr-card border-r-4 border-t-4",
+  "bottom-5 left-5 rounded-bl-card border-b-4 border-l-4",
+  "bottom-5 right-5 rounded-br-card border-b-4 border-r-4",
+];
 
 /** Has a photo's aspect ratio, so that the overlaid before photo lines up with the preview. */
 export function CameraFrame({ children }: { children: ReactNode }) {
@@ -27,23 +31,13 @@ export function CameraFrame({ children }: { children: ReactNode }) {
 }
 
 export function FramingGuide() {
-  return (
-    <Svg
-      aria-hidden
-      viewBox="0 0 300 400"
-      fill="none"
-      strokeLinecap="round"
-      style={StyleSheet.absoluteFill}
-    >
-      <Path
-        d={CORNER_PATH}
-        stroke={palettes.dark.background}
-        strokeOpacity={0.35}
-        strokeWidth={7}
-      />
-      <Path d={CORNER_PATH} stroke={palettes.light.surface} strokeWidth={4} />
-    </Svg>
-  );
+  return CORNER_CLASSES.map((cornerClass) => (
+    <View
+      key={cornerClass}
+      className={clsx("absolute h-12 w-12", cornerClass)}
+      style={{ borderColor: palettes.light.surface }}
+    />
+  ));
 }
 
 export function BeforePhotoOverlay({ verificationId }: { verificationId: string }) {

@@ -2,7 +2,6 @@ import type { Schemas } from "@homeround/api-client";
 import { palettes } from "@homeround/theme";
 import { useTranslation } from "react-i18next";
 import { Image, Pressable, StyleSheet, View } from "react-native";
-import Svg, { G, Rect } from "react-native-svg";
 
 import { Icon, Text } from "@/components/ui";
 import { usePhotoUri } from "@/hooks/usePackPhotos";
@@ -10,26 +9,28 @@ import type { PhotoKind } from "@/lib/pack-photos";
 
 type PocketBox = Schemas["PocketBox"];
 
-const VIEW_WIDTH = 150;
-const VIEW_HEIGHT = 200;
-const RING_PADDING = 4;
-
 /** A photo does not follow the theme, so the ring is always blue on white. */
 function PocketRing({ box }: { box: PocketBox }) {
-  const width = box.width * VIEW_WIDTH + 2 * RING_PADDING;
-  const height = box.height * VIEW_HEIGHT + 2 * RING_PADDING;
-  const outline = {
-    x: box.center_x * VIEW_WIDTH - width / 2,
-    y: box.center_y * VIEW_HEIGHT - height / 2,
-    width,
-    height,
-    rx: Math.min(width, height) / 2,
-  };
   return (
-    <G fill="none">
-      <Rect {...outline} stroke={palettes.light.surface} strokeWidth={5} />
-      <Rect {...outline} stroke={palettes.light.primary} strokeWidth={3} />
-    </G>
+    <View
+      className="absolute"
+      style={{
+        left: `${(box.center_x - box.width / 2) * 100}%`,
+        top: `${(box.center_y - box.height / 2) * 100}%`,
+        width: `${box.width * 100}%`,
+        height: `${box.height * 100}%`,
+      }}
+    >
+      <View
+        className="absolute -bottom-1.5 -left-1.5 -right-1.5 -top-1.5 rounded-full border"
+        style={{ borderColor: palettes.light.surface }}
+      >
+        <View
+          className="flex-1 rounded-full border-[3px]"
+          style={{ borderColor: palettes.light.primary }}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -61,11 +62,9 @@ export function PackPhoto({ verificationId, kind, ringedPockets = [] }: PackPhot
             resizeMode="stretch"
             style={StyleSheet.absoluteFill}
           />
-          <Svg viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`} style={StyleSheet.absoluteFill}>
-            {ringedPockets.map((box, index) => (
-              <PocketRing key={index} box={box} />
-            ))}
-          </Svg>
+          {ringedPockets.map((box, index) => (
+            <PocketRing key={index} box={box} />
+          ))}
         </View>
       )}
       {uri === undefined && isError && (

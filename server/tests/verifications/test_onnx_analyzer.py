@@ -1,0 +1,79 @@
+"""Runs the shipped weights on rendered photos."""
+
+import subprocess
+import sys
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from homeround.verifications.rules import RecordedDose, decide_verification
+from homeround.verifications.vision.onnx_analyzer import WEIGHTS_DIRECTORY, OnnxPackAnalyzer
+from tests.verifications.support import build_image, verify_photos
+from training.render_samples import SAMPLE_DESIGN, encode_jpeg, render_sample, render_table
+from training.rendering.scene import render_random_scene
+
+ANALYZER = OnnxPackAnalyzer()
+
+
+@pytest.fixture(scope="module")
+def photos():
+    one_emptied = render_sample(1)
+    red_design = replace(SAMPLE_DESIGN, pill_colours=(np.float32([0.8, 0.3, 0.25]),) * 2)
+    return {
+        "full": encode_jpeg(render_sample(0)),
+        "one_emptied": encode_jpeg(one_emptied),
+        "one_emptied_rotated": encode_jpeg(np.rot90(one_emptied)),
+        "one_emptied_cropped": encode_jpeg(one_emptied[:1130]),
+        "two_emptied": encode_jpeg(render_sample(2)),
+        "other_product": encode_jpeg(render_sample(1, red_design)),
+        "table": encode_jpeg(render_table()),
+        "one_pixel_high": build_image((1600, 1)),
+    }
+
+
+@pytest.mark.parametrize(
+    ("before", "after", "expected_status"),
+    [
+        ("full", "one_emptied", "verified"),
+        ("one_emptied", "two_emptied", "verified"),
+        ("one_emptied_rotated", "two_emptied", "verified"),
+        ("full", "one_emptied_rotated", "unable"),
+        ("full", "two_emptied", "mismatch"),
+        ("one_emptied", "one_emptied", "mismatch"),
+        ("one_emptied", "full", "unable"),
+        ("full", "one_emptied_cropped", "unable"),
+        ("full", "other_product", "unable"),
+        ("full", "table", "unable"),
+        ("table", "table", "unable"),
+        ("full", "one_pixel_high", "unable"),
+    ],
+)
+def test_rendered_pair_gets_expected_status(photos, before, after, expected_status):
+    observations = ANALYZER.analyze_photos(photos[before], photos[after])
+    assert decide_verification(observations, RecordedDose(True, 1)).status == expected_status
+
+
+async def test_uploaded_pair_reports_the_emptied_pocket(
+    worker_client, job_resources, administration, photos
+):
+    pair = {"before": photos["full"], "after": photos["one_emptied"]}
+    result = await verify_photos(worker_client, job_resources, administration, ANALYZER, **pair)
+    [pocket] = result["emptied_pockets"]
+    centre = (pocket["after"]["center_x"], pocket["after"]["center_y"])
+    assert centre == pytest.approx((0.38, 0.2), abs=0.03)
+
+
+def test_weights_are_under_10_megabytes():
+    assert 0 < sum(path.stat().st_size for path in WEIGHTS_DIRECTORY.iterdir()) < 10_000_000
+
+
+def test_training_scene_depends_only_on_its_seed():
+    first, second = (render_random_scene(np.random.default_rng(1), 240, 15) for _ in range(2))
+    assert np.array_equal(first.image, second.image)
+
+
+def test_api_process_does_not_import_vision_libraries():
+    script = "import sys, homeround.app, homeround.cli; print(*sys.modules)"
+    modules = subprocess.check_output([sys.executable, "-c", script], text=True).split()
+    assert not {"cv2", "onnxruntime"} & set(modules)

@@ -1,0 +1,1 @@
+"""Renders blister packs and trains the pocket networks. The server does not import it."""

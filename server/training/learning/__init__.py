@@ -1,0 +1,1 @@
+"""Network definitions and the training loop. Needs the optional `training` package group."""

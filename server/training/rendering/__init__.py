@@ -1,0 +1,1 @@
+"""Procedural renderer of blister pack photos. Needs only NumPy and OpenCV."""

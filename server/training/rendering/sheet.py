@@ -1,0 +1,76 @@
+"""The sealed sheet between pockets: outline, knurling, perforations, embossing and print."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.random import Generator
+
+from training.rendering.pack_design import Material, PackDesign
+from training.rendering.textures import (
+    FloatArray,
+    blend_images,
+    blur_image,
+    create_coordinate_grid,
+    sample_colour,
+    sample_noise,
+    sample_text_mask,
+    to_float_array,
+)
+
+
+@dataclass(frozen=True)
+class Sheet:
+    mask: FloatArray
+    relief: FloatArray
+    curvature: FloatArray
+    colour: FloatArray
+
+
+def sample_knurling(rng: Generator, x: FloatArray, y: FloatArray) -> FloatArray:
+    frequency = 2 * np.pi / (rng.uniform(2.6, 6.5) * max(1, max(x.shape) / 500))
+    first, second = ((x + y) * 0.707, (x - y) * 0.707) if rng.random() < 0.7 else (x, y)
+    amplitude = max(0, rng.uniform(-0.05, 0.35)) / frequency
+    return to_float_array(amplitude * (np.sin(first * frequency) + np.sin(second * frequency)))
+
+
+def emboss_batch_codes(rng: Generator, relief: FloatArray, pixels_per_unit: float) -> None:
+    for turn_count in range(4):
+        start, end = int(pixels_per_unit * 0.15), int(pixels_per_unit * rng.uniform(0.6, 1))
+        inset = int(pixels_per_unit * rng.uniform(0.5, 2.5))
+        strip = np.rot90(relief, turn_count)[start:end, inset:-inset]
+        if strip.size and rng.random() < 0.3:
+            text = blur_image(sample_text_mask(rng, strip.shape, end - start), 0.7)
+            strip[:] = strip * rng.integers(2) + text * rng.uniform(0.5, 2.5)
+
+
+def build_sheet(design: PackDesign, pixels_per_unit: float) -> Sheet:
+    rng = np.random.default_rng(design.texture_seed)
+    width, height = (int(length * pixels_per_unit) for length in design.size)
+    x, y = create_coordinate_grid(height, width)
+    radius = rng.uniform(0.15, 1.2) * pixels_per_unit + 2
+    corner_distance = np.hypot(
+        np.maximum(np.abs(x - width / 2) - width / 2 + radius + 1, 0),
+        np.maximum(np.abs(y - height / 2) - height / 2 + radius + 1, 0),
+    )
+    relief = sample_knurling(rng, x, y)
+    relief += np.clip(radius - corner_distance, 0, 2) * rng.uniform(0, 0.8)
+    emboss_batch_codes(rng, relief, pixels_per_unit)
+    curvature = sample_noise(rng, x.shape, 3) * min(width, height) * rng.uniform(0.003, 0.035)
+    curvature += sample_noise(rng, x.shape, 9) * min(width, height) * 0.008 * rng.random() ** 2
+
+    is_perforated, dash_length = rng.random() < 0.5, pixels_per_unit * rng.uniform(0.2, 0.7)
+    for axis, (across, along) in enumerate([(x[:1], y[:, :1]), (y[:, :1], x[:1])]):
+        if is_perforated and rng.random() < 0.85:
+            pitch = design.pitch[axis] * pixels_per_unit
+            origin = float(design.pocket_centres[0, axis]) * pixels_per_unit
+            distance = np.abs((across - origin) % pitch - pitch / 2)
+            dashes = along % dash_length < dash_length * rng.uniform(0.5, 1.1)
+            relief -= np.clip(1.5 - distance, 0, 1) * dashes * rng.uniform(0.4, 2.5)
+            curvature += distance * rng.normal(0, 0.04)
+
+    colour = np.tile(design.sheet_colour, (height, width, 1))
+    if rng.random() < (0.6 if design.material is Material.TRAY else 0.12):
+        text = sample_text_mask(rng, x.shape, pixels_per_unit * rng.uniform(0.35, 1.1))
+        ink = sample_colour(rng, (0, 1), (0, 0.6))
+        colour = blend_images(colour, ink, text * rng.uniform(0.1, 0.8))
+    return Sheet(np.clip(radius - corner_distance, 0, 1), relief, curvature, colour)

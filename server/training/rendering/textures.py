@@ -1,0 +1,58 @@
+"""Array helpers and procedural textures. Colours are float32 RGB in the range 0 to 1."""
+
+import colorsys
+import string
+
+import cv2
+import numpy as np
+from numpy.random import Generator
+from numpy.typing import ArrayLike, NDArray
+
+FloatArray = NDArray[np.float32]
+
+
+def to_float_array(values: ArrayLike) -> FloatArray:
+    return np.asarray(values, dtype=np.float32)
+
+
+def blur_image(image: FloatArray, sigma: float) -> FloatArray:
+    return to_float_array(cv2.GaussianBlur(image, (0, 0), max(sigma, 0.05)))
+
+
+def shift_image(image: FloatArray, offset_x: float, offset_y: float) -> FloatArray:
+    matrix = to_float_array([[1, 0, offset_x], [0, 1, offset_y]])
+    return to_float_array(cv2.warpAffine(image, matrix, (image.shape[1], image.shape[0])))
+
+
+def blend_images(bottom: FloatArray, top: FloatArray, alpha: FloatArray) -> FloatArray:
+    return to_float_array(bottom + (top - bottom) * alpha[..., None])
+
+
+def create_coordinate_grid(height: int, width: int) -> tuple[FloatArray, FloatArray]:
+    x, y = np.meshgrid(np.arange(width, dtype=np.float32), np.arange(height, dtype=np.float32))
+    return x, y
+
+
+def sample_noise(rng: Generator, shape: tuple[int, ...], cell_count: int) -> FloatArray:
+    """Return smooth noise with about `cell_count` features per axis and unit variance."""
+    cells = rng.standard_normal((cell_count, cell_count), dtype=np.float32)
+    return to_float_array(cv2.resize(cells, (shape[1], shape[0]), interpolation=cv2.INTER_CUBIC))
+
+
+def sample_colour(
+    rng: Generator, saturation: tuple[float, float], value: tuple[float, float]
+) -> FloatArray:
+    """Return a colour whose hue is biased towards red to yellow, like tablets, wood and skin."""
+    hue = rng.uniform(-0.04, 0.17) % 1 if rng.random() < 0.55 else rng.random()
+    return to_float_array(colorsys.hsv_to_rgb(hue, rng.uniform(*saturation), rng.uniform(*value)))
+
+
+def sample_text_mask(rng: Generator, shape: tuple[int, ...], line_height: float) -> FloatArray:
+    """Return a mask filled with lines of random characters, `line_height` pixels apart."""
+    mask = np.zeros(shape[:2], np.uint8)
+    alphabet = list(string.ascii_letters + string.digits + " " * 12)
+    font, step = int(rng.integers(0, 5)), max(4, int(line_height))
+    for baseline in range(int(step * 0.8), shape[0] + step, step):
+        text = "".join(rng.choice(alphabet, 3 * shape[1] // step + 1))
+        cv2.putText(mask, text, (0, baseline), font, step / 36, (255,), 1 + step // 22, cv2.LINE_AA)
+    return to_float_array(mask) / 255
