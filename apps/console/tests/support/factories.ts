@@ -33,6 +33,7 @@ export function buildWorker(
     active: true,
     leave_balance: null,
     has_password: true,
+    has_password_link: false,
     last_synced_at: buildInstant("07:36"),
     version: 1,
     ...fields,

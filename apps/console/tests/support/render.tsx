@@ -34,10 +34,11 @@ function stubFetch(responses: Responses): RecordedRequest[] {
   vi.stubGlobal("fetch", async (request: Request) => {
     const { pathname, searchParams } = new URL(request.url);
     const route = `${request.method} ${pathname}`;
+    const isJson = request.headers.get("Content-Type") === "application/json";
     const recordedRequest = {
       route,
       query: Object.fromEntries(searchParams),
-      body: request.body && (await request.json()),
+      body: await (isJson ? request.json() : request.text()),
     };
     requests.push(recordedRequest);
 

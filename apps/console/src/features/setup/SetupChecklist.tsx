@@ -1,6 +1,7 @@
 import type { Schemas } from "@homeround/api-client";
 import { type ReactNode, useState } from "react";
 import { Calendar, Check, type Icon, Phone, UserPlus, Users } from "react-feather";
+import { Link } from "react-router";
 
 import { Button, ButtonLink, Card, Chip, IconTile } from "@/components/ui";
 import { InviteWorkerDialog } from "@/features/workers/worker-dialogs";
@@ -106,6 +107,12 @@ export default function SetupChecklist({ checklist }: { checklist: Schemas["Setu
           ))}
         </ol>
       </Card>
+      <p className="text-center text-muted">
+        Already have these in spreadsheets?{" "}
+        <Link to="/import" className="text-link">
+          Import them
+        </Link>
+      </p>
       {openDialog === "office" && <OfficeSetupDialog onClose={closeDialog} />}
       {openDialog === "invite" && <InviteWorkerDialog onClose={closeDialog} />}
     </div>

@@ -13,8 +13,12 @@ import { WorkerMenu } from "./WorkerMenu";
 
 function getAccountChip(worker: WorkerAccount): ChipProps {
   if (!worker.active) return { label: "Disabled", icon: Slash, tone: "muted" };
-  if (!worker.has_password) return { label: "Invited", icon: Mail, tone: "warning" };
-  return { label: "Active", icon: Check, tone: "success" };
+  if (worker.has_password) return { label: "Active", icon: Check, tone: "success" };
+  return {
+    label: worker.has_password_link ? "Invited" : "No password",
+    icon: Mail,
+    tone: "warning",
+  };
 }
 
 function PhoneCell({ worker }: { worker: WorkerAccount }) {

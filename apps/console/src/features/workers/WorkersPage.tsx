@@ -4,6 +4,7 @@ import { Plus, Send } from "react-feather";
 
 import { Page, QueryContent } from "@/components/page";
 import { Button } from "@/components/ui";
+import { InvitationsNotice } from "@/features/invitations/InvitationsNotice";
 import { useIsAdministrator } from "@/session/current-worker";
 
 import { GeneralAlertDialog } from "./GeneralAlertDialog";
@@ -33,6 +34,7 @@ export default function WorkersPage() {
         </>
       }
     >
+      {isAdministrator && <InvitationsNotice />}
       <QueryContent query={query}>{(workers) => <WorkerTable workers={workers} />}</QueryContent>
       {openDialog === "alert" && <GeneralAlertDialog onClose={closeDialog} />}
       {openDialog === "invite" && <InviteWorkerDialog onClose={closeDialog} />}
