@@ -36,8 +36,9 @@ export function AddressCard({ serviceUser, hasMap }: AddressCardProps) {
         </View>
       )}
       <View className="gap-3 px-4 py-3.5">
-        <View className="flex-row flex-wrap items-center gap-2">
-          <View className="shrink grow basis-28">
+        {/* The button keeps its width beside a short address, and fills a line under a long one. */}
+        <View className="flex-row flex-wrap items-center gap-3">
+          <View className="shrink grow-[99]">
             <Text variant="subheading">{firstLine}</Text>
             {!!otherLines && (
               <Text variant="caption" color="muted">
@@ -50,6 +51,7 @@ export function AddressCard({ serviceUser, hasMap }: AddressCardProps) {
             icon="navigation"
             variant="tinted"
             size="compact"
+            className="grow"
             onPress={async () => setHasMapsApp(await linking.openDirections(serviceUser))}
           />
         </View>
