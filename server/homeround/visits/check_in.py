@@ -58,7 +58,7 @@ async def record_check_in(
             title="Manual check-in",
             detail=request.reason or "",
         )
-    return await load_visit(context, visit.id)
+    return await load_visit(context, visit.id, is_office=action.is_office_entry)
 
 
 async def record_no_access(
@@ -89,10 +89,12 @@ async def record_no_access(
     if not is_superseded:
         await freeze_doses(context, [visit.id])
     add_note(context, action, NoteContent(body=request.reason, is_concern=True))
-    await open_action_follow_up(
-        context, action, FollowUpCause.NO_ACCESS, title="No answer", detail=request.reason
-    )
-    return await load_visit(context, visit.id)
+    # The follow-up of a rejected report was opened when the report was captured.
+    if not action.is_office_entry:
+        await open_action_follow_up(
+            context, action, FollowUpCause.NO_ACCESS, title="No answer", detail=request.reason
+        )
+    return await load_visit(context, visit.id, is_office=action.is_office_entry)
 
 
 CHECK_IN_ACTION = ActionDefinition(ActionType.CHECK_IN, CheckInRequest, record_check_in)

@@ -34,7 +34,7 @@ async def record_check_out(
         await apply_action_values(
             context, action, visit, values, name="check_out", is_superseded=True
         )
-        return await load_visit(context, visit.id)
+        return await load_visit(context, visit.id, is_office=action.is_office_entry)
 
     await _verify_checklist(context, action, request.checklist_version)
     # Each time includes the latency of its own upload, which can reverse two close taps.
@@ -59,7 +59,7 @@ async def record_check_out(
             title="Manual check-out",
             detail=request.reason or "",
         )
-    return await load_visit(context, visit.id)
+    return await load_visit(context, visit.id, is_office=action.is_office_entry)
 
 
 CHECK_OUT_ACTION = ActionDefinition(ActionType.CHECK_OUT, CheckOutRequest, record_check_out)

@@ -21,6 +21,7 @@ from tests.visits.support import (
     post_check_in,
     post_check_out,
     post_dose,
+    post_no_access,
     post_note,
     post_task,
 )
@@ -233,3 +234,27 @@ async def test_two_reviewers_cannot_both_decide(admin_client, database, upload_v
 
     assert sorted(response.status_code for response in responses) == [204, 409]
     assert len(database.list_rows(Administration)) == 1
+
+
+async def test_accepted_no_access_report_is_a_note_and_leaves_the_visit_cancelled(
+    worker_client, admin_client, database, visit
+):
+    await cancel_visit(admin_client, visit)
+    await post_no_access(worker_client, visit, "Curtains closed")
+
+    assert (await decide_actions(admin_client, "accept")).status_code == 204
+
+    assert database.get_row(Note).body == "Curtains closed"
+    assert database.reload_row(visit).status == "cancelled"
+
+
+async def test_accepted_no_access_report_does_not_alert_the_office_again(
+    worker_client, admin_client, administrator, database, visit
+):
+    await patch_visit(admin_client, visit, worker_id=None)
+    await post_no_access(worker_client, visit)
+
+    await decide_actions(admin_client, "accept")
+
+    titles = [alert.title for alert in database.list_rows(Alert, worker_id=administrator.id)]
+    assert titles.count("No answer") == 1
