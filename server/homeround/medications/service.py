@@ -2,26 +2,24 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import func, select
 
-from homeround.audit.service import record_audit_event, update_with_audit
+from homeround.audit.service import update_with_audit
 from homeround.core.context import ServiceContext
 from homeround.core.local_time import format_day, format_day_and_time, get_day_start
 from homeround.database.queries import acquire_advisory_lock, get_row, lock_row
+from homeround.medications.creation import build_medication, create_medications, insert_medications
 from homeround.medications.errors import MedicationStoppedError
 from homeround.medications.messages import (
     describe_changes,
-    describe_directions,
     format_medication_name,
 )
 from homeround.medications.models import Medication
 from homeround.medications.replacement import build_replacement_fields
-from homeround.medications.rules import validate_prescription
 from homeround.medications.schemas import (
     CreateMedicationRequest,
-    MedicationFields,
     MedicationResponse,
     ReplaceMedicationRequest,
 )
@@ -43,54 +41,13 @@ async def list_medications(
     return [MedicationResponse.model_validate(row) for row in rows]
 
 
-async def insert_medication(
-    context: ServiceContext,
-    service_user_id: UUID,
-    fields: MedicationFields,
-    *,
-    replaced: MedicationResponse | None = None,
-    first_due_at: datetime | None = None,
-) -> MedicationResponse:
-    """Validate, store and audit one row, and alert nobody."""
-    validate_prescription(fields)
-    values = fields.model_dump(include=set(MedicationFields.model_fields))
-    values["first_due_at"] = first_due_at
-    values["replaced_medication_id"] = replaced.id if replaced else None
-    medication_id = uuid4()
-    row = Medication(
-        id=medication_id,
-        org_id=context.org_id,
-        service_user_id=service_user_id,
-        lineage_id=replaced.lineage_id if replaced else medication_id,
-        created_at=context.now,
-        **values,
-    )
-    context.session.add(row)
-    await context.session.flush()
-    await record_audit_event(
-        context,
-        entity=Medication.__tablename__,
-        entity_id=row.id,
-        action="create",
-        new_values=values,
-        service_user_id=service_user_id,
-    )
-    return MedicationResponse.model_validate(row)
-
-
 async def create_medication(
     context: ServiceContext, request: CreateMedicationRequest
 ) -> MedicationResponse:
     await lock_active_service_user(context, request.service_user_id)
-    medication = await insert_medication(context, request.service_user_id, request)
-    await alert_visiting_workers(
-        context,
-        medication.service_user_id,
-        "New medicine",
-        f"{format_medication_name(medication)}, from {format_day(medication.start_date)}."
-        f" {describe_directions(medication)}.",
-    )
-    return medication
+    [medication_id] = await create_medications(context, [request])
+    row = await get_row(context.session, Medication, medication_id)
+    return MedicationResponse.model_validate(row)
 
 
 async def stop_medication(
@@ -132,9 +89,10 @@ async def replace_medication(
         first_dose = format_day_and_time(request.first_due_at, context.zone)
         timing = f"has changed. The old dose has stopped and the new one starts {first_dose}"
 
-    new = await insert_medication(
-        context, row.service_user_id, fields, replaced=old, first_due_at=request.first_due_at
+    new = build_medication(
+        row.service_user_id, fields, replaced=old, first_due_at=request.first_due_at
     )
+    await insert_medications(context, [new])
     sentences = [f"{format_medication_name(old)} {timing}.", *describe_changes(old, new)]
     await alert_visiting_workers(
         context, row.service_user_id, "Medicine changed", " ".join(sentences)

@@ -1,23 +1,26 @@
 """Makes a schedule's visits agree with it. Callers lock the schedule with `lock_schedule`."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, insert, select, true
 
-from homeround.audit.service import record_audit_event
+from homeround.audit.bulk import AuditedRow, record_audit_events
 from homeround.core.context import ServiceContext
+from homeround.database.bulk import match_any_id
 from homeround.database.queries import acquire_advisory_lock, get_row, lock_row
 from homeround.schedules.models import CareSchedule
 from homeround.schedules.rules import (
+    GENERATED_DAY_COUNT,
     compute_planned_window,
-    get_last_generated_date,
     list_upcoming_dates,
 )
 from homeround.service_users.models import Absence
-from homeround.tasks.service import add_task, replace_tasks
+from homeround.tasks.models import Task
+from homeround.tasks.service import replace_tasks
 from homeround.visits.change_alerts import VisitChange, get_visit_plan
 from homeround.visits.enums import VisitStatus
 from homeround.visits.locking import lock_visits
@@ -34,42 +37,35 @@ async def lock_schedule(context: ServiceContext, schedule_id: UUID) -> CareSched
     return await lock_row(context.session, CareSchedule, schedule_id)
 
 
-async def create_missing_visits(context: ServiceContext, schedule: CareSchedule) -> list[Visit]:
-    """Create the visits and tasks of each upcoming date that has none."""
-    absences = await _list_absences(context, schedule)
-    candidates = [
-        Visit(
-            org_id=schedule.org_id,
-            service_user_id=schedule.service_user_id,
-            schedule_id=schedule.id,
-            schedule_date=schedule_date,
-            created_at=context.now,
-            **_build_visit_values(context, schedule, schedule_date),
-        )
-        for schedule_date in await _list_missing_dates(context, schedule)
-    ]
-    visits = [
-        visit
-        for visit in candidates
-        if visit.planned_end > context.now and not _is_absent(absences, visit.planned_start)
-    ]
-    schedule.generated_until = get_last_generated_date(context.now, context.zone)
+async def create_missing_visits(
+    context: ServiceContext, *schedules: CareSchedule, day_count: int = GENERATED_DAY_COUNT
+) -> list[Visit]:
+    """Create the visits and tasks of each upcoming date that has none, by schedule and date."""
+    dates = list_upcoming_dates(context.now, context.zone, day_count)
+    absences = await _map_absences(context, schedules)
+    missing_dates = await _map_missing_dates(context, schedules, dates)
+    visits, audited_rows = [], []
+    for schedule in schedules:
+        schedule.generated_until = dates[-1]
+        new_visits = [
+            visit
+            for visit in (
+                _build_visit(context, schedule, day) for day in missing_dates[schedule.id]
+            )
+            if visit.planned_end > context.now
+            and not _is_absent(absences[schedule.service_user_id], visit.planned_start)
+        ]
+        if new_visits:
+            visits += new_visits
+            values = {"dates": [visit.schedule_date for visit in new_visits]}
+            audited_rows.append(AuditedRow(schedule.id, values, schedule.service_user_id))
     if not visits:
         return []
 
     context.session.add_all(visits)
     await context.session.flush()
-    for visit in visits:
-        for position, title in enumerate(schedule.task_titles):
-            add_task(context, visit, title, position)
-    await record_audit_event(
-        context,
-        entity=CareSchedule.__tablename__,
-        entity_id=schedule.id,
-        action="generate_visits",
-        new_values={"dates": [visit.schedule_date for visit in visits]},
-        service_user_id=schedule.service_user_id,
-    )
+    await _insert_schedule_tasks(context, visits)
+    await record_audit_events(context, CareSchedule.__tablename__, "generate_visits", audited_rows)
     return visits
 
 
@@ -84,7 +80,7 @@ async def update_future_visits(
         ~Visit.is_edited,
         (Visit.status == VisitStatus.SCHEDULED) | (Visit.cancel_reason == SCHEDULE_CANCEL_REASON),
     )
-    absences = await _list_absences(context, schedule)
+    absences = (await _map_absences(context, [schedule]))[schedule.service_user_id]
     changes = [await _update_visit(context, schedule, visit, absences) for visit in visits]
     return [change for change in changes if change is not None]
 
@@ -115,6 +111,17 @@ async def _update_visit(
     return VisitChange(visit, old_plan) if is_plan_changed or are_tasks_changed else None
 
 
+def _build_visit(context: ServiceContext, schedule: CareSchedule, schedule_date: date) -> Visit:
+    return Visit(
+        org_id=schedule.org_id,
+        service_user_id=schedule.service_user_id,
+        schedule_id=schedule.id,
+        schedule_date=schedule_date,
+        created_at=context.now,
+        **_build_visit_values(context, schedule, schedule_date),
+    )
+
+
 def _build_visit_values(
     context: ServiceContext, schedule: CareSchedule, schedule_date: date
 ) -> dict[str, Any]:
@@ -129,20 +136,59 @@ def _build_visit_values(
     }
 
 
-async def _list_missing_dates(context: ServiceContext, schedule: CareSchedule) -> list[date]:
-    if not schedule.active:
-        return []
-    dates = list_upcoming_dates(schedule.days_of_week, context.now, context.zone)
-    statement = select(Visit.schedule_date).where(
-        Visit.schedule_id == schedule.id, Visit.schedule_date.in_(dates)
+async def _insert_schedule_tasks(context: ServiceContext, visits: Sequence[Visit]) -> None:
+    titles = (
+        func.unnest(CareSchedule.task_titles)
+        .table_valued("title", with_ordinality="ordinal")
+        .render_derived()
     )
-    existing_dates = set(await context.session.scalars(statement))
-    return [schedule_date for schedule_date in dates if schedule_date not in existing_dates]
+    values = {
+        "id": func.gen_random_uuid(),
+        "org_id": Visit.org_id,
+        "visit_id": Visit.id,
+        "service_user_id": Visit.service_user_id,
+        "position": titles.c.ordinal - 1,
+        "title": titles.c.title,
+        "created_at": Visit.created_at,
+    }
+    rows = (
+        select(*values.values())
+        .join_from(Visit, CareSchedule)
+        .join(titles, true())
+        .where(match_any_id(Visit.id, (visit.id for visit in visits)))
+    )
+    await context.session.execute(insert(Task).from_select(list(values), rows))
 
 
-async def _list_absences(context: ServiceContext, schedule: CareSchedule) -> Sequence[Absence]:
-    statement = select(Absence).filter_by(service_user_id=schedule.service_user_id)
-    return (await context.session.scalars(statement)).all()
+async def _map_missing_dates(
+    context: ServiceContext, schedules: Sequence[CareSchedule], dates: Sequence[date]
+) -> dict[UUID, list[date]]:
+    statement = select(Visit.schedule_id, Visit.schedule_date).where(
+        match_any_id(Visit.schedule_id, (schedule.id for schedule in schedules)),
+        Visit.schedule_date >= dates[0],
+    )
+    existing_keys = {tuple(row) for row in await context.session.execute(statement)}
+    return {
+        schedule.id: [
+            day
+            for day in dates
+            if schedule.active
+            and day.isoweekday() in schedule.days_of_week
+            and (schedule.id, day) not in existing_keys
+        ]
+        for schedule in schedules
+    }
+
+
+async def _map_absences(
+    context: ServiceContext, schedules: Sequence[CareSchedule]
+) -> defaultdict[UUID, list[Absence]]:
+    service_user_ids = {schedule.service_user_id for schedule in schedules}
+    statement = select(Absence).where(match_any_id(Absence.service_user_id, service_user_ids))
+    absences = defaultdict(list)
+    for absence in await context.session.scalars(statement):
+        absences[absence.service_user_id].append(absence)
+    return absences
 
 
 def _is_absent(absences: Sequence[Absence], instant: datetime) -> bool:

@@ -1,6 +1,5 @@
 """The visit windows that a schedule describes."""
 
-from collections.abc import Collection
 from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
@@ -27,10 +26,6 @@ def compute_planned_window(
     return PlannedWindow(start, end if end > start else start + duration)
 
 
-def get_last_generated_date(now: datetime, zone: ZoneInfo) -> date:
-    return get_local_date(now, zone) + timedelta(days=GENERATED_DAY_COUNT - 1)
-
-
-def list_upcoming_dates(days_of_week: Collection[int], now: datetime, zone: ZoneInfo) -> list[date]:
-    dates = list_dates(get_local_date(now, zone), get_last_generated_date(now, zone))
-    return [local_date for local_date in dates if local_date.isoweekday() in days_of_week]
+def list_upcoming_dates(now: datetime, zone: ZoneInfo, day_count: int) -> list[date]:
+    today = get_local_date(now, zone)
+    return list_dates(today, today + timedelta(days=day_count - 1))

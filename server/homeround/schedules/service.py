@@ -1,9 +1,10 @@
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from homeround.audit.service import record_audit_event, update_with_audit
+from homeround.audit.bulk import AuditedRow, record_audit_events
+from homeround.audit.service import update_with_audit
 from homeround.core.context import ServiceContext
 from homeround.database.queries import acquire_advisory_lock, check_version, get_row
 from homeround.events.service import publish_event
@@ -36,19 +37,23 @@ async def create_schedule(context: ServiceContext, request: ScheduleCreate) -> C
     await verify_service_user(context, request.service_user_id)
     await verify_worker(context, request.default_worker_id)
 
-    schedule = CareSchedule(org_id=context.org_id, **request.model_dump())
-    context.session.add(schedule)
-    await context.session.flush()
-    await record_audit_event(
-        context,
-        entity=CareSchedule.__tablename__,
-        entity_id=schedule.id,
-        action="create",
-        new_values=request.model_dump(),
-        service_user_id=schedule.service_user_id,
-    )
+    [schedule] = await insert_schedules(context, [request])
     await _apply_schedule(context, schedule)
     return schedule
+
+
+async def insert_schedules(
+    context: ServiceContext, requests: Sequence[ScheduleCreate]
+) -> list[CareSchedule]:
+    """Store and audit the schedules, without their visits."""
+    rows = [AuditedRow(uuid4(), item.model_dump(), item.service_user_id) for item in requests]
+    schedules = [
+        CareSchedule(id=row.entity_id, org_id=context.org_id, **row.new_values) for row in rows
+    ]
+    context.session.add_all(schedules)
+    await context.session.flush()
+    await record_audit_events(context, CareSchedule.__tablename__, "create", rows)
+    return schedules
 
 
 async def update_schedule(

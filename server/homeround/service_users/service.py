@@ -1,19 +1,21 @@
 """The office's changes to a service user's own record."""
 
 from collections.abc import Mapping, Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import TypeAdapter
 from sqlalchemy import select, tuple_
 
+from homeround.audit.bulk import AuditedRow, record_audit_events
 from homeround.audit.service import record_audit_event, update_with_audit
 from homeround.core.context import ServiceContext
 from homeround.core.fields import ShortText
 from homeround.core.local_time import get_local_date
 from homeround.core.pagination import decode_cursor, split_page
 from homeround.core.schemas import Page
+from homeround.database.bulk import insert_rows, split_into_batches
 from homeround.database.queries import get_row
-from homeround.events.service import publish_event
+from homeround.events.service import publish_events
 from homeround.service_users.absences import map_current_absences
 from homeround.service_users.locks import lock_service_user
 from homeround.service_users.models import ServiceUser, generate_qr_token
@@ -88,21 +90,25 @@ async def list_service_users(
 async def create_service_user(
     context: ServiceContext, request: CreateServiceUserRequest
 ) -> ServiceUser:
-    values = request.model_dump()
-    service_user = ServiceUser(org_id=context.org_id, **values)
-    _validate_service_user(context, service_user)
-    context.session.add(service_user)
-    await context.session.flush()
-    await record_audit_event(
-        context,
-        entity=ServiceUser.__tablename__,
-        entity_id=service_user.id,
-        action="create",
-        new_values=values,
-        service_user_id=service_user.id,
-    )
-    await publish_event(context, "service_user", service_user.id)
-    return service_user
+    [service_user_id] = await create_service_users(context, [request])
+    return await get_row(context.session, ServiceUser, service_user_id)
+
+
+async def create_service_users(
+    context: ServiceContext, requests: Sequence[CreateServiceUserRequest]
+) -> list[UUID]:
+    service_user_ids: list[UUID] = []
+    for batch in split_into_batches(requests):
+        for request in batch:
+            _validate_service_user(context, request)
+        items = [(uuid4(), request.model_dump()) for request in batch]
+        rows = ({"id": row_id, "org_id": context.org_id, **values} for row_id, values in items)
+        await insert_rows(context.session, ServiceUser, rows)
+        audited_rows = (AuditedRow(row_id, values, row_id) for row_id, values in items)
+        await record_audit_events(context, ServiceUser.__tablename__, "create", audited_rows)
+        service_user_ids += (row_id for row_id, _ in items)
+    await publish_events(context, "service_user", dict.fromkeys(service_user_ids, ()))
+    return service_user_ids
 
 
 async def update_service_user(
@@ -136,6 +142,8 @@ async def rotate_qr_token(
     return service_user
 
 
-def _validate_service_user(context: ServiceContext, service_user: ServiceUser) -> None:
+def _validate_service_user(
+    context: ServiceContext, service_user: ServiceUser | CreateServiceUserRequest
+) -> None:
     validate_coordinates(service_user.lat, service_user.lng)
     validate_date_of_birth(service_user.date_of_birth, get_local_date(context.now, context.zone))

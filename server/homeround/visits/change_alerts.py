@@ -11,13 +11,12 @@ from sqlalchemy import select
 
 from homeround.alerts.enums import AlertType
 from homeround.alerts.service import send_alert
+from homeround.alerts.summaries import MAX_ALERT_LINE_COUNT, join_alert_lines
 from homeround.core.context import ServiceContext
 from homeround.core.local_time import format_clock_time, format_day, get_local_date
 from homeround.events.service import publish_event
 from homeround.service_users.models import ServiceUser
 from homeround.visits.models import Visit
-
-MAX_ALERT_LINE_COUNT = 12
 
 
 @dataclass(frozen=True)
@@ -110,9 +109,6 @@ def _format_time_range(plan: VisitPlan, zone: ZoneInfo) -> str:
 async def _send_change_alert(
     context: ServiceContext, worker_id: UUID, lines: Sequence[_AlertLine]
 ) -> None:
-    texts = [line.text for line in lines[:MAX_ALERT_LINE_COUNT]]
-    if len(lines) > MAX_ALERT_LINE_COUNT:
-        texts.append(f"And {len(lines) - MAX_ALERT_LINE_COUNT} more.")
     held_lines = [
         line for line in lines if line.visit.worker_id == worker_id and not line.visit.is_cancelled
     ]
@@ -122,7 +118,10 @@ async def _send_change_alert(
         [worker_id],
         AlertType.SCHEDULE_CHANGE,
         title=linked_line.title if len(lines) == 1 else f"{len(lines)} visits changed",
-        body="\n".join(texts),
+        body=join_alert_lines([line.text for line in lines]),
         visit_id=linked_line.visit.id,
         service_user_id=linked_line.visit.service_user_id,
+        named_service_user_ids=[
+            line.visit.service_user_id for line in lines[:MAX_ALERT_LINE_COUNT]
+        ],
     )

@@ -21,7 +21,7 @@ def _convert_empty_to_none(text: str | None) -> str | None:
     return text or None
 
 
-def _is_complete_phone_number(text: str) -> bool:
+def is_complete_phone_number(text: str) -> bool:
     try:
         number = phonenumbers.parse(text, DEFAULT_PHONE_REGION)
     except phonenumbers.NumberParseException:
@@ -32,7 +32,7 @@ def _is_complete_phone_number(text: str) -> bool:
 
 
 def _validate_phone_number(text: str | None) -> str | None:
-    if text and not _is_complete_phone_number(text):
+    if text and not is_complete_phone_number(text):
         raise ValueError(
             "must be a full UK phone number, or an international one that starts with +"
         )

@@ -7,9 +7,10 @@ from homeround.auth.dependencies import AdministratorContext, CoordinatorContext
 from homeround.core.dependencies import AppResources
 from homeround.core.fields import MAX_YEAR, MIN_YEAR
 from homeround.core.schemas import ItemList
-from homeround.workers import leave, profile, service
+from homeround.workers import invitations, leave, profile, service
 from homeround.workers.schemas import (
     ContactDetailsUpdate,
+    InvitationsCreate,
     LeaveBalanceResponse,
     LeaveBalanceUpdate,
     Me,
@@ -43,6 +44,18 @@ async def invite_worker(
     body: WorkerCreate, request: Request, context: AdministratorContext, resources: AppResources
 ) -> WorkerInvitation:
     return await service.invite_worker(context, resources, body, str(request.base_url))
+
+
+@router.post("/admin/invitations")
+async def create_invitations(
+    body: InvitationsCreate,
+    request: Request,
+    context: AdministratorContext,
+    resources: AppResources,
+) -> ItemList[WorkerInvitation]:
+    base_url = str(request.base_url)
+    items = await invitations.invite_workers(context, resources, body.worker_ids, base_url)
+    return ItemList(items=items)
 
 
 @router.get("/admin/workers/{worker_id}")

@@ -12,6 +12,8 @@ from homeround.organisations.schemas import OrganisationSummary
 from homeround.workers.enums import Role
 from homeround.workers.fields import EmailAddress, OptionalPhoneNumber, OptionalText
 
+MAX_INVITATION_COUNT = 250
+
 LeaveDays = Annotated[Decimal, Field(ge=0, le=366, decimal_places=2)]
 
 
@@ -51,6 +53,10 @@ class WorkerUpdate(ContactDetailsUpdate, VersionedRequest):
     active: Omittable[bool] = None
 
 
+class InvitationsCreate(RequestModel):
+    worker_ids: list[UUID] = Field(min_length=1, max_length=MAX_INVITATION_COUNT)
+
+
 class WorkerContact(ResponseModel):
     """What the office needs to reach a worker."""
 
@@ -81,6 +87,9 @@ class Me(WorkerProfile):
 class WorkerAccount(WorkerProfile):
     leave_balance: LeaveBalanceResponse | None
     has_password: bool
+    has_password_link: bool | None = Field(
+        description="Whether an unexpired link exists. Null unless the caller is an administrator."
+    )
     last_synced_at: datetime | None
     version: int
 

@@ -1,18 +1,21 @@
 """The office's management of worker accounts."""
 
+from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, exists, select, text
 
+from homeround.audit.bulk import AuditedRow, record_audit_events
 from homeround.audit.service import record_audit_event, update_with_audit
-from homeround.auth.models import AuthUser
+from homeround.auth.models import AuthUser, PasswordToken
 from homeround.auth.password_links import delete_password_tokens, issue_password_link
 from homeround.auth.rules import INVITATION_LIFETIME
 from homeround.auth.sessions import delete_sessions, publish_session_change, revoke_sessions
 from homeround.core.context import RequestContext
 from homeround.core.dependencies import Resources
+from homeround.database.bulk import insert_rows, split_into_batches
 from homeround.database.queries import acquire_advisory_lock, check_version, get_row, lock_row
-from homeround.events.service import publish_event
+from homeround.events.service import publish_event, publish_events
 from homeround.schedules.service import unassign_worker_from_schedules
 from homeround.visits.planning import unassign_worker_visits
 from homeround.workers.enums import Role
@@ -32,6 +35,10 @@ from homeround.workers.schemas import (
     WorkerUpdate,
 )
 
+SELECT_EMAILS_IN_USE = text(
+    "SELECT email FROM unnest(CAST(:emails AS text[])) email, find_identity_by_email(email)"
+)
+
 
 async def list_accounts(
     context: RequestContext, *conditions: ColumnElement[bool]
@@ -39,22 +46,28 @@ async def list_accounts(
     is_current_balance = and_(
         LeaveBalance.worker_id == Worker.id, LeaveBalance.year == get_current_year(context)
     )
+    has_link = exists().where(
+        PasswordToken.worker_id == Worker.id, PasswordToken.expires_at > context.now
+    )
+    can_read_links = context.actor.role == Role.ADMINISTRATOR
     statement = (
-        select(Worker, LeaveBalance, AuthUser.password_hash.is_not(None))
+        select(Worker, LeaveBalance, AuthUser.password_hash.is_not(None), has_link)
         .join(AuthUser, AuthUser.id == Worker.auth_user_id)
         .outerjoin(LeaveBalance, is_current_balance)
         .where(*conditions)
         .order_by(Worker.full_name, Worker.id)
     )
+    rows = await context.session.execute(statement)
     return [
         WorkerAccount(
             **dict(WorkerProfile.model_validate(worker)),
             leave_balance=leave_balance,
             has_password=has_password,
+            has_password_link=has_password_link if can_read_links else None,
             last_synced_at=worker.last_synced_at,
             version=worker.version,
         )
-        for worker, leave_balance, has_password in await context.session.execute(statement)
+        for worker, leave_balance, has_password, has_password_link in rows
     ]
 
 
@@ -64,25 +77,36 @@ async def get_account(context: RequestContext, worker_id: UUID) -> WorkerAccount
     return account
 
 
-async def create_worker(context: RequestContext, request: WorkerCreate) -> Worker:
-    """Create an account that has no password yet."""
-    auth_user = AuthUser(id=uuid4(), org_id=context.org_id)
-    worker = Worker(org_id=context.org_id, auth_user_id=auth_user.id, **request.model_dump())
-    with translate_email_conflict():
-        for row in (auth_user, worker):
-            context.session.add(row)
-            await context.session.flush()
-    await record_audit_event(
-        context, entity="worker", entity_id=worker.id, action="create", new_values=dict(request)
-    )
-    await publish_event(context, "worker", worker.id)
-    return worker
+async def create_workers(context: RequestContext, requests: Sequence[WorkerCreate]) -> list[UUID]:
+    """Create accounts that have no password or link yet, and return their ids."""
+    worker_ids: list[UUID] = []
+    for batch in split_into_batches(requests):
+        rows = [AuditedRow(uuid4(), request.model_dump()) for request in batch]
+        auth_users = [{"id": uuid4(), "org_id": context.org_id} for _ in rows]
+        workers = [
+            {"id": row.entity_id, "org_id": context.org_id, "auth_user_id": auth_user["id"]}
+            | dict(row.new_values)
+            for row, auth_user in zip(rows, auth_users, strict=True)
+        ]
+        await insert_rows(context.session, AuthUser, auth_users)
+        with translate_email_conflict():
+            await insert_rows(context.session, Worker, workers)
+        await record_audit_events(context, Worker.__tablename__, "create", rows)
+        worker_ids += (row.entity_id for row in rows)
+    await publish_events(context, "worker", dict.fromkeys(worker_ids, ()))
+    return worker_ids
+
+
+async def filter_emails_in_use(context: RequestContext, emails: Iterable[str]) -> set[str]:
+    """Return those of `emails` that have an account in any organisation."""
+    return set(await context.session.scalars(SELECT_EMAILS_IN_USE, {"emails": list(emails)}))
 
 
 async def invite_worker(
     context: RequestContext, resources: Resources, request: WorkerCreate, base_url: str
 ) -> WorkerInvitation:
-    worker = await create_worker(context, request)
+    [worker_id] = await create_workers(context, [request])
+    worker = await get_row(context.session, Worker, worker_id)
     link = await issue_password_link(context, resources, worker, INVITATION_LIFETIME, base_url)
     return WorkerInvitation(**dict(await get_account(context, worker.id)), **dict(link))
 
