@@ -34,9 +34,14 @@ const officeRoutes: RouteObject[] = [
   { path: "reports", Component: lazy(() => import("@/features/reports/ReportsPage")) },
   { path: "audit-trail", Component: lazy(() => import("@/features/audit/AuditTrailPage")) },
   { path: "workers", Component: lazy(() => import("@/features/workers/WorkersPage")) },
+  { path: "import", Component: lazy(() => import("@/features/imports/ImportPage")) },
 ];
 
 const administratorRoutes: RouteObject[] = [
+  {
+    path: "workers/invitations",
+    Component: lazy(() => import("@/features/invitations/InvitationsPage")),
+  },
   { path: "settings", Component: lazy(() => import("@/features/settings/SettingsPage")) },
 ];
 

@@ -6,6 +6,7 @@ import {
   type Icon,
   List,
   Settings,
+  Upload,
   UserCheck,
   Users,
 } from "react-feather";
@@ -26,5 +27,6 @@ export const NAVIGATION_ITEMS: NavigationItem[] = [
   { path: "/late-entries", label: "Late entries", icon: Edit3 },
   { path: "/reports", label: "Reports", icon: BarChart2 },
   { path: "/audit-trail", label: "Audit trail", icon: List },
+  { path: "/import", label: "Import", icon: Upload },
   { path: "/settings", label: "Settings", icon: Settings, isAdministratorOnly: true },
 ];
