@@ -1,7 +1,7 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from homeround.auth.schemas import Token
 from homeround.core.fields import Instant
@@ -21,6 +21,12 @@ class QueuedActionRequest(RequestModel):
     clock_offset_ms: ClockOffset | None = Field(
         default=None, description="Server time minus device time, as last known at the tap."
     )
+
+    @model_validator(mode="before")
+    @classmethod
+    def omit_null_fields(cls, body: dict[str, Any]) -> dict[str, Any]:
+        """Treat null as absent, so that an unset optional field never rejects a record."""
+        return {name: value for name, value in body.items() if value is not None}
 
 
 class SubmittedAction(RequestModel):

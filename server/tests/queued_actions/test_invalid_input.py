@@ -120,3 +120,10 @@ async def test_office_can_list_every_invalid_payload(worker_client, admin_client
     page = await fetch_json(admin_client, "/admin/rejected-actions")
 
     assert len(page["items"]) == len(INVALID_COMMON_FIELDS)
+
+
+async def test_null_optional_field_takes_its_default(worker_client, queued_write):
+    path, body = queued_write
+    null_fields = dict.fromkeys(["clock_offset_ms", "flagged", "is_voided", "is_concern"])
+
+    assert (await worker_client.post(path, json=body | null_fields)).status_code == 200
