@@ -1,6 +1,5 @@
 """The `homeround` command, which assembles the server from its production components."""
 
-import logging
 import sys
 from typing import Annotated
 
@@ -12,17 +11,23 @@ from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
 from homeround.app import create_app
+from homeround.core.access_log import AccessLogMiddleware
 from homeround.core.clock import SystemClock
 from homeround.core.errors import ApiError
+from homeround.core.logs import configure_logging
 from homeround.database.migrate import migrate_database
 from homeround.database.session import create_owner_engine
 from homeround.mail.mailer import create_mailer
 from homeround.organisations import service as organisation_service
 from homeround.organisations.schemas import OrganisationCreate
+from homeround.privacy import key_rotation
 from homeround.settings import SettingsError, load_settings
+from homeround.startup_checks import check_deployment
 from homeround.verifications.media_store import EncryptedFileMediaStore
 
 MAX_SOCKET_MESSAGE_SIZE_BYTES = 4096
+SHUTDOWN_TIMEOUT_SECONDS = 20
+MAX_LISTED_ITEM_COUNT = 10
 
 cli = typer.Typer(
     help="Run and administer a Homeround server.",
@@ -33,14 +38,16 @@ cli = typer.Typer(
 
 
 def create_production_app() -> FastAPI:
-    _configure_logging()
+    configure_logging()
     settings = load_settings()
-    return create_app(
+    app = create_app(
         settings,
         clock=SystemClock(),
         mailer=create_mailer(settings),
         media_store=EncryptedFileMediaStore(settings.media_directory, settings.create_cipher()),
     )
+    app.add_middleware(AccessLogMiddleware)
+    return app
 
 
 @cli.command("migrate")
@@ -84,7 +91,10 @@ def serve_api(
 ) -> None:
     """Serve the API and the office console."""
     # Reports an invalid setting once, instead of from each process.
-    create_mailer(load_settings())
+    settings = load_settings()
+    create_mailer(settings)
+    check_deployment(settings)
+    configure_logging()
     uvicorn.run(
         "homeround.cli:create_production_app",
         factory=True,
@@ -92,6 +102,10 @@ def serve_api(
         port=port,
         workers=workers,
         server_header=False,
+        log_config=None,
+        access_log=False,
+        # Otherwise one long download would delay a restart.
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
         # Events are about 60 bytes, and compression allocates buffers for each socket.
         ws_per_message_deflate=False,
@@ -105,8 +119,9 @@ def run_jobs() -> None:
     from homeround.jobs.celery_app import create_celery_app, run_worker_and_beat
     from homeround.verifications.vision.onnx_analyzer import OnnxPackAnalyzer
 
-    _configure_logging()
     settings = load_settings()
+    check_deployment(settings)
+    configure_logging()
     celery_app = create_celery_app(
         settings,
         clock=SystemClock(),
@@ -117,8 +132,31 @@ def run_jobs() -> None:
     run_worker_and_beat(celery_app)
 
 
-def _configure_logging() -> None:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+@cli.command("rotate-encryption-key")
+def rotate_encryption_key() -> None:
+    """Re-encrypt all stored data under HOMEROUND_ENCRYPTION_KEY."""
+    settings = load_settings()
+    if not settings.media_directory.is_dir():
+        raise SettingsError("HOMEROUND_MEDIA_DIRECTORY does not exist")
+    check_deployment(settings)
+    engine = create_owner_engine(settings)
+    cipher = settings.create_cipher()
+    result = key_rotation.rotate_encryption_key(engine, settings.media_directory, cipher)
+    engine.dispose()
+
+    typer.echo(f"Re-encrypted {result.row_count} rows and {result.file_count} photos.")
+    if result.unreadable_items:
+        sys.exit(
+            f"{len(result.unreadable_items)} items are damaged, or their key is not in"
+            " HOMEROUND_PREVIOUS_ENCRYPTION_KEYS. They include:\n"
+            + "\n".join(result.unreadable_items[:MAX_LISTED_ITEM_COUNT])
+        )
+    if result.remaining_row_count:
+        sys.exit(
+            f"{result.remaining_row_count} rows still use a previous key. Check that every process"
+            " has been restarted with the new key, then run this command again."
+        )
+    typer.echo("No stored data uses a previous key.")
 
 
 def main() -> None:

@@ -1,4 +1,5 @@
 import io
+import secrets
 
 import pytest
 
@@ -70,3 +71,45 @@ def test_invalid_setting_stops_start_up_with_one_line(run_command, variables, ex
     [line] = run_command("serve", **variables).splitlines()
 
     assert line.startswith(expected_name)
+
+
+def test_mistaken_encryption_key_stops_start_up(run_command):
+    run_command(*CREATE_ARGUMENTS, stdin=PASSWORD)
+
+    message = run_command("serve", HOMEROUND_ENCRYPTION_KEY=secrets.token_urlsafe(32))
+
+    assert message.startswith("HOMEROUND_ENCRYPTION_KEY is not the key of the stored data")
+
+
+def test_unusable_media_directory_stops_start_up(run_command):
+    message = run_command("serve", HOMEROUND_MEDIA_DIRECTORY=__file__)
+
+    assert message.startswith("HOMEROUND_MEDIA_DIRECTORY is not writable")
+
+
+def test_pending_migration_stops_start_up(run_command, monkeypatch):
+    monkeypatch.setattr("alembic.script.ScriptDirectory.get_current_head", lambda _: "9999")
+
+    assert run_command("serve").endswith("requires 9999; run `homeround migrate`")
+
+
+def test_previous_key_is_not_needed_after_a_rotation(run_command, settings):
+    run_command(*CREATE_ARGUMENTS, stdin=PASSWORD)
+    new_key = secrets.token_urlsafe(32)
+
+    run_command(
+        "rotate-encryption-key",
+        HOMEROUND_ENCRYPTION_KEY=new_key,
+        HOMEROUND_PREVIOUS_ENCRYPTION_KEYS=settings.encryption_key.get_secret_value(),
+    )
+
+    assert run_command("rotate-encryption-key", HOMEROUND_ENCRYPTION_KEY=new_key) == 0
+
+
+def test_rotation_fails_if_a_photo_is_unreadable(run_command, tmp_path):
+    (tmp_path / "ab").mkdir()
+    (tmp_path / "ab" / "abcd").write_bytes(b"not a ciphertext")
+
+    message = run_command("rotate-encryption-key", HOMEROUND_MEDIA_DIRECTORY=str(tmp_path))
+
+    assert message.endswith("ab/abcd")

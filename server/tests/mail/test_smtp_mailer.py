@@ -46,3 +46,11 @@ async def test_unencodable_header_is_a_delivery_error(smtp_server):
 
     with pytest.raises(MailDeliveryError):
         await mailer.send_message(MailMessage("zoe@example.com", "Two\nlines", "Hello"))
+
+
+async def test_error_omits_a_reply_that_quotes_the_recipient(smtp_server):
+    mailer = SmtpMailer(f"smtp://{await smtp_server.start_listening()}")
+    smtp_server.reply = f"550 No mailbox for {MESSAGE.recipient}"
+
+    with pytest.raises(MailDeliveryError, match=r"failed: SMTPDataError \(550\)$"):
+        await mailer.send_message(MESSAGE)
