@@ -24,7 +24,7 @@ from homeround.medications.rules import map_dose_times
 from homeround.medications.schemas import MedicationResponse
 from homeround.queued_actions.action import ActionDefinition, CareAction, audit_action
 from homeround.queued_actions.enums import ActionType
-from homeround.visits.enums import VisitStatus
+from homeround.visits.attendance import verify_attendance
 from homeround.visits.errors import VisitNotInProgressError
 
 AUDITED_FIELDS = (
@@ -54,8 +54,8 @@ async def record_administration(
     instants = (occurred_at, request.due_at or occurred_at)
     time_range = min(instants), max(instants)
     history = await load_dose_history(session, service_user_id, time_range, include_givens=True)
-    if original is None and not _can_add_record(action, request, history):
-        raise VisitNotInProgressError(action.visit)
+    if original is None and not action.is_office_entry:
+        await _verify_new_record(context, action, request, history)
 
     flag_causes = find_flag_causes(history, medication, request, occurred_at, context.zone)
     row = Administration(
@@ -133,22 +133,31 @@ def _is_recordable(medication: MedicationResponse, due_at: datetime | None, zone
     return medication.frequency == Frequency.PRN and medication.support_level != SupportLevel.SELF
 
 
-def _can_add_record(
-    action: CareAction, request: AdministrationRequest, history: DoseHistory
-) -> bool:
-    """A completed visit takes care from before it closed, and a new record of a withdrawn dose."""
-    visit, occurred_at = action.visit, action.times.occurred_at
-    if action.is_office_entry or visit.status == VisitStatus.IN_PROGRESS:
-        return True
-    if visit.status != VisitStatus.COMPLETED:
-        return False
-    return occurred_at < (visit.check_out_at or visit.closed_at or occurred_at) or any(
-        row.is_voided
-        and (row.visit_id, row.medication_id, row.due_at)
-        == (visit.id, request.medication_id, request.due_at)
-        and occurred_at - row.occurred_at <= AUTHOR_CORRECTION_PERIOD
+async def _verify_new_record(
+    context: RequestContext,
+    action: CareAction,
+    request: AdministrationRequest,
+    history: DoseHistory,
+) -> None:
+    earlier_rows = [
+        row
         for row in history.administrations
+        if (row.visit_id, row.medication_id, row.due_at)
+        == (action.visit.id, request.medication_id, request.due_at)
+    ]
+    # PRN records never conflict, so only a review can detect that a late entry is the same dose.
+    if request.due_at is None and any(_is_late_entry(row) for row in earlier_rows):
+        raise VisitNotInProgressError(action.visit)
+    replaces_voided_record = any(
+        row.is_voided and action.times.occurred_at - row.occurred_at <= AUTHOR_CORRECTION_PERIOD
+        for row in earlier_rows
     )
+    if not replaces_voided_record:
+        await verify_attendance(context, action)
+
+
+def _is_late_entry(row: AdministrationResponse) -> bool:
+    return row.late_entry is not None and row.superseded_administration_id is None
 
 
 def _get_audited_values(row: Administration) -> dict[str, object]:

@@ -37,7 +37,6 @@ class VisitWindow(PlannedWindow):
 
     @property
     def is_frozen(self) -> bool:
-        """A reopened visit keeps its column value, which is ignored until it closes again."""
         return self.frozen_doses is not None and self.is_closed
 
 

@@ -50,9 +50,10 @@ async def load_visit_doses(
 async def freeze_doses(context: ServiceContext, visit_ids: Sequence[UUID]) -> None:
     """Store the doses of visits that are closing, so that no later change adds or removes one.
 
-    Call it in the transaction that completes the visits or marks them missed.
+    Call it in the transaction that completes the visits or marks them missed. A visit that is
+    already frozen is left as it is.
     """
-    statement = select(Visit).where(Visit.id.in_(visit_ids))
+    statement = select(Visit).where(Visit.id.in_(visit_ids), Visit.frozen_doses.is_(None))
     visits = {visit.id: visit for visit in await context.session.scalars(statement)}
     ranges = _merge_dose_ranges(visits.values(), context.zone)
     histories = await load_dose_histories(context.session, ranges)

@@ -138,7 +138,6 @@ async def _complete_visit(
     if visit.status != VisitStatus.COMPLETED:
         values |= {"status": VisitStatus.COMPLETED, "missed_reason": None, "closed_at": context.now}
     await apply_action_values(context, action, visit, values, name="late_entry")
-    if visit.frozen_doses is None:
-        await freeze_doses(context, [visit.id])
+    await freeze_doses(context, [visit.id])
     note = f"{context.actor.full_name} made a late entry: {request.reason}"
     await close_obsolete_follow_ups(context, visit.id, LATENESS_CAUSES, note)

@@ -10,7 +10,7 @@ from homeround.queued_actions.enums import ActionType
 from homeround.tasks.enums import TaskStatus
 from homeround.tasks.models import Task
 from homeround.tasks.schemas import TaskOutcome, TaskRequest, TaskResponse
-from homeround.visits.enums import VisitStatus
+from homeround.visits.attendance import verify_attendance
 from homeround.visits.errors import VisitNotInProgressError
 from homeround.visits.models import Visit
 
@@ -22,8 +22,11 @@ async def record_task_outcome(
     task = await context.session.scalar(statement.execution_options(populate_existing=True))
     if task is None:
         raise NotFoundError(f"Visit {action.visit.id} has no task with id {action.task_id}")
-    if not action.is_office_entry and action.visit.status != VisitStatus.IN_PROGRESS:
-        raise VisitNotInProgressError(action.visit)
+    if not action.is_office_entry:
+        # The worker's own check-out, or a late entry of this task, makes its outcome final.
+        if action.visit.check_out_method is not None or task.entered_by is not None:
+            raise VisitNotInProgressError(action.visit)
+        await verify_attendance(context, action)
 
     is_open = outcome.status == TaskStatus.OPEN
     values = {

@@ -10,6 +10,7 @@ from homeround.queued_actions.action import (
     open_action_follow_up,
 )
 from homeround.queued_actions.enums import ActionType
+from homeround.visits.attendance import verify_attendance
 from homeround.visits.checklist import build_checklist, filter_open_items, split_by_version
 from homeround.visits.enums import CheckMethod, VisitStatus
 from homeround.visits.errors import VisitIncompleteError, VisitNotInProgressError
@@ -25,8 +26,9 @@ async def record_check_out(
 ) -> VisitResponse:
     visit = action.visit
     if not action.is_office_entry:
-        if visit.status != VisitStatus.IN_PROGRESS:
+        if visit.check_out_at is not None:
             raise VisitNotInProgressError(visit)
+        await verify_attendance(context, action)
         verify_evidence(context.organisation, action.service_user, request)
 
     values = build_evidence_values("check_out", action, request)
@@ -39,12 +41,9 @@ async def record_check_out(
     await _verify_checklist(context, action, request.checklist_version)
     # Each time includes the latency of its own upload, which can reverse two close taps.
     check_out_at = max(action.times.occurred_at, visit.check_in_at or action.times.occurred_at)
-    values |= {
-        **OPEN_VISIT_VALUES,
-        "check_out_at": check_out_at,
-        "status": VisitStatus.COMPLETED,
-        "closed_at": context.now,
-    }
+    values["check_out_at"] = check_out_at
+    if visit.status != VisitStatus.COMPLETED:
+        values |= {**OPEN_VISIT_VALUES, "status": VisitStatus.COMPLETED, "closed_at": context.now}
     await apply_action_values(context, action, visit, values, name="check_out")
     await freeze_doses(context, [visit.id])
 
