@@ -42,6 +42,7 @@ const administratorRoutes: RouteObject[] = [
     path: "workers/invitations",
     Component: lazy(() => import("@/features/invitations/InvitationsPage")),
   },
+  { path: "privacy", Component: lazy(() => import("@/features/privacy/PrivacyPage")) },
   { path: "settings", Component: lazy(() => import("@/features/settings/SettingsPage")) },
 ];
 

@@ -21,6 +21,8 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   not_found: "That record is no longer there. Close this and check the latest details.",
   rate_limited: "There have been too many attempts. Wait a few minutes, then try again.",
   request_too_large: "That is too large to send. Try a smaller one.",
+  retention_period_active:
+    "This record must still be kept, so nothing was erased. Their care has restarted or the retention period has changed.",
   service_unavailable: "Homeround is unavailable at the moment. Try again in a minute.",
   validation_failed: "Some of these details weren't accepted. Check them and try again.",
   visit_already_started: "This visit has already started, so it can't be changed that way.",

@@ -6,6 +6,7 @@ import {
   type Icon,
   List,
   Settings,
+  Shield,
   Upload,
   UserCheck,
   Users,
@@ -28,5 +29,6 @@ export const NAVIGATION_ITEMS: NavigationItem[] = [
   { path: "/reports", label: "Reports", icon: BarChart2 },
   { path: "/audit-trail", label: "Audit trail", icon: List },
   { path: "/import", label: "Import", icon: Upload },
+  { path: "/privacy", label: "Privacy", icon: Shield, isAdministratorOnly: true },
   { path: "/settings", label: "Settings", icon: Settings, isAdministratorOnly: true },
 ];

@@ -1,7 +1,8 @@
 import { type ComponentType, useState } from "react";
-import { Edit2, Key, Send, Smartphone, Sun, UserCheck, UserX } from "react-feather";
+import { Download, Edit2, Key, Send, Smartphone, Sun, UserCheck, UserX } from "react-feather";
 
 import { Menu, type MenuItem } from "@/components/ui";
+import { ExportWorkerDialog } from "@/features/privacy/export-dialogs";
 import { useIsAdministrator } from "@/session/current-worker";
 
 import {
@@ -29,17 +30,27 @@ const EDIT_ACTION: WorkerAction = {
   icon: Edit2,
   Dialog: EditWorkerDialog,
 };
+const EXPORT_ACTION: WorkerAction = {
+  label: "Export their record",
+  icon: Download,
+  Dialog: ExportWorkerDialog,
+};
 
 function listActions(worker: WorkerAccount, isAdministrator: boolean): WorkerAction[] {
   if (!isAdministrator) return worker.active ? [ALERT_ACTION] : [];
   if (!worker.active)
-    return [EDIT_ACTION, { label: "Enable account", icon: UserCheck, Dialog: EnableWorkerDialog }];
+    return [
+      EDIT_ACTION,
+      EXPORT_ACTION,
+      { label: "Enable account", icon: UserCheck, Dialog: EnableWorkerDialog },
+    ];
   return [
     EDIT_ACTION,
     { label: "Annual leave", icon: Sun, Dialog: LeaveBalanceDialog },
     ALERT_ACTION,
     { label: "New password link", icon: Key, Dialog: NewPasswordLinkDialog },
     { label: "Sign out a lost phone", icon: Smartphone, Dialog: RevokeSessionsDialog },
+    EXPORT_ACTION,
     { label: "Disable account", icon: UserX, isDestructive: true, Dialog: DisableWorkerDialog },
   ];
 }
