@@ -41,7 +41,7 @@ class VisitWindow(PlannedWindow):
 
 
 class UnsyncedRelease(PlannedWindow):
-    """A visit taken from a worker who could have checked in and has not synced since."""
+    """A visit that another worker could have checked in to, changed since their last sync."""
 
     visit_id: UUID
     worker_name: str

@@ -109,6 +109,7 @@ ABSENCES = """
 """
 
 # A worker who reported no access has synced that visit. Check-in opens 60 minutes early.
+# The latest is first: a missed visit that was then reassigned has the new worker's `worker_id`.
 UNSYNCED_RELEASES = """
     SELECT visit_id, full_name AS worker_name, released_at, planned_start, planned_end
     FROM (
@@ -121,7 +122,8 @@ UNSYNCED_RELEASES = """
     JOIN worker ON worker.id = released.worker_id
     WHERE released_at >= planned_start - interval '1 hour'
         AND coalesce(last_synced_at <= released_at, true)
-    ORDER BY released_at
+        AND worker.id IS DISTINCT FROM get_worker_id()
+    ORDER BY released_at DESC
 """
 
 PENDING_GIVENS = f"""

@@ -102,7 +102,7 @@ class Visit(OrganisationEntity, Versioned, LateEntryColumns):
 
 
 class VisitRelease(OrganisationEntity):
-    """Records that a worker held a visit until it was reassigned."""
+    """Records that a worker held a visit at these times until it was reassigned or moved."""
 
     __tablename__ = "visit_release"
     __table_args__ = (Index(None, "service_user_id", "planned_end"),)

@@ -11,7 +11,7 @@ from homeround.visits.change_alerts import VisitChange, announce_visit_changes, 
 from homeround.visits.enums import VisitStatus
 from homeround.visits.locking import lock_visits
 from homeround.visits.models import OPEN_VISIT_VALUES, Visit, VisitRelease
-from homeround.visits.rules import LATE_CHECK_IN_THRESHOLD
+from homeround.visits.rules import EARLY_CHECK_IN_PERIOD, LATE_CHECK_IN_THRESHOLD
 
 
 async def change_visit(
@@ -25,7 +25,11 @@ async def change_visit(
     if not old_values:
         return None
 
-    if "worker_id" in old_values and old_plan.worker_id is not None:
+    has_check_in_opened = old_plan.planned_start - EARLY_CHECK_IN_PERIOD <= context.now
+    is_released = "worker_id" in old_values or (
+        has_check_in_opened and old_plan != get_visit_plan(visit)
+    )
+    if is_released and old_plan.worker_id is not None:
         context.session.add(
             VisitRelease(
                 org_id=visit.org_id,

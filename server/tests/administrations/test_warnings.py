@@ -4,6 +4,7 @@ import pytest
 
 from tests.administrations.support import get_todays_cell, get_visit, post_administration
 from tests.doses.builders import parse_local
+from tests.visits.support import patch_visit, run_deadline_job
 
 
 @pytest.fixture
@@ -22,8 +23,7 @@ def lunch_visit(factory, service_user, worker, visit):
 
 
 async def reassign_visit(admin_client, visit, worker):
-    response = await admin_client.patch(f"/admin/visits/{visit.id}", json={"worker_id": worker.id})
-    response.raise_for_status()
+    (await patch_visit(admin_client, visit, worker_id=worker.id)).raise_for_status()
 
 
 @pytest.mark.parametrize(("change_time", "expected"), [("07:59", None), ("08:00", "Tom Bright")])
@@ -80,3 +80,38 @@ async def test_rejected_given_is_reported_on_the_dose_and_the_mar(
     cell = await get_todays_cell(worker_client, service_user)
     assert dose["reported_given"] == cell["reported_given"] == expected
     assert (cell["status"], cell["outcome_code"]) == ("reported_given", None)
+
+
+async def test_move_warns_the_worker_whose_visit_gains_the_dose(
+    admin_client, worker_client, factory, service_user, visit, worker
+):
+    next_visit = factory.create_visit(service_user, worker, planned_start=parse_local("09:45"))
+
+    await patch_visit(
+        admin_client, visit, planned_start=parse_local("15:00"), planned_end=parse_local("15:30")
+    )
+
+    [dose] = (await get_visit(worker_client, next_visit))["doses"]
+    assert dose["possibly_given_by"] == "Tom Bright"
+
+
+async def test_reassigned_missed_visit_names_the_worker_who_held_it(
+    admin_client, worker_client, factory, job_resources, visit, lunch_visit, clock
+):
+    await run_deadline_job(job_resources, "10:30")
+    clock.set_time(parse_local("10:45"))
+
+    await reassign_visit(admin_client, visit, factory.create_worker(full_name="Ann Carter"))
+
+    [dose] = (await get_visit(worker_client, lunch_visit))["not_given_yet"]
+    assert dose["possibly_given_by"] == "Tom Bright"
+
+
+async def test_worker_is_not_warned_about_their_own_device(
+    create_client, job_resources, visit, colleague
+):
+    await run_deadline_job(job_resources, "10:30")
+
+    [dose] = (await get_visit(create_client(colleague), visit))["doses"]
+
+    assert dose["possibly_given_by"] is None
