@@ -1,6 +1,7 @@
 """Finds what the office should know about a Given. None of it prevents the record."""
 
 from datetime import datetime
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from homeround.administrations.enums import FlagCause, Outcome
@@ -16,16 +17,18 @@ def find_flag_causes(
     history: DoseHistory,
     medication: MedicationResponse,
     request: AdministrationRequest,
+    author_id: UUID,
     occurred_at: datetime,
     zone: ZoneInfo,
 ) -> list[FlagCause]:
     """`history` must hold the Givens within 24 hours of `occurred_at`."""
     if request.outcome != Outcome.GIVEN or request.is_voided:
         return []
+    pending_givens = history.list_other_pending_givens(request.visit_id, author_id)
     other_givens = [
         given
-        for given in (*history.givens, *history.pending_givens)
-        if given.administration_id not in (request.client_id, request.superseded_administration_id)
+        for given in (*history.givens, *pending_givens)
+        if given.administration_id != request.superseded_administration_id
     ]
     limited_medication = apply_group_limits(medication, history.medications)
     violations = find_limit_violations(limited_medication, other_givens, occurred_at)

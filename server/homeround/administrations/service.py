@@ -57,7 +57,9 @@ async def record_administration(
     if original is None and not action.is_office_entry:
         await _verify_new_record(context, action, request, history)
 
-    flag_causes = find_flag_causes(history, medication, request, occurred_at, context.zone)
+    flag_causes = find_flag_causes(
+        history, medication, request, action.author_id, occurred_at, context.zone
+    )
     row = Administration(
         **request.model_dump(include=set(AUDITED_FIELDS) - {"flagged"}),
         id=action.client_id,

@@ -56,6 +56,8 @@ class AbsencePeriod(BaseModel):
 class PendingGiven(GivenDose):
     """A rejected Given that awaits review."""
 
+    visit_id: UUID
+    worker_id: UUID
     due_at: datetime | None
 
 
@@ -75,3 +77,11 @@ class DoseHistory(BaseModel):
             absence.starts_at <= instant and (absence.ends_at is None or instant < absence.ends_at)
             for absence in self.absences
         )
+
+    def list_other_pending_givens(self, visit_id: UUID, worker_id: UUID) -> list[PendingGiven]:
+        """Omit the worker's own at this visit: their new record there re-enters the same dose."""
+        return [
+            given
+            for given in self.pending_givens
+            if (given.visit_id, given.worker_id) != (visit_id, worker_id)
+        ]

@@ -61,7 +61,8 @@ COMMON_TABLES = """
         WHERE superseded_administration_id IS NOT NULL
     ),
     reported AS MATERIALIZED (
-        SELECT client_id, worker_id, medication_id, due_at, occurred_at FROM rejected_action
+        SELECT client_id, visit_id, worker_id, medication_id, due_at, occurred_at
+        FROM rejected_action
         WHERE service_user_id = scope.id AND is_reported_given AND status = 'pending'
     )
 """
@@ -129,7 +130,7 @@ UNSYNCED_RELEASES = """
 PENDING_GIVENS = f"""
     SELECT client_id AS administration_id, medication_id, lineage_id, ingredient_group, due_at,
         occurred_at, {_select_worker_name("reported.worker_id")} AS recorded_by_name,
-        true AS is_reported
+        visit_id, worker_id, true AS is_reported
     FROM reported JOIN medications ON medications.id = medication_id
 """
 

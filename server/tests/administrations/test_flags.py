@@ -144,3 +144,24 @@ async def test_visit_carries_the_last_effective_given_however_old(
     [given] = (await get_visit(worker_client, visit))["recent_givens"]
 
     assert given["administration_id"] == str(expected.id)
+
+
+async def test_given_entered_again_after_a_rejection_is_counted_once(
+    worker_client, visit, paracetamol
+):
+    await post_administration(worker_client, visit, paracetamol, due_at=None)
+
+    response = await post_administration(worker_client, visit, paracetamol, **PRN_FIELDS)
+
+    assert response.json()["flag_causes"] == []
+
+
+async def test_rejected_given_of_another_visit_counts_towards_limits(
+    worker_client, visit, paracetamol, factory, service_user, worker
+):
+    cancelled_visit = factory.create_visit(service_user, worker, status="cancelled")
+    await post_administration(worker_client, cancelled_visit, paracetamol, **PRN_FIELDS)
+
+    response = await post_administration(worker_client, visit, paracetamol, **PRN_FIELDS)
+
+    assert response.json()["flag_causes"] == ["interval_violation"]

@@ -258,3 +258,19 @@ async def test_accepted_no_access_report_does_not_alert_the_office_again(
 
     titles = [alert.title for alert in database.list_rows(Alert, worker_id=administrator.id)]
     assert titles.count("No answer") == 1
+
+
+async def test_accepted_given_is_not_checked_against_its_own_correction(
+    worker_client, admin_client, database, factory, service_user, visit
+):
+    medication = factory.create_medication(service_user, min_interval_minutes=240)
+    client_id = uuid4()
+    await cancel_visit(admin_client, visit)
+    await post_dose(worker_client, visit, medication, client_id=client_id)
+    await post_dose(
+        worker_client, visit, medication, reason="With food", superseded_administration_id=client_id
+    )
+
+    await decide_actions(admin_client, "accept")
+
+    assert [row.flag_causes for row in database.list_rows(Administration)] == [[], []]
