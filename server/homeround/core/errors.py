@@ -38,6 +38,7 @@ class InvalidFieldError(ValidationFailedError):
 
     def __init__(self, field: str, message: str) -> None:
         super().__init__(f"{field}: {message}", {"errors": [{"field": field, "message": message}]})
+        self.field = field
 
 
 class InvalidTokenError(ApiError):

@@ -26,10 +26,10 @@ class Header:
             for index, heading in sorted(self.row.cells.items())
             if (column := column_set.find_column(heading))
         }
+        self.request_fields = {column.request_field for column in self.columns_by_index.values()}
 
     def list_missing_fields(self, required_fields: Collection[str]) -> list[str]:
-        supplied_fields = {column.request_field for column in self.columns_by_index.values()}
-        return [field for field in required_fields if field not in supplied_fields]
+        return [field for field in required_fields if field not in self.request_fields]
 
     def locate_index(self, index: int) -> ColumnLocation:
         heading = shorten_text(self.row.cells[index]) if index in self.row.cells else None

@@ -82,11 +82,20 @@ class Planner:
                 if record in rows_by_record or list_differing_fields(row.values, record.values):
                     continue
                 rows_by_record[record] = row
-                if not record.values["active"]:
-                    message = self._importer.inactive_message
-                    self._log.add_warning(row.row_number, NO_COLUMN, message)
+                self._report_kept_values(row, record)
                 break
         return {row: record for record, row in rows_by_record.items()}
+
+    def _report_kept_values(self, row: Record, record: Record) -> None:
+        """Warn of what `record` has beyond the values of its equal `row`."""
+        if not record.values["active"]:
+            self._log.add_warning(row.row_number, NO_COLUMN, self._importer.inactive_message)
+        header = self._table.header
+        for field in header.request_fields - row.values.keys():
+            definition = self._importer.request_model.model_fields.get(field)
+            if definition and record.values[field] and record.values[field] != definition.default:
+                message = "The cell is empty, so the value already in Homeround is kept."
+                self._log.add_warning(row.row_number, header.locate_field(field), message)
 
     def _report_differences(self, row: Record, record: Record, hint: str) -> None:
         source = "Homeround" if record.row_number is None else f"row {record.row_number}"

@@ -8,7 +8,7 @@ from homeround.imports.header import Header
 from homeround.imports.importers.base import AnyImporter
 from homeround.imports.matching import Values
 from homeround.imports.messages import describe_invalid_cell, describe_validation_error
-from homeround.imports.problems import ProblemLog
+from homeround.imports.problems import NO_COLUMN, ProblemLog
 
 NO_HEADING_MESSAGE = "This cell has a value, but its column has no heading. Add one, or clear it."
 
@@ -25,9 +25,7 @@ class RowConverter:
         self._invalid_fields: set[str] = set()
 
     def build_request(self) -> BaseModel | None:
-        initial_error_count = self._log.errors.count
-        self._check_unheaded_cells()
-        if self._log.errors.count > initial_error_count:
+        if not (self._check_headings() and self._check_is_record()):
             return None
         self._parse_cells()
         self._resolve_values()
@@ -41,13 +39,31 @@ class RowConverter:
             return None
         return request
 
-    def _check_unheaded_cells(self) -> None:
+    def _check_headings(self) -> bool:
         row = self._row
         indexes = (row.cells.keys() | row.cell_errors.keys()) - self._header.row.cells.keys()
         if indexes:
             index = min(indexes)
             message = row.cell_errors.get(index, NO_HEADING_MESSAGE)
             self._log.add_error(row.number, self._header.locate_index(index), message)
+        return not indexes
+
+    def _check_is_record(self) -> bool:
+        """Report a row that lacks most of its required values as one error."""
+        columns = self._header.columns_by_index.items()
+        filled = {column.request_field for index, column in columns if index in self._row.cells}
+        empty_fields = [field for field in self._importer.required_fields if field not in filled]
+        if len(empty_fields) <= len(self._importer.required_fields) / 2:
+            return True
+        headings = ", ".join(
+            str(self._header.locate_field(field).heading) for field in empty_fields
+        )
+        message = (
+            f"This row has nothing under {headings}."
+            " Fill them in, or delete the row if it is a note, a subheading or a row of units."
+        )
+        self._log.add_error(self._row.number, NO_COLUMN, message)
+        return False
 
     def _parse_cells(self) -> None:
         for index, column in self._header.columns_by_index.items():

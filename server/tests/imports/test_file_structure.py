@@ -94,6 +94,18 @@ async def test_value_without_a_heading_is_an_error(imports):
     assert (error["row"], error["column_letter"]) == (2, "B")
 
 
+async def test_row_of_units_is_one_error_that_names_it(imports):
+    error = await imports.get_only_error("service-users", "Name,Address,lat\n,,degrees\nA,B,\n")
+
+    assert "a row of units" in error["message"]
+
+
+async def test_footer_is_not_read_as_a_person(imports):
+    content = "Name,Address\nEdith Cole,1 High Street\nPrinted,15/01/2027\n"
+
+    assert (await imports.get_only_error("service-users", content))["row"] == 3
+
+
 async def test_skipped_rows_are_warnings(imports):
     content = "Edith Cole,1 High Street\nFull name,Address\nIvy Dean,2 Low Street\nTotal,2\n"
 

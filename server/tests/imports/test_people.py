@@ -68,14 +68,20 @@ async def test_row_that_differs_from_a_stored_person_shows_both_values(imports):
     assert "in Homeround with “Nuts”, but this row has “Egg”" in error["message"]
 
 
-async def test_empty_cell_and_letter_case_are_not_differences(imports):
+async def test_letter_case_is_not_a_difference(imports):
+    await imports.import_file("service-users", [SERVICE_USER_ROW])
+
+    report = await imports.import_file("service-users", "Name,Address\nEDITH COLE,1 HIGH STREET\n")
+
+    assert (report["unchanged_count"], report["warnings"]) == (1, [])
+
+
+async def test_empty_cell_for_a_stored_value_is_a_warning(imports):
     await imports.import_file("service-users", [SERVICE_USER_ROW | {"Allergies": "Nuts"}])
 
-    report = await imports.import_file(
-        "service-users", "Name,Address,Allergies\nEDITH COLE,1 HIGH STREET,\n"
-    )
+    report = await imports.import_file("service-users", [SERVICE_USER_ROW | {"Allergies": ""}])
 
-    assert (report["created_count"], report["unchanged_count"]) == (0, 1)
+    assert list_locations(report["warnings"]) == [(2, "Allergies")]
 
 
 @pytest.mark.parametrize("stored_date", [None, date(1941, 3, 12)])

@@ -1,7 +1,6 @@
 from collections.abc import Hashable, Sequence
 from datetime import date, timedelta
 from math import gcd
-from typing import cast
 
 from homeround.core.context import RequestContext
 from homeround.core.errors import InvalidFieldError
@@ -141,8 +140,7 @@ class MedicationImporter(Importer[CreateMedicationRequest]):
         try:
             validate_prescription(request)
         except InvalidFieldError as error:
-            field = cast(list[dict[str, str]], error.details["errors"])[0]["field"]
-            raise RowError(field, self._describe_violation(request, field)) from None
+            raise RowError(error.field, self._describe_violation(request, error.field)) from None
 
     def _describe_violation(self, request: CreateMedicationRequest, field: str) -> str:
         if field == "end_date":

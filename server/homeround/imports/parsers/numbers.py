@@ -2,11 +2,14 @@
 
 import re
 import unicodedata
+from decimal import Decimal
 
 from homeround.imports.errors import ParseError
 
 INTEGER = re.compile(r"(\d{1,9}|\d{1,3},\d{3})(?:\.00?)?")
 DECIMAL = re.compile(r"[+-]?\d{1,3}(?:\.\d+)?(?:e[+-]?\d{1,2})?")
+EXPONENT_NOTATION = re.compile(r"\d(?:\.\d+)?[eE][+-]?\d{1,2}")
+DECIMAL_COMMA = re.compile(r"(?<=\d),(?=\d\d?(?!\d))")
 
 _HOUR_UNIT = r" ?(?:hours?|hrs?|h)"
 _MINUTE_UNIT = r" ?(?:minutes?|mins?|m)"
@@ -20,7 +23,7 @@ PLAUSIBLE_VISIT_HOURS = {*range(1, 15), 24}
 
 
 def parse_integer(text: str) -> int:
-    match = INTEGER.fullmatch(text)
+    match = INTEGER.fullmatch(_normalise_number(text))
     if match is None:
         raise ParseError
     return int(match[1].replace(",", ""))
@@ -36,7 +39,7 @@ def parse_coordinate(text: str) -> float:
 
 def parse_duration(text: str) -> int:
     """Return the minutes of a duration that states its unit, such as "1h 30" or "0:45"."""
-    text = " ".join(text.lower().split())
+    text = _normalise_number(" ".join(text.lower().split()))
     if _is_unitless(text):
         raise ParseError("could be minutes or hours. Write it like 30 minutes or 4 hours.")
     if match := MINUTES.fullmatch(text):
@@ -57,14 +60,24 @@ def parse_minutes(text: str) -> int:
 
 
 def parse_hours_as_minutes(text: str) -> int:
-    return parse_duration(f"{text} hours" if _is_unitless(text) else text)
+    return parse_duration(f"{_normalise_number(text)} hours" if _is_unitless(text) else text)
 
 
 def parse_visit_duration(text: str) -> int:
-    if INTEGER.fullmatch(text) and parse_integer(text) not in PLAUSIBLE_VISIT_HOURS:
+    if (
+        INTEGER.fullmatch(_normalise_number(text))
+        and parse_integer(text) not in PLAUSIBLE_VISIT_HOURS
+    ):
         return parse_integer(text)
     return parse_duration(text)
 
 
+def _normalise_number(text: str) -> str:
+    """Rewrite "4.5E+01" as "45", and "1,5" as "1.5"."""
+    if EXPONENT_NOTATION.fullmatch(text):
+        return f"{Decimal(text).normalize():f}"
+    return DECIMAL_COMMA.sub(".", text)
+
+
 def _is_unitless(text: str) -> bool:
-    return re.fullmatch(r"[\d,.]+", text) is not None
+    return re.fullmatch(r"[\d,.]+", _normalise_number(text)) is not None

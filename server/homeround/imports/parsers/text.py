@@ -11,6 +11,7 @@ from homeround.service_users.rules import normalise_search_text
 
 ValueT = TypeVar("ValueT")
 
+LETTER = re.compile(r"[^\W\d_]")
 NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 LIST_SEPARATOR = re.compile(r"[\n;|]")
 LIST_BULLET = re.compile(r"^[-*•]\s+")
@@ -38,6 +39,8 @@ def parse_single_line(text: str) -> str:
 
 
 def parse_address(text: str) -> str:
+    if not LETTER.search(text):
+        raise ParseError("isn't an address.")
     lines = (parse_single_line(line).rstrip(",") for line in text.splitlines())
     return ", ".join(line for line in lines if line)
 
@@ -48,7 +51,7 @@ def parse_name(text: str) -> str:
             "has a question mark, which can mean that a letter was lost when the file was saved."
             " Correct it, and save as an Excel workbook or CSV UTF-8."
         )
-    if not any(character.isalpha() for character in text):
+    if not LETTER.search(text):
         raise ParseError("isn't a name.")
     return parse_single_line(text)
 

@@ -7,8 +7,8 @@ import { formatCount } from "@/lib/text";
 import type { ImportReport } from "./queries";
 
 function describeLocation({ row, column }: Schemas["ImportProblem"]): string[] {
-  if (column) return [`“${column}”`];
-  return row ? [`Row ${row}`] : [];
+  const location = [row && `Row ${row}`, column && `“${column}”`].filter(Boolean).join(" ");
+  return location ? [location] : [];
 }
 
 export function WarningNotice({ report }: { report: ImportReport }) {
