@@ -1,9 +1,10 @@
 """Reads the audit trail, newest event first."""
 
-from typing import Annotated
+from datetime import datetime
+from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ColumnElement, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Row, func, literal, select, tuple_
 
 from homeround.audit.descriptions import describe_events
 from homeround.audit.models import AuditEvent
@@ -22,6 +23,8 @@ from homeround.exports.expressions import select_by_id, select_full_name
 from homeround.service_users.models import ServiceUser
 from homeround.visits.models import Visit
 from homeround.workers.models import Worker
+
+EventRow = Row[AuditEvent, Any, Any, Any]
 
 SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, Annotated[int, Field(ge=0, lt=2**63)]])
 EQUALITY_FILTERS = {"service_user_id", "actor_id", "visit_id", "entity", "entity_id"}
@@ -42,12 +45,7 @@ SELECT_EVENTS = select(
 async def list_audit_events(
     context: ServiceContext, query: AuditEventQuery
 ) -> Page[AuditEventResponse]:
-    statement = SELECT_EVENTS.where(*_build_conditions(context, query)).limit(query.limit + 1)
-    rows, next_cursor = split_page(
-        (await context.session.execute(statement)).all(),
-        query.limit,
-        lambda row: (row.AuditEvent.at, row.AuditEvent.sequence_number),
-    )
+    rows, next_cursor = split_page(await _load_rows(context, query), query.limit, _get_sort_key)
     descriptions = await describe_events(context, [row.AuditEvent for row in rows])
     items = [
         AuditEventResponse(
@@ -62,13 +60,32 @@ async def list_audit_events(
     return Page(items=items, next_cursor=next_cursor)
 
 
+def _get_sort_key(row: EventRow) -> tuple[datetime, int]:
+    return row.AuditEvent.at, row.AuditEvent.sequence_number
+
+
+async def _load_rows(context: ServiceContext, query: AuditEventQuery) -> list[EventRow]:
+    # Row-level policies make the planner underestimate rows. Given a constant limit above its
+    # estimate, it sorts every matching event for each page instead of reading an index in order.
+    limit = select(literal(query.limit + 1)).scalar_subquery()
+    statement = SELECT_EVENTS.where(*_build_conditions(context, query)).limit(limit)
+    statements = [statement]
+    if query.worker_id is not None:
+        # An OR of these conditions could not read an index in order either.
+        statements = [
+            statement.where(AuditEvent.actor_id == query.worker_id),
+            statement.where(
+                AuditEvent.entity_id == query.worker_id,
+                AuditEvent.actor_id.is_distinct_from(query.worker_id),
+            ),
+        ]
+    rows = [row for statement in statements for row in await context.session.execute(statement)]
+    return sorted(rows, key=_get_sort_key, reverse=True)
+
+
 def _build_conditions(context: ServiceContext, query: AuditEventQuery) -> list[ColumnElement[bool]]:
     filters = query.model_dump(include=EQUALITY_FILTERS, exclude_none=True)
     conditions = [getattr(AuditEvent, name) == value for name, value in filters.items()]
-    if query.worker_id is not None:
-        conditions.append(
-            or_(AuditEvent.actor_id == query.worker_id, AuditEvent.entity_id == query.worker_id)
-        )
     if query.event_kind is not None:
         conditions.append(CONDITION_BY_KIND[query.event_kind])
     if query.from_date is not None:

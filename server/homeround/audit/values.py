@@ -66,6 +66,10 @@ def format_minutes(value: int, context: FormatContext) -> str:
     return format_duration(value)
 
 
+def format_decimal(value: str, context: FormatContext) -> str:
+    return f"{float(value):g}"
+
+
 def format_metres(value: float, context: FormatContext) -> str:
     return f"{value:,.0f} m"
 

@@ -60,9 +60,6 @@ async def build_report(
         _select_aggregates(definition, query), {**parameters, DAY_STARTS.key: day_starts}
     )
     rows = result.mappings().all()
-    exception_rows = await context.session.execute(
-        _select_exceptions(definition, query), parameters
-    )
 
     [total_row] = [row for row in rows if row["level"] == AggregationLevel.TOTAL]
     day_rows = {row["day_number"]: row for row in rows if row["level"] == AggregationLevel.DAY}
@@ -75,15 +72,30 @@ async def build_report(
         for row in rows
         if row["level"] == AggregationLevel.GROUP
     ]
+    days = [
+        ReportDay(date=local_date, **_extract_metrics(definition, day_rows.get(day_number, {})))
+        for day_number, local_date in enumerate(dates, start=1)
+    ]
     return Report(
         totals=ReportMetrics(**_extract_metrics(definition, total_row)),
-        days=[
-            ReportDay(date=local_date, **_extract_metrics(definition, day_rows.get(day_number, {})))
-            for day_number, local_date in enumerate(dates, start=1)
-        ],
+        days=days,
         groups=sorted(groups, key=lambda group: (-group.exception_count, group.label.casefold())),
-        exceptions=[ReportException.model_validate(row) for row in exception_rows],
+        exceptions=await _list_latest_exceptions(context, definition, query, days),
     )
+
+
+async def _list_latest_exceptions(
+    context: ServiceContext, definition: ReportDefinition, query: ReportQuery, days: list[ReportDay]
+) -> list[ReportException]:
+    """Read only as many of the last `days` as hold `MAX_EXCEPTION_COUNT` exceptions."""
+    from_date, exception_count = query.to_date, 0
+    for day in reversed(days):
+        if day.exception_count and exception_count < MAX_EXCEPTION_COUNT:
+            from_date = day.date
+            exception_count += day.exception_count
+    parameters = bind_date_range(from_date, query.to_date, context.zone)
+    rows = await context.session.execute(_select_exceptions(definition, query), parameters)
+    return [ReportException.model_validate(row) for row in rows]
 
 
 def _extract_metrics(definition: ReportDefinition, row: Mapping[Any, Any]) -> dict[str, Any]:

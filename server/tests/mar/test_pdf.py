@@ -6,7 +6,8 @@ import pytest
 from pypdf import PdfReader
 
 from homeround.audit.models import AuditEvent
-from homeround.mar.pdf.symbols import assign_initials
+from homeround.mar.pdf.symbols import STATUS_SYMBOLS, assign_initials
+from homeround.mar.schemas import MarCellStatus
 from tests.administrations.support import create_started_visit, post_administration, post_correction
 from tests.exports.support import extract_pdf_text, list_page_texts
 
@@ -182,3 +183,7 @@ def test_initials_identify_one_worker(names, expected):
     names_by_id = {uuid4(): name for name in names}
     initials = assign_initials(names_by_id)
     assert [initials[worker_id] for worker_id in names_by_id] == expected
+
+
+def test_every_status_without_an_outcome_has_a_symbol():
+    assert set(MarCellStatus) - STATUS_SYMBOLS.keys() == {MarCellStatus.RECORDED}

@@ -105,3 +105,14 @@ async def test_export_holds_no_connection_between_chunks(
         resources, admin_client.claims, definition, ReportFilters(**DATE_RANGE)
     )
     assert [resources.database.engine.pool.checkedout() async for _ in chunks] == [0, 0]
+
+
+async def test_only_the_latest_exceptions_are_listed(
+    admin_client, factory, service_user, monkeypatch
+):
+    monkeypatch.setattr("homeround.reports.aggregation.MAX_EXCEPTION_COUNT", 2)
+    for day_offset in (-1, 0, 0, 1):
+        planned_start = add_minutes(day_offset * 24 * 60)
+        factory.create_visit(service_user, planned_start=planned_start, status="missed")
+    exceptions = (await get_report(admin_client, "planned-visits"))["exceptions"]
+    assert [exception["at"][:10] for exception in exceptions] == ["2027-01-16", "2027-01-15"]

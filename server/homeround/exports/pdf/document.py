@@ -55,7 +55,7 @@ class _PageCountCanvas(Canvas):
 
     def save(self) -> None:
         page_count = self.getPageNumber() - 1
-        self.beginForm(PAGE_COUNT_FORM_NAME, lowery=-CAPTION_STYLE.fontSize)
+        self.beginForm(PAGE_COUNT_FORM_NAME, lowery=-FOOTER_HEIGHT)
         _apply_style(self, CAPTION_STYLE)
         self.drawString(0, 0, str(page_count))
         self.endForm()

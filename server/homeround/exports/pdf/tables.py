@@ -60,7 +60,7 @@ class _TextRow(Flowable):
 
     def __init__(
         self,
-        cells: Sequence[Sequence[str]],
+        cells: Sequence[list[str]],
         column_widths: Sequence[float],
         style: ParagraphStyle,
         background: Color | None,

@@ -47,7 +47,7 @@ class EntryList:
     entries: list[EntryValues] = field(default_factory=list)
 
     def add_entries(self, medication_name: str, *entries: EntryValues) -> None:
-        self.entries.extend((instant, medication_name, *values) for instant, *values in entries)
+        self.entries.extend((entry[0], medication_name, *entry[1:]) for entry in entries)
 
     def format_rows(self, zone: ZoneInfo) -> Iterator[list[str]]:
         for entry in sorted(self.entries, key=lambda values: values[0]):

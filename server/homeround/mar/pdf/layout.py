@@ -5,7 +5,7 @@ from datetime import datetime
 from itertools import groupby
 from zoneinfo import ZoneInfo
 
-from reportlab.platypus import CondPageBreak, Flowable, Spacer, Table
+from reportlab.platypus import Flowable, PageBreak, Spacer, Table
 
 from homeround.core.local_time import get_local_date
 from homeround.exports.labels import format_full_date
@@ -27,7 +27,6 @@ from homeround.medications.schemas import MedicationResponse
 MAX_REPEATED_ALLERGIES_LENGTH = 250
 KEY_COLUMN_COUNT = 5
 HANDWRITING_ROW_HEIGHT = 26
-HANDWRITING_SECTION_HEIGHT = 420
 HANDWRITING_COLUMNS = {
     "Date": 2,
     "Time": 2,
@@ -89,11 +88,11 @@ def create_blank_content(
     yield Spacer(0, 8)
     yield from _create_grid(chart, blocks, width)
     yield from _create_key("Key to codes", BLANK_CHART_KEY, width)
-    yield CondPageBreak(HANDWRITING_SECTION_HEIGHT)
+    yield PageBreak()
     yield from create_heading("Reasons and when required (PRN) entries")
-    yield _create_handwriting_table(HANDWRITING_COLUMNS, 8, width)
+    yield _create_handwriting_table(HANDWRITING_COLUMNS, 10, width)
     yield from create_heading("Key to initials")
-    yield _create_handwriting_table(SIGNATURE_COLUMNS, 4, width)
+    yield _create_handwriting_table(SIGNATURE_COLUMNS, 5, width)
 
 
 def _has_ended(medication: MedicationResponse, now: datetime, zone: ZoneInfo) -> bool:

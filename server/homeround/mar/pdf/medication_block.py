@@ -28,6 +28,7 @@ from homeround.medications.schemas import MedicationResponse
 DEFAULT_PRN_ROW_COUNT = 4
 MAX_PRN_ROW_COUNT = 8
 SEPARATOR = " · "
+BLOCK_SPACING = 5
 
 
 def create_medication_block(
@@ -76,6 +77,7 @@ def create_block(
             ("RIGHTPADDING", (0, 1), (0, -1), 0),
             ("TOPPADDING", (0, 1), (0, -1), 0),
             ("BOTTOMPADDING", (0, 1), (0, -1), 0),
+            ("BOTTOMPADDING", (0, -1), (0, -1), BLOCK_SPACING),
         ],
     )
 

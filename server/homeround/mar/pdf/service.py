@@ -30,10 +30,10 @@ async def render_mar_pdf(context: RequestContext, chart: MarChart, *, is_blank: 
     """Run no query, so that the caller can first release the connection of `context`."""
     zone, service_user = context.zone, chart.service_user
     month = date.fromisoformat(f"{chart.month}-01")
-    title = "Paper medication record" if is_blank else "Medication administration record"
+    title = "Blank MAR chart" if is_blank else "Medication administration record (MAR)"
     birth_date = service_user.date_of_birth
     frame = PageFrame(
-        title=f"{title} (MAR), {month:%B %Y}",
+        title=f"{title}, {month:%B %Y}",
         subject=service_user.full_name
         + (f", born {format_full_date(birth_date)}" if birth_date else ""),
         footer=(
