@@ -96,9 +96,11 @@ def _is_offered_as_not_given(
     visit_time = _clamp_to_window(visit, now)
     if not dose.visits and get_local_date(dose.due_at, zone) == get_local_date(visit_time, zone):
         return True
-    # Another visit's future dose is left out: in a cached response it would read as not given
-    # after a colleague has given it.
-    latest_due_at = min(now, visit_time) if dose.visits else visit_time
+    latest_due_at = visit.planned_end + MAX_VISIT_DISTANCE
+    if dose.responsible_visit is not None:
+        # An open visit's future dose is left out: in a cached response it would read as not given
+        # after a colleague has given it.
+        latest_due_at = min(now, visit_time)
     return visit_time - NOT_GIVEN_LOOKBACK <= dose.due_at <= latest_due_at
 
 

@@ -1,5 +1,6 @@
 import pytest
 
+from homeround.visits.enums import VisitStatus
 from tests.doses.builders import YESTERDAY, parse_local
 
 
@@ -49,3 +50,10 @@ def test_dose_recorded_from_the_list_stays_there_with_its_record(builder):
 
     [dose] = builder.get_visit_doses(visit).not_given_yet
     assert dose.administration == administration
+
+
+def test_replacement_visit_is_offered_the_upcoming_dose_of_a_closed_visit(builder):
+    builder.add_medication("08:30")
+    builder.close_visit(builder.add_visit("07:00"), VisitStatus.MISSED)
+
+    assert builder.list_not_given_times(builder.add_visit("07:45")) == [parse_local("08:30")]
