@@ -4,7 +4,6 @@ import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -38,17 +37,15 @@ export function AppShell({ children }: { children: ReactNode }) {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <StatusBar style="auto" />
-        <OverlayProvider subscribeToBackPress={systemUi.subscribeToBackPress}>
-          <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-            <SyncBanner />
-            <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-          </View>
-          <SyncDialogs />
-        </OverlayProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <StatusBar style="auto" />
+      <OverlayProvider subscribeToBackPress={systemUi.subscribeToBackPress}>
+        <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+          <SyncBanner />
+          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+        </View>
+        <SyncDialogs />
+      </OverlayProvider>
+    </KeyboardProvider>
   );
 }
