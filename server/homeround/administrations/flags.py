@@ -33,7 +33,7 @@ def find_flag_causes(
     limited_medication = apply_group_limits(medication, history.medications)
     violations = find_limit_violations(limited_medication, other_givens, occurred_at)
     causes = [violation.cause for violation in violations]
-    if is_given_after_stop(medication, request.due_at, occurred_at):
+    if is_given_after_stop(medication, history.medications, request.due_at, occurred_at):
         causes.append(FlagCause.MEDICATION_STOPPED)
     elif not _was_offered(history, medication, request.due_at, occurred_at, zone):
         causes.append(FlagCause.NOT_DUE)

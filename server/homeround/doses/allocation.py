@@ -11,7 +11,7 @@ from homeround.administrations.rules import list_effective_administrations
 from homeround.administrations.schemas import AdministrationResponse
 from homeround.core.local_time import get_local_date, list_dates
 from homeround.doses.history import DoseHistory, DoseKey, PlannedWindow, VisitWindow
-from homeround.medications.rules import get_immediate_stop_time, is_prescribed_at, map_dose_times
+from homeround.medications.rules import find_lineage_stop_time, is_prescribed_at, map_dose_times
 from homeround.medications.schemas import MedicationResponse
 
 MAX_VISIT_DISTANCE = timedelta(minutes=60)
@@ -48,7 +48,10 @@ def allocate_doses(
         is_absent = history.is_absent_at(due_at)
         for medication in medications_by_due_at[due_at]:
             administrations = administrations_by_dose.get((medication.id, due_at), [])
-            dose = _allocate_dose(medication, due_at, administrations, nearby_visits, is_absent)
+            stopped_at = find_lineage_stop_time(medication, history.medications)
+            dose = _allocate_dose(
+                medication, due_at, administrations, nearby_visits, stopped_at, is_absent
+            )
             if dose is not None:
                 doses.append(dose)
     return doses
@@ -108,6 +111,7 @@ def _allocate_dose(
     due_at: datetime,
     administrations: list[AdministrationResponse],
     nearby_visits: list[VisitWindow],
+    stopped_at: datetime | None,
     is_absent: bool,
 ) -> DueDose | None:
     """Return None if the dose is not due. A recorded or frozen dose is always due."""
@@ -117,7 +121,7 @@ def _allocate_dose(
         if _is_bound_to_visit(visit, (medication.id, due_at), administrations)
     ]
     is_fixed = bool(owners or administrations)
-    if not is_fixed and (is_absent or _is_withdrawn(medication, due_at, nearby_visits)):
+    if not is_fixed and (is_absent or _is_withdrawn(medication, due_at, nearby_visits, stopped_at)):
         return None
 
     owners = owners or [visit for visit in nearby_visits if not visit.is_frozen][:1]
@@ -129,7 +133,7 @@ def _allocate_dose(
             for owner in owners
         )
     ]
-    is_prompted = bool(administrations) or get_immediate_stop_time(medication) is None
+    is_prompted = bool(administrations) or stopped_at is None
     responsible_visit = _select_responsible_visit(visits) if is_prompted else None
     return DueDose(medication, due_at, visits, responsible_visit, administrations)
 
@@ -143,12 +147,14 @@ def _is_bound_to_visit(
 
 
 def _is_withdrawn(
-    medication: MedicationResponse, due_at: datetime, nearby_visits: Sequence[VisitWindow]
+    medication: MedicationResponse,
+    due_at: datetime,
+    nearby_visits: Sequence[VisitWindow],
+    stopped_at: datetime | None,
 ) -> bool:
     """Return whether the dose is outside the prescription, or was stopped ahead of its visit."""
     if not is_prescribed_at(medication, due_at):
         return True
-    stopped_at = get_immediate_stop_time(medication)
     return stopped_at is not None and any(
         stopped_at < visit.planned_end + MAX_VISIT_DISTANCE for visit in nearby_visits
     )

@@ -87,13 +87,14 @@ def _is_offered_as_not_given(
 ) -> bool:
     if any(row.visit_id == visit.id for row in dose.administrations):
         return True
+    visit_time = _clamp_to_window(visit, now)
     if (
         any(row.outcome == Outcome.GIVEN for row in dose.administrations)
         or visit.status == VisitStatus.COMPLETED
         or get_immediate_stop_time(dose.medication) is not None
+        or (dose.medication.stopped_at is not None and dose.medication.stopped_at <= visit_time)
     ):
         return False
-    visit_time = _clamp_to_window(visit, now)
     if not dose.visits and get_local_date(dose.due_at, zone) == get_local_date(visit_time, zone):
         return True
     latest_due_at = visit.planned_end + MAX_VISIT_DISTANCE

@@ -1,6 +1,6 @@
 """What a single prescription means: its dose times, its validity and when it applies."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -71,6 +71,18 @@ def get_immediate_stop_time(medication: MedicationResponse) -> datetime | None:
     return None if medication.is_stop_scheduled else medication.stopped_at
 
 
+def find_lineage_stop_time(
+    medication: MedicationResponse, medications: Sequence[MedicationResponse]
+) -> datetime | None:
+    """Return the immediate stop time of `medication`, or else of a row that replaced it."""
+    if not medication.is_stop_scheduled:
+        return medication.stopped_at
+    for other in medications:
+        if other.replaced_medication_id == medication.id:
+            return find_lineage_stop_time(other, medications)
+    return None
+
+
 def is_in_use(
     medication: MedicationResponse, start: datetime, end: datetime, zone: ZoneInfo
 ) -> bool:
@@ -86,13 +98,17 @@ def is_in_use(
 
 
 def is_given_after_stop(
-    medication: MedicationResponse, due_at: datetime | None, occurred_at: datetime
+    medication: MedicationResponse,
+    medications: Sequence[MedicationResponse],
+    due_at: datetime | None,
+    occurred_at: datetime,
 ) -> bool:
     if medication.stopped_at is None:
         return False
-    if medication.is_stop_scheduled and due_at is not None:
-        return due_at >= medication.stopped_at
-    return occurred_at >= medication.stopped_at
+    if medication.is_stop_scheduled and (due_at or occurred_at) >= medication.stopped_at:
+        return True
+    stopped_at = find_lineage_stop_time(medication, medications)
+    return stopped_at is not None and occurred_at >= stopped_at
 
 
 def get_next_cycle_date(medication: MedicationResponse, earliest_date: date) -> date:

@@ -57,3 +57,10 @@ def test_replacement_visit_is_offered_the_upcoming_dose_of_a_closed_visit(builde
     builder.close_visit(builder.add_visit("07:00"), VisitStatus.MISSED)
 
     assert builder.list_not_given_times(builder.add_visit("07:45")) == [parse_local("08:30")]
+
+
+def test_old_dose_is_not_offered_on_the_day_that_its_replacement_starts(builder):
+    old = builder.add_medication("22:00", stopped_at=parse_local("00:00"), is_stop_scheduled=True)
+    builder.add_medication("08:00", start_date="2027-01-15", replaced_medication_id=old.id)
+
+    assert builder.list_not_given_times(builder.add_visit("08:00")) == []

@@ -5,7 +5,13 @@ import pytest
 from homeround.alerts.models import Alert
 from homeround.audit.models import AuditEvent
 from homeround.medications.models import Medication
-from tests.administrations.support import get_visit, list_mar_rows, map_codes_by_day
+from tests.administrations.support import (
+    create_started_visit,
+    get_visit,
+    list_mar_rows,
+    map_codes_by_day,
+    post_administration,
+)
 from tests.doses.builders import TOMORROW, parse_local
 
 
@@ -191,3 +197,20 @@ async def test_stop_is_audited(post_change, factory, service_user, database):
     await post_change(factory.create_medication(service_user).id, "stop")
 
     assert database.get_row(AuditEvent, action="stop").new_values["stop_reason"] == "GP review"
+
+
+async def test_stop_ends_the_unrecorded_dose_of_the_row_replaced_at_midnight(
+    post_change, factory, service_user, worker, worker_client, clock
+):
+    old = factory.create_medication(service_user, times=[time(23, 30)])
+    visit = create_started_visit(
+        factory, service_user, worker, planned_start=parse_local("00:15", TOMORROW)
+    )
+    new_id = (await post_change(old.id, "replace", dose="10 mg")).json()["id"]
+    clock.set_time(visit.planned_start)
+
+    await post_change(new_id, "stop")
+
+    assert (await get_visit(worker_client, visit))["doses"] == []
+    response = await post_administration(worker_client, visit, old, due_at=parse_local("23:30"))
+    assert response.json()["flag_causes"] == ["medication_stopped"]
