@@ -161,8 +161,14 @@ def _is_withdrawn(
 
 
 def _select_responsible_visit(visits: Sequence[VisitWindow]) -> VisitWindow | None:
+    """An unassigned visit ranks last, since it would prompt nobody."""
     return min(
         (visit for visit in visits if not visit.is_closed),
-        key=lambda visit: (not visit.is_primary_medication_visit, visit.created_at, visit.id),
+        key=lambda visit: (
+            visit.worker_name is None,
+            not visit.is_primary_medication_visit,
+            visit.created_at,
+            visit.id,
+        ),
         default=None,
     )

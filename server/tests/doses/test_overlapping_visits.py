@@ -55,3 +55,9 @@ def test_only_doses_within_60_minutes_of_both_visits_are_shared(builder):
 
     assert builder.list_due_times(long_visit) == [parse_local("08:00"), parse_local("13:00")]
     assert builder.list_due_times(short_visit) == [parse_local("08:00")]
+
+
+def test_assigned_visit_takes_over_from_an_unassigned_one(builder, first_visit, second_visit):
+    first_visit.worker_name = None
+
+    assert builder.get_visit_doses(second_visit).doses[0].is_responsible
