@@ -15,7 +15,7 @@ const CHART_TITLE_BY_TAB = {
 };
 
 async function captureAtHeading(page: Page, name: string, heading: string) {
-  await page.getByRole("heading", { name: heading, exact: true }).first().scrollIntoViewIfNeeded();
+  await expect(page.getByRole("heading", { name: heading, exact: true }).first()).toBeVisible();
   await captureConsolePage(page, name);
 }
 
@@ -39,13 +39,16 @@ test("reports and the audit trail of a week", async ({ admin, adminConsole, serv
     await page.getByRole("tab", { name, exact: true }).click();
     await captureAtHeading(page, `report-${name.toLowerCase().replace(" ", "-")}`, chartTitle);
     await adminConsole.getField("Period").selectOption("Last 7 days");
+    await expect(adminConsole.getText("9 Jan 2027 to 15 Jan 2027")).toBeVisible();
   }
+  await adminConsole.getText("Doses to review").scrollIntoViewIfNeeded();
   await captureAtHeading(page, "report-tables", "Doses to review");
   await adminConsole.openSection("Audit trail");
   await captureAtHeading(page, "audit-trail", "Signed in");
   await page.getByRole("link", { name: "07:00 visit", exact: true }).first().click();
   await adminConsole.getDialog().getByRole("link", { name: "Audit trail" }).click();
   await adminConsole.getField("Period").selectOption("Choose dates");
+  await expect(adminConsole.getField("From")).toBeVisible();
   await captureAtHeading(page, "audit-trail-visit", "Checked out");
 });
 

@@ -85,8 +85,10 @@ WHERE position = 1 AND at >= :range_start AND at < :range_end
             AND open_visit.status IN ('scheduled', 'in_progress')
             AND open_visit.planned_start < closed_visit.planned_end
             AND open_visit.planned_end > closed_visit.planned_start
-            AND open_visit.planned_start >= due_at - :max_visit_duration - :max_visit_distance
-            AND open_visit.planned_start <= due_at + :max_visit_distance
+            -- Under the policies, a computed bound is an index condition only as a subquery.
+            AND open_visit.planned_start
+                BETWEEN (SELECT due_at - :max_visit_duration - :max_visit_distance)
+                AND (SELECT due_at + :max_visit_distance)
             AND open_visit.planned_end >= due_at - :max_visit_distance
     ))
 """

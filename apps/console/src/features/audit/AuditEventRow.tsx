@@ -55,6 +55,7 @@ function EventTimes({ event, timeFormat }: AuditEventRowProps) {
         {joinDetails(
           `Happened ${formatEventTime(event.occurred_at)}`,
           event.device_at && `Phone's clock ${formatEventTime(event.device_at)}`,
+          `Received ${formatEventTime(event.at)}`,
         )}
       </span>
     </p>

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { clsx } from "clsx";
 import { type ReactNode, useId, useState } from "react";
 import { Calendar } from "react-feather";
 
@@ -119,7 +120,10 @@ export function FilterBar({ filters, children }: { filters: Filters; children?: 
     <Card
       role="search"
       aria-label="Filters"
-      className="flex flex-wrap items-start gap-3 p-4 *:grow *:basis-44"
+      className={clsx(
+        "flex flex-wrap items-start gap-3 p-4 *:grow",
+        filters.period === "custom" ? "*:basis-44 lg:*:basis-1/4 xl:*:basis-36" : "*:basis-36",
+      )}
     >
       <PeriodFilter filters={filters} />
       <ServiceUserFilter filters={filters} />

@@ -14,20 +14,23 @@ const FILL_CLASSES: Record<Tone, string> = {
   warning: "bg-warning text-warning",
   danger: "bg-danger text-danger",
 };
-const STRIPE_CLASSES =
-  "!bg-transparent bg-[repeating-linear-gradient(135deg,currentColor_0_2px,transparent_2px_4px)]";
+const PATTERN_CLASSES = {
+  striped:
+    "!bg-transparent bg-[repeating-linear-gradient(135deg,currentColor_0_2px,transparent_2px_4px)]",
+  dashed: "border-dashed !bg-danger-tint",
+};
 
 type SeriesFillProps = ComponentProps<"span"> & { category: ReportCategory };
 
 /** A bar segment or a legend swatch. */
 export function SeriesFill({ category, className, ...props }: SeriesFillProps) {
-  const { tone, isStriped } = SERIES[category];
+  const { tone, pattern } = SERIES[category];
   return (
     <span
       className={clsx(
         "block rounded-[3px] border border-current forced-color-adjust-none [print-color-adjust:exact]",
         FILL_CLASSES[tone],
-        isStriped && STRIPE_CLASSES,
+        pattern && PATTERN_CLASSES[pattern],
         className,
       )}
       {...props}

@@ -7,8 +7,11 @@ import { formatFigure } from "./figures";
 import type { ReportMetrics } from "./queries";
 import type { Statistic } from "./views";
 
-const LIST_CLASSES = "flex flex-wrap gap-3";
-const TILE_CLASSES = clsx(CARD_CLASSES, "flex grow basis-2/5 items-center gap-3 p-3.5 xl:basis-0");
+const TILE_CLASSES = clsx(CARD_CLASSES, "flex grow items-center gap-3 p-3.5");
+
+function getListClasses(tileCount: number): string {
+  return clsx("flex flex-wrap gap-3 *:basis-2/5 xl:*:basis-0", tileCount > 4 && "sm:*:basis-1/4");
+}
 
 export function StatisticTiles({
   statistics,
@@ -18,7 +21,7 @@ export function StatisticTiles({
   totals: ReportMetrics;
 }) {
   return (
-    <ul aria-label="Totals" className={LIST_CLASSES}>
+    <ul aria-label="Totals" className={getListClasses(statistics.length)}>
       {statistics.map(({ label, icon, tone, figure }) => (
         <li key={label} className={TILE_CLASSES}>
           <IconTile icon={icon} tone={figure.getValue(totals) ? tone : "muted"} />
@@ -35,7 +38,7 @@ export function StatisticTiles({
 export function ReportSkeleton({ statistics }: { statistics: Statistic[] }) {
   return (
     <div role="status" aria-label="Loading" className="flex flex-col gap-4">
-      <div className={LIST_CLASSES}>
+      <div className={getListClasses(statistics.length)}>
         {statistics.map(({ label }) => (
           <div key={label} className={TILE_CLASSES}>
             <Skeleton className="size-11" />

@@ -165,7 +165,7 @@ export const REPORT_VIEWS: [ReportView, ...ReportView[]] = [
         createCountFigure("missed", "no_record"),
       ),
       createStatistic("Flagged", Flag, "warning", createMeasureFigure("flagged_count")),
-      createStatistic("PRN doses given", PlusCircle, "primary", createCountFigure("prn_given")),
+      createStatistic("PRN given", PlusCircle, "primary", createCountFigure("prn_given")),
     ],
     groupings: ["service_user", "worker"],
     exceptionsTitle: "Doses to review",
