@@ -39,7 +39,7 @@ def _check_schema_revision(connection: Connection) -> None:
     expected = ScriptDirectory.from_config(build_alembic_config(connection)).get_current_head()
     if revision != expected:
         raise SettingsError(
-            f"The database at DATABASE_URL has schema revision {revision}, and this release"
+            f"The database at DATABASE_URL has schema revision {revision or 0}, and this release"
             f" requires {expected}; run `homeround migrate`"
         )
 

@@ -4,11 +4,12 @@ import asyncio
 from threading import Thread
 
 from celery import Celery
-from celery.beat import EmbeddedService, Scheduler
+from celery.beat import EmbeddedService
 
 from homeround.core.clock import Clock
 from homeround.core.dependencies import Resources
 from homeround.database.session import Database, DatabaseRole
+from homeround.jobs.broker import ReconnectingScheduler
 from homeround.jobs.registry import list_periodic_jobs, run_periodic_job
 from homeround.mail.mailer import Mailer
 from homeround.settings import Settings
@@ -74,5 +75,5 @@ def run_worker_and_beat(app: Celery) -> None:
     for entry in app.conf.beat_schedule.values():
         app.send_task(entry["task"], entry["args"])
     # A thread, unlike the process that `--beat` forks, cannot outlive a killed worker.
-    EmbeddedService(app, thread=True, scheduler_cls=Scheduler).start()
+    EmbeddedService(app, thread=True, scheduler_cls=ReconnectingScheduler).start()
     app.Worker(quiet=True, loglevel="WARNING").start()
