@@ -52,16 +52,35 @@ async def open_administration_follow_ups(
         return
     effective = list_effective_administrations(history.administrations)
     records = group_by_dose(effective)[medication.id, administration.due_at]
-    if has_conflict(records):
+    reports = _describe_other_reports(context, action, history, administration)
+    if has_conflict(records) or reports:
         due_time = format_day_and_time(administration.due_at, context.zone)
-        descriptions = ". ".join(_describe_record(context, record) for record in records)
+        descriptions = [*reports, *(_describe_record(context, record) for record in records)]
         await open_action_follow_up(
             context,
             action,
             FollowUpCause.CONFLICTING_DOSE_RECORDS,
             title="Dose recorded twice",
-            detail=f"{name}, due {due_time}. {descriptions}.",
+            detail=f"{name}, due {due_time}. {'. '.join(descriptions)}.",
         )
+
+
+def _describe_other_reports(
+    context: ServiceContext,
+    action: CareAction,
+    history: DoseHistory,
+    administration: AdministrationResponse,
+) -> list[str]:
+    """Describe the rejected Givens, still awaiting review, that a worker's Given repeats."""
+    if action.is_office_entry or administration.outcome != Outcome.GIVEN:
+        return []
+    return [
+        f"Given at {format_clock_time(given.occurred_at, context.zone)},"
+        f" reported by {given.recorded_by_name} and awaiting review"
+        for given in history.list_other_pending_givens(action.visit.id, action.author_id)
+        if given.medication_id == administration.medication_id
+        and given.due_at == administration.due_at
+    ]
 
 
 def _describe_record(context: ServiceContext, administration: AdministrationResponse) -> str:

@@ -1,6 +1,6 @@
 """The one path of every queued write: idempotency, time derivation and rejection capture."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from typing import Any
 
 from homeround.auth.access_tokens import AccessClaims
@@ -14,7 +14,7 @@ from homeround.queued_actions.action import ActionDefinition, CareAction
 from homeround.queued_actions.errors import IdempotencyConflictError, SubmittedWhileDisabledError
 from homeround.queued_actions.receipts import ActionOutcome, claim_client_id, store_outcome
 from homeround.queued_actions.submission import Submission
-from homeround.queued_actions.target import find_target_visit
+from homeround.queued_actions.target import find_target_visit, lock_target_service_users
 from homeround.rejected_actions.capture import capture_rejection
 from homeround.service_users.models import ServiceUser
 from homeround.visits.errors import VisitCancelledError
@@ -43,10 +43,11 @@ async def process_submission(
 
 
 async def hold_actions_for_review(
-    context: RequestContext, submissions: Iterable[Submission]
+    context: RequestContext, submissions: Sequence[Submission]
 ) -> None:
     """Give a disabled worker's unsent actions to the office without applying any of them."""
     error = SubmittedWhileDisabledError("The action awaits review because its author was disabled")
+    await lock_target_service_users(context, submissions)
     for submission in submissions:
         await _reject_submission(context, submission, error)
 

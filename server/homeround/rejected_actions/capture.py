@@ -17,7 +17,11 @@ from homeround.queued_actions.enums import ActionType
 from homeround.queued_actions.errors import SubmittedWhileDisabledError
 from homeround.queued_actions.rules import ActionTimes
 from homeround.queued_actions.submission import Submission
-from homeround.queued_actions.target import TargetVisit, find_target_visit
+from homeround.queued_actions.target import (
+    TargetVisit,
+    find_target_visit,
+    lock_target_service_users,
+)
 from homeround.rejected_actions.enums import ReviewStatus
 from homeround.rejected_actions.models import RejectedAction
 
@@ -27,6 +31,8 @@ IMMEDIATE_REJECTION_PERIOD = timedelta(minutes=1)
 async def capture_rejection(
     context: RequestContext, submission: Submission, error: ApiError
 ) -> None:
+    # Without the lock, a concurrent review could resolve the follow-up that this relies on.
+    await lock_target_service_users(context, [submission])
     visit = await find_target_visit(context, submission)
     times = submission.derive_times((visit.planned_start, visit.planned_end) if visit else None)
 
@@ -35,7 +41,7 @@ async def capture_rejection(
     elif rejected_action_id := await _insert_once(context, submission, visit, times, error):
         entity_id = rejected_action_id
         await _withdraw_corrected_given(context, submission.fields.superseded_administration_id)
-        await _notify_office(context, submission, visit)
+        await _notify_office(context, submission, visit, rejected_action_id)
     else:
         return
 
@@ -120,7 +126,10 @@ async def _insert_once(
 
 
 async def _notify_office(
-    context: RequestContext, submission: Submission, visit: TargetVisit | None
+    context: RequestContext,
+    submission: Submission,
+    visit: TargetVisit | None,
+    rejected_action_id: UUID,
 ) -> None:
     author_name = context.actor.full_name
     if visit is not None or await _count_actions_without_visit(context) == 1:
@@ -131,10 +140,16 @@ async def _notify_office(
     if visit is None:
         return
 
-    # The service user may be at risk, so this does not wait for the review.
+    # The service user may be at risk, so these do not wait for the review.
     if submission.action_type == ActionType.NO_ACCESS and visit.is_holder:
         summary = f"{author_name} got no answer: {submission.fields.reason or ''}"
         await _open_follow_up_once(context, visit, FollowUpCause.NO_ACCESS, "No answer", summary)
+    if await context.session.scalar(select(func.is_dose_given_by_colleague(rejected_action_id))):
+        cause = FollowUpCause.CONFLICTING_DOSE_RECORDS
+        summary = (
+            f"{author_name} reports giving a dose that a colleague also gave. See Rejected entries."
+        )
+        await _open_follow_up_once(context, visit, cause, "Dose recorded twice", summary)
     await publish_event(context, "visit", visit.id, [visit.worker_id])
 
 

@@ -18,6 +18,7 @@ down_revision = "0005"
 # `find_action_visit` links a rejected action to a visit that its author may no longer see.
 # `get_visit_card` gives the name and address on a worker's own visit, even a cancelled one.
 # `find_last_note_id` reads one index entry, where a query under policies sorts every note.
+# `is_dose_given_by_colleague` checks the caller's reported Given against hidden rows too.
 CREATE_FUNCTIONS = """
 CREATE FUNCTION find_action_visit(visit_id uuid, task_id uuid)
 RETURNS TABLE (
@@ -56,8 +57,30 @@ BEGIN
     );
 END $$;
 
-REVOKE EXECUTE ON FUNCTION find_action_visit, get_visit_card, find_last_note_id FROM PUBLIC;
-GRANT EXECUTE ON FUNCTION find_action_visit, get_visit_card, find_last_note_id TO homeround_request;
+CREATE FUNCTION is_dose_given_by_colleague(rejected_action_id uuid) RETURNS boolean
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT EXISTS (
+        SELECT FROM med_administration given
+        WHERE service_user_id = own.service_user_id AND medication_id = own.medication_id
+            AND due_at = own.due_at AND recorded_by <> own.worker_id
+            AND outcome = 'given' AND NOT is_voided
+            AND NOT EXISTS (
+                SELECT FROM med_administration WHERE superseded_administration_id = given.id
+            )
+        UNION ALL
+        SELECT FROM rejected_action
+        WHERE service_user_id = own.service_user_id AND medication_id = own.medication_id
+            AND due_at = own.due_at AND worker_id <> own.worker_id AND is_reported_given
+    )
+    FROM rejected_action own WHERE id = $1 AND worker_id = get_worker_id() AND is_reported_given
+$$;
+
+REVOKE EXECUTE ON FUNCTION
+    find_action_visit, get_visit_card, find_last_note_id, is_dose_given_by_colleague
+FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION
+    find_action_visit, get_visit_card, find_last_note_id, is_dose_given_by_colleague
+TO homeround_request;
 """
 
 
