@@ -31,15 +31,18 @@ class Deadline:
     planned_time: InstrumentedAttribute[datetime]
     offset: timedelta
     handler: Callable[[ServiceContext, Visit], Awaitable[None]]
+    # The handler ends `condition`, so it runs again whenever the office restores the condition.
+    is_repeatable: bool = False
 
     def build_pending_condition(self, now: datetime) -> ColumnElement[bool]:
+        has_passed = and_(self.condition, self.planned_time <= now - self.offset)
         is_handled = exists().where(
             HandledDeadline.visit_id == Visit.id,
             HandledDeadline.name == self.name,
             HandledDeadline.planned_time == self.planned_time,
             HandledDeadline.worker_id.is_not_distinct_from(Visit.worker_id),
         )
-        return and_(self.condition, self.planned_time <= now - self.offset, ~is_handled)
+        return has_passed if self.is_repeatable else has_passed & ~is_handled
 
 
 # "missed" is first, so that after downtime a missed visit is not also reported as due and late.
@@ -50,6 +53,7 @@ DEADLINES = (
         Visit.planned_end,
         timedelta(minutes=60),
         deadline_handlers.mark_visit_missed,
+        is_repeatable=True,
     ),
     Deadline(
         "unassigned",
@@ -103,7 +107,9 @@ async def _handle_pending_deadlines(context: ServiceContext, visit_id: UUID) -> 
     visit = await lock_visit_for_care(context, visit_id)
     for deadline in DEADLINES:
         is_pending = select(deadline.build_pending_condition(context.now))
-        if await context.session.scalar(is_pending.where(Visit.id == visit_id)):
+        if not await context.session.scalar(is_pending.where(Visit.id == visit_id)):
+            continue
+        if not deadline.is_repeatable:
             context.session.add(
                 HandledDeadline(
                     org_id=visit.org_id,
@@ -113,4 +119,4 @@ async def _handle_pending_deadlines(context: ServiceContext, visit_id: UUID) -> 
                     worker_id=visit.worker_id,
                 )
             )
-            await deadline.handler(context, visit)
+        await deadline.handler(context, visit)

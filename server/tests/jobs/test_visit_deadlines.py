@@ -109,3 +109,13 @@ async def test_another_organisations_office_is_not_alerted(
     other_administrator = other_factory.create_worker(role="administrator")
     await run_job_at(10, 30)
     assert database.list_rows(Alert, worker_id=other_administrator.id) == []
+
+
+async def test_missed_visit_that_is_scheduled_again_can_be_missed_again(
+    visit, run_job_at, database, admin_client
+):
+    await run_job_at(10, 30)
+    planned_start = visit.planned_start + timedelta(minutes=10)
+    await admin_client.patch(f"/admin/visits/{visit.id}", json={"planned_start": planned_start})
+    await run_job_at(10, 31)
+    assert database.reload_row(visit).status == "missed"
