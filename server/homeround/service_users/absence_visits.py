@@ -13,7 +13,7 @@ from homeround.schedules.generation import (
 from homeround.schedules.models import CareSchedule
 from homeround.service_users.models import Absence
 from homeround.visits.change_alerts import VisitChange, announce_visit_changes
-from homeround.visits.enums import VisitStatus
+from homeround.visits.enums import MissedReason, VisitStatus
 from homeround.visits.locking import lock_visits
 from homeround.visits.models import OPEN_VISIT_VALUES, Visit
 from homeround.visits.planning import cancel_visits
@@ -29,10 +29,11 @@ def _is_covered_by(absence: Absence) -> ColumnElement[bool]:
 
 
 async def cancel_covered_visits(context: ServiceContext, absence: Absence) -> None:
+    """A backdated absence also cancels missed visits. A no-access report stays in the record."""
     visits = await lock_visits(
         context,
         Visit.service_user_id == absence.service_user_id,
-        Visit.status == VisitStatus.SCHEDULED,
+        (Visit.status == VisitStatus.SCHEDULED) | (Visit.missed_reason == MissedReason.NO_CHECK_IN),
         _is_covered_by(absence),
     )
     absence.cancelled_visit_ids = [*absence.cancelled_visit_ids, *(visit.id for visit in visits)]
@@ -40,12 +41,15 @@ async def cancel_covered_visits(context: ServiceContext, absence: Absence) -> No
 
 
 async def restore_uncovered_visits(context: ServiceContext, absence: Absence) -> None:
-    """Restore the future visits that `absence` cancelled and no longer covers."""
+    """Restore the future visits that `absence` cancelled and no longer covers.
+
+    A visit that it cancelled after `planned_end` is restored too, and so becomes missed again.
+    """
     visits = await lock_visits(
         context,
         Visit.id.in_(absence.cancelled_visit_ids),
         Visit.status == VisitStatus.CANCELLED,
-        Visit.planned_end > context.now,
+        (Visit.planned_end > context.now) | (Visit.closed_at > Visit.planned_end),
         not_(_is_covered_by(absence)),
     )
     absence.cancelled_visit_ids = list(set(absence.cancelled_visit_ids) - {v.id for v in visits})
@@ -60,7 +64,9 @@ async def restore_uncovered_visits(context: ServiceContext, absence: Absence) ->
         await update_future_visits(context, schedule)
         added_visits += await create_missing_visits(context, schedule)
     changes = [
-        VisitChange(visit, old_plan=None) for visit in added_visits if not visit.is_cancelled
+        VisitChange(visit, old_plan=None)
+        for visit in added_visits
+        if not visit.is_cancelled and visit.planned_end > context.now
     ]
     await announce_visit_changes(context, changes)
 

@@ -4,6 +4,7 @@ import pytest
 
 from homeround.alerts.models import Alert
 from tests.administrations.support import list_mar_rows
+from tests.visits.support import list_mar_codes, list_open_causes, post_no_access, run_deadline_job
 
 
 @pytest.fixture
@@ -100,3 +101,38 @@ async def test_overlapping_absence_is_refused(post_absence):
 
 async def test_absence_must_end_after_it_starts(post_absence):
     assert (await post_absence(ends_at="2027-01-16T00:00Z")).status_code == 422
+
+
+async def test_backdated_absence_leaves_no_missed_visit_or_dose(
+    post_absence, admin_client, database, factory, job_resources, service_user, visit
+):
+    factory.create_medication(service_user)
+    await run_deadline_job(job_resources, "11:00")
+
+    await post_absence(starts_at="2027-01-15T02:00Z")
+
+    assert database.reload_row(visit).status == "cancelled"
+    assert await list_mar_codes(admin_client, service_user) == [None]
+    assert list_open_causes(database) == []
+
+
+async def test_backdated_absence_keeps_a_no_access_report(
+    post_absence, worker_client, database, visit
+):
+    await post_no_access(worker_client, visit)
+
+    await post_absence(starts_at="2027-01-15T02:00Z")
+
+    assert database.reload_row(visit).missed_reason == "no_access"
+
+
+async def test_withdrawing_a_backdated_absence_makes_its_visit_missed_again(
+    post_absence, admin_client, database, job_resources, visit
+):
+    await run_deadline_job(job_resources, "11:00")
+    absence = (await post_absence(starts_at="2027-01-15T02:00Z")).json()
+
+    await end_absence(admin_client, absence, absence["starts_at"])
+
+    await run_deadline_job(job_resources, "11:01")
+    assert database.reload_row(visit).status == "missed"
