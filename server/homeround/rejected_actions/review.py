@@ -44,7 +44,8 @@ async def dismiss_actions(context: RequestContext, ids: Collection[UUID], reason
     for action in actions:
         values = {"status": ReviewStatus.DISMISSED, "dismissal_reason": reason}
         await _record_decision(context, action, "dismiss", values)
-    await _announce_decision(context, actions, f"The entries were dismissed: {reason}")
+    note = f"The entries were not added to the care record. Reason: {reason}"
+    await _announce_decision(context, actions, note)
 
 
 async def _lock_pending_actions(
@@ -100,7 +101,7 @@ async def _announce_decision(
             context,
             [action.worker_id],
             AlertType.FLAG_FOLLOWUP,
-            title=f"The office reviewed your entries of {entry_time}",
+            title=f"The office reviewed your entries from {entry_time}",
             body=note,
             visit_id=action.accepted_visit_id or action.visit_id,
             service_user_id=action.service_user_id,

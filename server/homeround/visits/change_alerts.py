@@ -60,9 +60,8 @@ async def announce_visit_changes(
     lines_by_worker = defaultdict(list)
     for change in sorted(changes, key=lambda change: change.visit.planned_start):
         visit = change.visit
-        descriptions = list(_describe_change(change, context.zone))
-        for worker_id, title, detail in descriptions:
-            text = f"{names[visit.service_user_id]}: {detail}"
+        descriptions = list(_describe_change(context, change, names[visit.service_user_id]))
+        for worker_id, title, text in descriptions:
             lines_by_worker[worker_id].append(_AlertLine(visit, title, text))
         worker_ids = [worker_id for worker_id, _, _ in descriptions]
         await publish_event(context, "visit", visit.id, worker_ids)
@@ -72,33 +71,51 @@ async def announce_visit_changes(
             await _send_change_alert(context, worker_id, lines)
 
 
-def _describe_change(change: VisitChange, zone: ZoneInfo) -> Iterator[tuple[UUID | None, str, str]]:
-    """Yield the worker id, title and detail for each side of `change`."""
+def _describe_change(
+    context: ServiceContext, change: VisitChange, name: str
+) -> Iterator[tuple[UUID | None, str, str]]:
+    """Yield the worker id, title and text for each side of `change`."""
     old, new = change.old_plan, get_visit_plan(change.visit)
-    new_window = _format_window(new, zone)
+    new_window = f"{_format_day(new, context.zone)}, {_format_time_range(new, context.zone)}"
+    new_visit_text = f"You have a new visit to {name} on {new_window}."
     if old is None:
-        yield new.worker_id, "New visit", f"new visit on {new_window}."
+        yield new.worker_id, "New visit", new_visit_text
         return
 
-    old_window = _format_window(old, zone)
+    old_start = format_clock_time(old.planned_start, context.zone)
+    subject = f"{name} on {_format_day(old, context.zone)} at {old_start}"
     if change.visit.is_cancelled:
-        detail = f"{old_window} is cancelled. {change.visit.cancel_reason}"
-        yield old.worker_id, "Visit cancelled", detail
+        text = f"Your visit to {subject} is cancelled. Reason: {change.visit.cancel_reason}"
+        yield old.worker_id, "Visit cancelled", text
     elif old.worker_id != new.worker_id:
-        yield old.worker_id, "Visit reassigned", f"{old_window} is no longer your visit."
-        yield new.worker_id, "New visit", f"new visit on {new_window}."
+        yield old.worker_id, "Visit reassigned", f"{subject} is no longer your visit."
+        yield new.worker_id, "New visit", new_visit_text
     elif old != new:
-        if get_local_date(old.planned_start, zone) == get_local_date(new.planned_start, zone):
-            old_window = _format_time_range(old, zone)
-        yield new.worker_id, "Visit moved", f"now {new_window}, was {old_window}."
+        yield new.worker_id, "Visit moved", _describe_move(context, name, old, new)
     else:
-        detail = f"what you are to do on {new_window} has changed."
-        yield new.worker_id, "Visit details changed", detail
+        text = f"Your visit to {subject} has changed. Check its tasks and medicines."
+        yield new.worker_id, "Visit details changed", text
 
 
-def _format_window(plan: VisitPlan, zone: ZoneInfo) -> str:
-    day = format_day(get_local_date(plan.planned_start, zone))
-    return f"{day} {_format_time_range(plan, zone)}"
+def _describe_move(context: ServiceContext, name: str, old: VisitPlan, new: VisitPlan) -> str:
+    """Name the day unless it is today, and the end times only if the duration changed."""
+    zone = context.zone
+    if old.planned_end - old.planned_start == new.planned_end - new.planned_start:
+        old_time = format_clock_time(old.planned_start, zone)
+        new_time = format_clock_time(new.planned_start, zone)
+    else:
+        old_time, new_time = _format_time_range(old, zone), _format_time_range(new, zone)
+
+    old_day, new_day = _format_day(old, zone), _format_day(new, zone)
+    if old_day != new_day:
+        return f"{name} is now {new_day} {new_time}, was {old_day} {old_time}."
+    is_today = get_local_date(new.planned_start, zone) == get_local_date(context.now, zone)
+    subject = name if is_today else f"{name} on {new_day}"
+    return f"{subject} is now {new_time}, was {old_time}."
+
+
+def _format_day(plan: VisitPlan, zone: ZoneInfo) -> str:
+    return format_day(get_local_date(plan.planned_start, zone))
 
 
 def _format_time_range(plan: VisitPlan, zone: ZoneInfo) -> str:

@@ -53,7 +53,7 @@ async def test_added_visit_reaches_its_worker(
     assert (item["status"], item["tasks"][0]["title"]) == ("scheduled", "Lunch")
     assert (
         database.get_row(Alert, worker_id=worker.id).body
-        == "Margaret Ellis: new visit on Fri 15 Jan 12:00 to 12:30."
+        == "You have a new visit to Margaret Ellis on Fri 15 Jan, 12:00 to 12:30."
     )
 
 
@@ -111,7 +111,30 @@ async def test_move_alerts_the_worker_with_both_times(admin_client, database, wo
 
     alert = database.get_row(Alert, worker_id=worker.id)
     assert (alert.type, alert.visit_id) == ("schedule_change", visit.id)
-    assert alert.body == "Margaret Ellis: now Fri 15 Jan 15:00 to 15:30, was 09:00 to 09:30."
+    assert alert.body == "Margaret Ellis is now 15:00, was 09:00."
+
+
+@pytest.mark.parametrize(
+    ("day_offset", "end_time", "expected_body"),
+    [
+        (1, "15:30", "Margaret Ellis on Sat 16 Jan is now 15:00, was 09:00."),
+        (1, "16:00", "Margaret Ellis on Sat 16 Jan is now 15:00 to 16:00, was 09:00 to 09:30."),
+        (0, "15:30", "Margaret Ellis is now Fri 15 Jan 15:00, was Sat 16 Jan 09:00."),
+    ],
+)
+async def test_move_alert_names_another_day_and_a_changed_duration(
+    admin_client, database, factory, service_user, worker, day_offset, end_time, expected_body
+):
+    visit = factory.create_visit(service_user, worker, planned_start=build_instant("09:00", 1))
+
+    await patch_visit(
+        admin_client,
+        visit,
+        planned_start=build_instant("15:00", day_offset),
+        planned_end=build_instant(end_time, day_offset),
+    )
+
+    assert database.get_row(Alert, worker_id=worker.id).body == expected_body
 
 
 async def test_moving_only_the_start_past_the_end_is_refused(admin_client, visit):
@@ -229,7 +252,7 @@ async def test_cancelling_alerts_the_worker_and_resolves_lateness(
     await cancel_visit(admin_client, visit)
 
     assert (
-        "cancelled. In hospital"
+        "is cancelled. Reason: In hospital"
         in database.get_row(Alert, worker_id=worker.id, type="schedule_change").body
     )
     assert database.get_row(FollowUp, cause="late_check_in").resolved_at is not None
