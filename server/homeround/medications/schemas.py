@@ -9,8 +9,8 @@ from homeround.core.fields import (
     ClockTime,
     DaysOfWeek,
     Instant,
+    LongText,
     LongTextOrEmpty,
-    Reason,
     ShortText,
     ShortTextOrEmpty,
 )
@@ -24,6 +24,10 @@ MAX_INTERVAL_DAYS = 366
 
 def _convert_empty_to_none(value: object) -> object:
     return value or None
+
+
+def _convert_none_to_list(value: object) -> object:
+    return [] if value is None else value
 
 
 def _normalise_ingredient_group(text: str) -> str | None:
@@ -73,7 +77,9 @@ class MedicationFields(OptionalMedicationFields):
     dose: ShortText
     route: ShortText
     frequency: Frequency
-    times: DoseTimes = Field(default_factory=list)
+    times: Annotated[DoseTimes, BeforeValidator(_convert_none_to_list)] = Field(
+        default_factory=list
+    )
     start_date: CalendarDate
     support_level: SupportLevel = SupportLevel.ADMINISTER
 
@@ -83,7 +89,7 @@ class CreateMedicationRequest(MedicationFields):
 
 
 class StopMedicationRequest(RequestModel):
-    stop_reason: Reason
+    stop_reason: LongText
 
 
 class ReplaceMedicationRequest(StopMedicationRequest, OptionalMedicationFields):

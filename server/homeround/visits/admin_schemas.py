@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from homeround.administrations.schemas import AdministrationResponse
-from homeround.core.fields import Instant, Reason
+from homeround.core.fields import Instant, LongText
 from homeround.core.omittable import Omittable
 from homeround.core.schemas import RequestModel, ResponseModel, VersionedRequest
 from homeround.queued_actions.enums import TimeMark
@@ -34,7 +34,7 @@ class UpdateVisitRequest(VersionedRequest):
 
 
 class CancelVisitRequest(VersionedRequest):
-    reason: Reason
+    reason: LongText
 
 
 class VisitAssignment(VersionedRequest):

@@ -214,3 +214,9 @@ async def test_stop_ends_the_unrecorded_dose_of_the_row_replaced_at_midnight(
     assert (await get_visit(worker_client, visit))["doses"] == []
     response = await post_administration(worker_client, visit, old, due_at=parse_local("23:30"))
     assert response.json()["flag_causes"] == ["medication_stopped"]
+
+
+async def test_stop_takes_a_reason_of_two_characters(post_change, factory, service_user):
+    medication = factory.create_medication(service_user)
+
+    assert (await post_change(medication.id, "stop", stop_reason="GP")).status_code == 200

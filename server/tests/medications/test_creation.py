@@ -77,3 +77,8 @@ async def test_office_lists_the_doses_that_no_visit_covers(post_medication, admi
         "2027-01-16T09:00:00Z",
         "2027-01-16T22:00:00Z",
     ]
+
+
+@pytest.mark.parametrize("times", [[], None])
+async def test_prn_medication_takes_empty_or_null_times(post_medication, times):
+    assert (await post_medication(frequency="prn", times=times)).json()["times"] == []
