@@ -9,6 +9,7 @@ from homeround.api import Api
 from homeround.console.static_pages import mount_static_pages
 from homeround.core.clock import Clock
 from homeround.core.dependencies import Resources
+from homeround.core.garbage_collection import configure_garbage_collector
 from homeround.core.middleware import (
     BodySizeLimitMiddleware,
     InternalErrorMiddleware,
@@ -29,6 +30,7 @@ def create_app(
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        configure_garbage_collector()
         async with event_hub.run():
             yield
         await database.close()

@@ -24,8 +24,12 @@ from homeround.verifications.router import router as verifications_router
 from homeround.visits.router import router as visits_router
 from homeround.workers.router import router as workers_router
 
+# Routers are matched in order, so the four that receive most requests come first.
 ROUTERS = (
+    visits_router,
     administrations_router,
+    tasks_router,
+    notes_router,
     alerts_router,
     audit_router,
     auth_router,
@@ -37,15 +41,12 @@ ROUTERS = (
     late_entries_router,
     mar_router,
     medications_router,
-    notes_router,
     organisations_router,
     privacy_router,
     queued_actions_router,
     reports_router,
     schedules_router,
     service_users_router,
-    tasks_router,
     verifications_router,
-    visits_router,
     workers_router,
 )

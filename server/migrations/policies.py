@@ -6,8 +6,9 @@ from alembic import op
 IN_ORGANISATION = "org_id = (SELECT get_org_id())"
 CURRENT_WORKER_ID = "(SELECT get_worker_id())"
 IS_OWN = f"worker_id = {CURRENT_WORKER_ID}"
-IS_ADMIN = "(SELECT get_worker_role()) IN ('coordinator', 'administrator')"
-IS_ADMINISTRATOR = "(SELECT get_worker_role()) = 'administrator'"
+# With the comparison outside the subquery, the planner would expect 1% of rows to pass it.
+IS_ADMIN = "(SELECT get_worker_role() IN ('coordinator', 'administrator'))"
+IS_ADMINISTRATOR = "(SELECT get_worker_role() = 'administrator')"
 
 
 def build_service_user_condition(column: str = "service_user_id") -> str:

@@ -1,9 +1,12 @@
 """Conversions between instants and an organisation's local dates and clock times."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 
+# Dose allocation resolves the same few times for each medication.
+@lru_cache(maxsize=4096)
 def resolve_local_time(local_date: date, clock_time: time, zone: ZoneInfo) -> datetime:
     """Return the UTC instant of `clock_time` on `local_date`.
 

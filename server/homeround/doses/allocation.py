@@ -94,8 +94,13 @@ def are_overlapping(first: PlannedWindow, second: PlannedWindow) -> bool:
 def _rank_nearby_visits(visits: Sequence[VisitWindow], due_at: datetime) -> list[VisitWindow]:
     """Order the visits in reach: those containing `due_at`, then the nearest, then the earliest."""
     latest_start, earliest_end = due_at + MAX_VISIT_DISTANCE, due_at - MAX_VISIT_DISTANCE
+    nearby = [
+        v for v in visits if v.planned_start <= latest_start and v.planned_end >= earliest_end
+    ]
+    if len(nearby) < 2:
+        return nearby
     return sorted(
-        (v for v in visits if v.planned_start <= latest_start and v.planned_end >= earliest_end),
+        nearby,
         key=lambda visit: (
             not visit.planned_start <= due_at < visit.planned_end,
             measure_distance(visit, due_at),

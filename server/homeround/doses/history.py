@@ -1,14 +1,18 @@
 """The inputs of dose allocation: one service user's rows for a time range."""
 
-from datetime import datetime
+from datetime import UTC, datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import AfterValidator, BaseModel
 
 from homeround.administrations.schemas import AdministrationResponse
 from homeround.doses.schemas import GivenDose
 from homeround.medications.schemas import MedicationResponse
 from homeround.visits.enums import VisitStatus
+
+# Each parsed instant has its own `tzinfo` object. Instants that share one compare much faster.
+UtcInstant = Annotated[datetime, AfterValidator(lambda instant: instant.astimezone(UTC))]
 
 DoseKey = tuple[UUID, datetime]
 """`(medication_id, due_at)`."""
@@ -17,8 +21,8 @@ CLOSED_STATUSES = frozenset({VisitStatus.COMPLETED, VisitStatus.MISSED})
 
 
 class PlannedWindow(BaseModel):
-    planned_start: datetime
-    planned_end: datetime
+    planned_start: UtcInstant
+    planned_end: UtcInstant
 
 
 class VisitWindow(PlannedWindow):

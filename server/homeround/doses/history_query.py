@@ -158,7 +158,7 @@ GIVENS = f"""
             ORDER BY occurred_at DESC LIMIT 1
         )
     ) given
-    ORDER BY occurred_at
+    ORDER BY occurred_at, given.id
 """
 
 

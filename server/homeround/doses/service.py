@@ -1,6 +1,6 @@
 """The doses of visits."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from typing import Protocol
 from uuid import UUID
@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from homeround.core.context import ServiceContext
 from homeround.doses.allocation import allocate_doses, list_doses_to_freeze
+from homeround.doses.history import DoseHistory
 from homeround.doses.history_query import TimeRange, load_dose_histories
 from homeround.doses.schemas import VisitDoses
 from homeround.doses.visit_view import build_visit_doses, get_visit_dose_range
@@ -31,11 +32,19 @@ async def load_visit_doses(
     context: ServiceContext, visits: Sequence[PlannedVisit]
 ) -> dict[UUID, VisitDoses]:
     """Return the doses of `visits` by visit id, in one query. A cancelled visit has none."""
-    zone = context.zone
-    visit_ids = {visit.id for visit in visits}
-    ranges = _merge_dose_ranges(visits, zone)
+    ranges = merge_dose_ranges(visits, context.zone)
     histories = await load_dose_histories(context.session, ranges, include_givens=True)
+    return map_doses_by_visit(context, {visit.id for visit in visits}, ranges, histories)
 
+
+def map_doses_by_visit(
+    context: ServiceContext,
+    visit_ids: set[UUID],
+    ranges: Mapping[UUID, TimeRange],
+    histories: Mapping[UUID, DoseHistory],
+) -> dict[UUID, VisitDoses]:
+    """`ranges` and `histories` are keyed by service user id."""
+    zone = context.zone
     doses_by_visit = {}
     for service_user_id, history in histories.items():
         due_doses = allocate_doses(history, *ranges[service_user_id], zone)
@@ -55,7 +64,7 @@ async def freeze_doses(context: ServiceContext, visit_ids: Sequence[UUID]) -> No
     """
     statement = select(Visit).where(Visit.id.in_(visit_ids), Visit.frozen_doses.is_(None))
     visits = {visit.id: visit for visit in await context.session.scalars(statement)}
-    ranges = _merge_dose_ranges(visits.values(), context.zone)
+    ranges = merge_dose_ranges(visits.values(), context.zone)
     histories = await load_dose_histories(context.session, ranges)
     for service_user_id, history in histories.items():
         keys_by_visit = list_doses_to_freeze(
@@ -68,7 +77,7 @@ async def freeze_doses(context: ServiceContext, visit_ids: Sequence[UUID]) -> No
     await context.session.flush()
 
 
-def _merge_dose_ranges(visits: Iterable[PlannedVisit], zone: ZoneInfo) -> dict[UUID, TimeRange]:
+def merge_dose_ranges(visits: Iterable[PlannedVisit], zone: ZoneInfo) -> dict[UUID, TimeRange]:
     ranges: dict[UUID, TimeRange] = {}
     for visit in visits:
         start, end = get_visit_dose_range(visit.planned_start, visit.planned_end, zone)

@@ -16,10 +16,12 @@ from homeround.core.encryption import Cipher
 from homeround.core.errors import NotFoundError
 from homeround.core.local_time import get_day_bounds
 from homeround.database.types import get_cipher
+from homeround.doses.schemas import VisitDoses
 from homeround.doses.service import load_visit_doses
 from homeround.visits.checklist import build_checklist, encode_version
 from homeround.visits.rules import MAX_VISIT_DURATION
 from homeround.visits.schemas import VisitResponse
+from homeround.visits.sync_time import UPDATE_SYNC_TIME
 
 LATE_ENTRY = """
     CASE WHEN entered_by IS NOT NULL THEN json_build_object(
@@ -72,18 +74,22 @@ def _select_array(query: str) -> str:
     return f"(SELECT coalesce(json_agg(item), '[]') FROM ({query}) item)"
 
 
-def _build_statement(visit_query: str) -> TextClause:
-    """Keys are materialised as columns: under a policy, an expression cannot use an index."""
+def _build_statement(common_tables: str) -> TextClause:
+    """`common_tables` must define `selected`, whose rows are those of `visit`.
+
+    Keys are materialised as columns: under a policy, an expression cannot use an index.
+    """
     return text(f"""
-        WITH v AS MATERIALIZED (
+        WITH {common_tables}, v AS MATERIALIZED (
             SELECT *, status <> 'cancelled' OR :is_office AS has_details,
                 planned_start - :max_duration AS earliest_overlapping_start,
                 find_last_note_id(
                     service_user_id, id, coalesce(check_out_at, closed_at, 'infinity')
                 ) AS last_note_id
-            FROM ({visit_query}) selected
+            FROM selected
         )
-        SELECT to_json(item)::text FROM (
+        SELECT id, service_user_id, planned_start, planned_end, to_json(item)::text AS document
+        FROM (
             SELECT id, version, schedule_id, service_user_id, worker_id, planned_start, planned_end,
                 status, missed_reason, cancel_reason, is_primary_medication_visit, updated_at,
                 check_in_at, check_in_recorded_at, check_in_method,
@@ -102,20 +108,28 @@ def _build_statement(visit_query: str) -> TextClause:
     """)
 
 
-SELECT_VISIT = _build_statement("SELECT * FROM visit WHERE id = :visit_id")
-SELECT_DAY_VISITS = _build_statement("""
-    SELECT * FROM visit
-    WHERE worker_id = :worker_id AND planned_start > :earliest_start AND planned_start < :day_end
-        AND planned_end > :day_start
-    UNION ALL
-    SELECT * FROM visit
-    WHERE :is_today AND worker_id = :worker_id AND status = 'in_progress'
-        AND (planned_end <= :day_start OR planned_start >= :day_end)
+SELECT_VISIT = _build_statement("selected AS (SELECT * FROM visit WHERE id = :visit_id)")
+SELECT_DAY_VISITS = _build_statement(f"""
+    sync_time AS ({UPDATE_SYNC_TIME}),
+    selected AS (
+        SELECT * FROM visit
+        WHERE worker_id = :worker_id AND planned_start > :earliest_start
+            AND planned_start < :day_end AND planned_end > :day_start
+        UNION ALL
+        SELECT * FROM visit
+        WHERE :is_today AND worker_id = :worker_id AND status = 'in_progress'
+            AND (planned_end <= :day_start OR planned_start >= :day_end)
+    )
 """)
 
 
-async def list_day_visits(context: RequestContext, local_date: date) -> list[VisitResponse]:
-    """Return the caller's visits that overlap `local_date`; for today, any in progress too."""
+async def list_day_visits(
+    context: RequestContext, local_date: date, *, is_queue_empty: bool
+) -> list[VisitResponse]:
+    """Return the caller's visits that overlap `local_date`; for today, any in progress too.
+
+    With `is_queue_empty`, also set the caller's `last_synced_at`.
+    """
     day_start, day_end = get_day_bounds(local_date, context.zone)
     parameters = {
         "worker_id": context.actor_id,
@@ -123,6 +137,7 @@ async def list_day_visits(context: RequestContext, local_date: date) -> list[Vis
         "day_start": day_start,
         "day_end": day_end,
         "is_today": day_start <= context.now < day_end,
+        "is_queue_empty": is_queue_empty,
         "is_office": False,
     }
     return await _load_visits(context, SELECT_DAY_VISITS, parameters)
@@ -152,28 +167,29 @@ async def _load_visits(
     context: ServiceContext, statement: TextClause, parameters: Mapping[str, object]
 ) -> list[VisitResponse]:
     cipher = get_cipher(context.session.get_bind().dialect)
-    documents = await context.session.scalars(
+    result = await context.session.execute(
         statement, {**parameters, "max_duration": MAX_VISIT_DURATION}
     )
-    visits = [_parse_visit(document, cipher) for document in documents]
-    doses_by_visit = await load_visit_doses(context, visits)
-
-    complete_visits = []
-    for visit in visits:
-        visit_doses = doses_by_visit[visit.id]
-        version = encode_version(build_checklist(visit.tasks, visit_doses.doses))
-        complete_visits.append(
-            visit.model_copy(update=dict(visit_doses, checklist_version=version))
-        )
-    return complete_visits
+    rows = result.all()
+    doses_by_visit = await load_visit_doses(context, rows)
+    return [
+        build_visit_response(_parse_document(row.document, cipher), doses_by_visit[row.id])
+        for row in rows
+    ]
 
 
-def _parse_visit(document: str, cipher: Cipher) -> VisitResponse:
-    visit = from_json(document)
+def build_visit_response(fields: dict[str, Any], doses: VisitDoses) -> VisitResponse:
+    visit = VisitResponse.model_validate(fields | vars(doses))
+    visit.checklist_version = encode_version(build_checklist(visit.tasks, visit.doses))
+    return visit
+
+
+def _parse_document(document: str, cipher: Cipher) -> dict[str, Any]:
+    visit: dict[str, Any] = from_json(document)
     _decrypt_fields(visit["service_user"], cipher, "care_needs", "access_notes")
     for note in filter(None, [visit["last_note"], *visit["notes"]]):
         _decrypt_fields(note, cipher, "body")
-    return VisitResponse.model_validate(visit)
+    return visit
 
 
 def _decrypt_fields(row: dict[str, Any], cipher: Cipher, *names: str) -> None:

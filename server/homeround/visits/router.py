@@ -13,7 +13,6 @@ from homeround.visits.check_in import CHECK_IN_ACTION, NO_ACCESS_ACTION
 from homeround.visits.check_out import CHECK_OUT_ACTION
 from homeround.visits.queries import list_day_visits, load_own_visit
 from homeround.visits.schemas import CheckInRequest, CheckOutRequest, NoAccessRequest, VisitResponse
-from homeround.visits.sync_time import record_sync_time
 
 router = APIRouter(tags=["visits"])
 
@@ -24,9 +23,8 @@ async def list_visits(
     date: Annotated[CalendarDate | None, Query(description="Defaults to today.")] = None,
     queued_action_count: Annotated[int, Header(alias="X-Queued-Action-Count", ge=0)] = 0,
 ) -> ItemList[VisitResponse]:
-    visits = await list_day_visits(context, date or get_local_date(context.now, context.zone))
-    if queued_action_count == 0:
-        await record_sync_time(context)
+    local_date = date or get_local_date(context.now, context.zone)
+    visits = await list_day_visits(context, local_date, is_queue_empty=queued_action_count == 0)
     return ItemList[VisitResponse](items=visits)
 
 

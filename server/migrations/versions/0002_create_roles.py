@@ -42,15 +42,24 @@ BEGIN
     );
 END $$;
 
+-- A statement calls this once for each table reference, so the result is cached until it ends.
 CREATE FUNCTION list_assigned_service_user_ids() RETURNS uuid[]
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    assigned_ids uuid[];
 BEGIN
-    RETURN ARRAY(
+    IF current_setting('homeround.assigned_ids_cached_at', true) = statement_timestamp()::text THEN
+        RETURN current_setting('homeround.assigned_ids');
+    END IF;
+    assigned_ids := ARRAY(
         SELECT DISTINCT service_user_id FROM visit
         WHERE worker_id = get_worker_id()
             AND planned_start >= get_request_time() - interval '30 days'
             AND status <> 'cancelled'
     );
+    PERFORM set_config('homeround.assigned_ids', assigned_ids::text, true),
+        set_config('homeround.assigned_ids_cached_at', statement_timestamp()::text, true);
+    RETURN assigned_ids;
 END $$;
 
 REVOKE EXECUTE ON FUNCTION get_worker_role, list_assigned_service_user_ids FROM PUBLIC;
