@@ -4,14 +4,20 @@ import asyncio
 import os
 import re
 import sys
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from pathlib import Path
+from typing import NamedTuple
 
 from homeround.settings import Settings
 
 EXECUTABLE = Path(sys.executable).with_name("homeround")
 LISTENING_PATTERN = re.compile(r"running on (http://\S+)")
+
+
+class ServerProcess(NamedTuple):
+    base_url: str
+    pid: int
 
 
 def build_environment(settings: Settings) -> dict[str, str]:
@@ -27,20 +33,25 @@ def build_environment(settings: Settings) -> dict[str, str]:
 @asynccontextmanager
 async def run_api_process(settings: Settings) -> AsyncIterator[str]:
     """Run `homeround serve` on a free port, and yield its address."""
+    command = [str(EXECUTABLE), "serve", "--port=0"]
+    async with run_server_process(command, build_environment(settings)) as process:
+        yield process.base_url
+
+
+@asynccontextmanager
+async def run_server_process(
+    command: Sequence[str], environment: Mapping[str, str]
+) -> AsyncIterator[ServerProcess]:
+    """Run `command`, which starts Uvicorn, and yield once it listens."""
     process = await asyncio.create_subprocess_exec(
-        EXECUTABLE,
-        "serve",
-        "--port=0",
-        env=build_environment(settings),
-        stdout=asyncio.subprocess.DEVNULL,
-        stderr=asyncio.subprocess.PIPE,
+        *command, env=environment, stdout=asyncio.subprocess.DEVNULL, stderr=asyncio.subprocess.PIPE
     )
     assert process.stderr is not None
     base_url = await _read_base_url(process.stderr)
     # The child blocks if its pipe fills.
     remaining_log = asyncio.create_task(process.stderr.read())
     try:
-        yield base_url
+        yield ServerProcess(base_url, process.pid)
     finally:
         process.terminate()
         await asyncio.gather(process.wait(), remaining_log)

@@ -32,14 +32,14 @@ def get_database_url() -> str:
     return database_url
 
 
-def _render_url(url: URL) -> str:
+def render_url(url: URL) -> str:
     return url.render_as_string(hide_password=False)
 
 
-def _connect_to_server(url: URL) -> psycopg.Connection[Any]:
+def connect_to_server(url: URL) -> psycopg.Connection[Any]:
     try:
         return psycopg.connect(
-            _render_url(url.set(database="postgres")),
+            render_url(url.set(database="postgres")),
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_SECONDS,
         )
@@ -52,7 +52,7 @@ def create_database_if_missing(database_url: str) -> None:
     url = make_url(database_url)
     if not url.database:
         raise SettingsError("DATABASE_URL must end with a database name, such as /homeround")
-    with _connect_to_server(url) as connection:
+    with connect_to_server(url) as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if connection.execute(query, [url.database]).fetchone() is None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(url.database)))
@@ -81,14 +81,14 @@ def create_temporary_database() -> Iterator[str]:
     server_url = make_url(get_database_url())
     database_name = f"homeround_test_{uuid4().hex[:12]}"
     identifier = sql.Identifier(database_name)
-    with _connect_to_server(server_url) as connection:
+    with connect_to_server(server_url) as connection:
         owner_url = _get_unprivileged_url(connection, server_url)
         owner = sql.Identifier(str(owner_url.username))
         connection.execute(sql.SQL("CREATE DATABASE {} OWNER {}").format(identifier, owner))
     try:
-        database_url = _render_url(owner_url.set(database=database_name))
+        database_url = render_url(owner_url.set(database=database_name))
         migrate_database(database_url)
         yield database_url
     finally:
-        with _connect_to_server(server_url) as connection:
+        with connect_to_server(server_url) as connection:
             connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(identifier))
