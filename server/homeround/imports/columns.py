@@ -91,8 +91,10 @@ class ColumnSet:
         return None
 
     def find_similar_column(self, heading: str) -> Column | None:
+        """Return the template's column of which `heading` may be a misspelling."""
         key = normalise_key(heading[:MAX_HEADING_LENGTH])
-        similar_keys = get_close_matches(key, self._by_key, n=1, cutoff=0.85)
+        template_keys = [normalise_key(column.heading) for column in self if column.is_in_template]
+        similar_keys = get_close_matches(key, template_keys, n=1, cutoff=0.85)
         return self._by_key[similar_keys[0]] if similar_keys else None
 
     def count_headings(self, row: SheetRow) -> int:

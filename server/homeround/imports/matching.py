@@ -1,7 +1,7 @@
 """Finds the records that a row repeats or contradicts."""
 
 import re
-from collections import defaultdict
+from collections import defaultdict, deque
 from collections.abc import Callable, Hashable, Iterable, Iterator
 from dataclasses import dataclass
 from typing import Any
@@ -34,14 +34,17 @@ class RecordIndex:
     def __init__(self, rule: MatchRule, records: Iterable[Record] = ()) -> None:
         self.rule = rule
         self._records_by_key: defaultdict[Hashable, list[Record]] = defaultdict(list)
-        for record in records:
-            self.add_record(record)
+        # Records are indexed at the first lookup, which many imports never make.
+        self._unindexed_records = deque(records)
 
     def add_record(self, record: Record) -> None:
-        for key in self.rule.list_keys(record.values):
-            self._records_by_key[key].append(record)
+        self._unindexed_records.append(record)
 
     def find_matches(self, row: Record) -> Iterator[Record]:
+        while self._unindexed_records:
+            record = self._unindexed_records.popleft()
+            for key in self.rule.list_keys(record.values):
+                self._records_by_key[key].append(record)
         for key in self.rule.list_keys(row.values):
             for record in self._records_by_key.get(key, ()):
                 if self.rule.is_match(row.values, record.values):

@@ -16,7 +16,8 @@ from homeround.imports.table import Table
 
 @dataclass(frozen=True)
 class ImportPlan:
-    requests_by_row_number: dict[int, BaseModel]
+    new_rows: list[Record]
+    requests: list[BaseModel]
     unchanged_count: int
 
 
@@ -27,18 +28,14 @@ class Planner:
         self._log = log
 
     def build_plan(self, stored_values: list[Values]) -> ImportPlan:
-        requests = dict(self._convert_rows())
-        rows = self._remove_repeated_rows(
-            Record(request.model_dump(exclude_unset=True), row_number)
-            for row_number, request in requests.items()
-        )
+        rows = self._remove_repeated_rows(self._convert_rows())
         stored_records = [Record(values) for values in stored_values]
         duplicates = RecordIndex(self._importer.duplicate_rule, stored_records)
         revisions = RecordIndex(self._importer.revision_rule, stored_records)
         equal_records = self._pair_equal_records(rows, duplicates, revisions)
         paired_records = set(equal_records.values())
 
-        new_row_numbers = set()
+        new_rows = []
         for row in (row for row in rows if row not in equal_records):
             unpaired = (item for item in revisions.find_matches(row) if item not in paired_records)
             if record := next(duplicates.find_matches(row), None):
@@ -46,15 +43,16 @@ class Planner:
             elif record := next(unpaired, None):
                 self._report_differences(row, record, revisions.rule.hint)
             else:
-                new_row_numbers.add(row.row_number)
-        new_requests = {key: value for key, value in requests.items() if key in new_row_numbers}
-        return ImportPlan(new_requests, len(equal_records))
+                new_rows.append(row)
+        # Validating again costs less than keeping each row's request in memory meanwhile.
+        requests = [self._importer.request_model.model_validate(row.values) for row in new_rows]
+        return ImportPlan(new_rows, requests, len(equal_records))
 
-    def _convert_rows(self) -> Iterator[tuple[int, BaseModel]]:
+    def _convert_rows(self) -> Iterator[Record]:
         for row in self._table.rows:
             converter = RowConverter(self._importer, self._table.header, row, self._log)
             if request := converter.build_request():
-                yield row.number, request
+                yield Record(request.model_dump(exclude_unset=True), row.number)
 
     def _remove_repeated_rows(self, rows: Iterator[Record]) -> list[Record]:
         index = RecordIndex(self._importer.duplicate_rule)

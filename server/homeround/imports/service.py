@@ -68,7 +68,7 @@ async def import_spreadsheet(
             message = f"file has {report.error_count} errors, so nothing was created"
             raise InvalidSpreadsheetError(message, report.model_dump(exclude={"preview"}))
         if report.created_count:
-            await importer.create_records(context, list(plan.requests_by_row_number.values()))
+            await importer.create_records(context, plan.requests)
             await _audit_import(context, entity_type, report)
     return report
 

@@ -82,6 +82,13 @@ async def test_unknown_column_that_changes_doses_is_an_error(imports, service_us
     assert error["column"] == heading
 
 
+@pytest.mark.parametrize("heading", ["Prescriber", "Pharmacy", "Review date", "Client ID"])
+async def test_unrelated_column_does_not_stop_an_import(imports, service_user, heading):
+    report = await imports.import_file("medications", [MEDICATION_ROW | {heading: "1"}])
+
+    assert report["created_count"] == 1
+
+
 async def test_unquoted_comma_is_an_error_even_if_the_last_cell_is_empty(imports):
     content = "Name,Address,Allergies\nEdith Cole,1 High Street, Otley,\n"
 

@@ -100,9 +100,11 @@ async def test_every_variant_gives_the_clean_report(imports, entity_type):
 
 @pytest.mark.parametrize("text", ["Siân", "Zoë", O_CONNOR, "£5"])
 async def test_one_windows_1252_character_in_a_short_file_is_decoded(imports, text):
-    report = await imports.check_file("service-users", f"Name,Address\nA,{text}".encode("cp1252"))
+    content = f"Name,Address,Needs\nA,B,{text}".encode("cp1252")
 
-    assert list_preview_cells(report, "Address") == [text]
+    report = await imports.check_file("service-users", content)
+
+    assert list_preview_cells(report, "Care needs") == [text]
 
 
 @given(

@@ -56,8 +56,8 @@ def _resolve_frequency(values: Values) -> None:
         if expected_count and actual_count and expected_count != actual_count:
             raise RowError(
                 field,
-                f"How often says {expected_count} {unit}, but this has {actual_count}."
-                " Check the prescription.",
+                f"The “How often” column means {expected_count} {unit}, but this column gives"
+                f" {actual_count}. Check the prescription.",
             )
 
 
@@ -145,7 +145,7 @@ class MedicationImporter(Importer[CreateMedicationRequest]):
     def _describe_violation(self, request: CreateMedicationRequest, field: str) -> str:
         if field == "end_date":
             return "This is before the start date. Correct whichever is wrong."
-        condition = f"when how often is “{FREQUENCY_LABELS[request.frequency]}”"
+        condition = f"for a medicine marked “{FREQUENCY_LABELS[request.frequency]}”"
         if getattr(request, field):
             return f"This must be empty {condition}. Check the prescription."
         return f"This can't be empty {condition}. Fill it in from the prescription."

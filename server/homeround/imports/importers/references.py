@@ -69,11 +69,13 @@ class Directory:
         for field in fields:
             people = self._people_by_key.get(_normalise_reference(values[field]))
             if not people:
-                raise RowError(
-                    field,
-                    f"There is no {self._noun} {quote_text(values[field])} in Homeround."
-                    f" Check the spelling, or import your {self._noun}s first.",
+                advice = (
+                    "If this column holds your own reference numbers, rename it and give names."
+                    if field.endswith("_id")
+                    else f"Check the spelling, or import your {self._noun}s first."
                 )
+                text = quote_text(values[field])
+                raise RowError(field, f"There is no {self._noun} {text} in Homeround. {advice}")
             matches.append(people)
         if people := set.intersection(*matches):
             return people

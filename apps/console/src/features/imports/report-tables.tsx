@@ -66,7 +66,7 @@ const ERROR_COLUMNS: ColumnDef<Schemas["ImportProblem"]>[] = [
   },
   {
     header: "What to fix",
-    cell: ({ row }) => <p className="[overflow-wrap:anywhere]">{row.original.message}</p>,
+    cell: ({ row }) => <p className="pr-2 [overflow-wrap:anywhere]">{row.original.message}</p>,
   },
 ];
 
@@ -87,7 +87,7 @@ function createPreviewColumns(headings: string[]): ColumnDef<Schemas["ImportPrev
     ...headings.map<ColumnDef<Schemas["ImportPreviewRow"]>>((header, index) => ({
       header,
       cell: ({ row }) => (
-        <p className={clsx("w-max max-w-64 text-label", index === 0 && "font-semibold")}>
+        <p className={clsx("w-max max-w-44 text-label", index === 0 && "font-semibold")}>
           {row.original.cells[index]}
         </p>
       ),
