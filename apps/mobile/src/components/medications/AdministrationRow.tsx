@@ -47,7 +47,7 @@ export function AdministrationRow({
         <IconTile {...OUTCOME_STYLES[outcome]} />
       </Animated.View>
       <View className="flex-1 flex-row flex-wrap items-start gap-x-3">
-        <View className="min-h-11 shrink grow basis-3/5 items-start justify-center gap-px">
+        <View className="min-h-11 grow basis-3/5 items-start justify-center gap-px">
           {heading}
           <Text variant="caption" weight="semibold" color={OUTCOME_STYLES[outcome].tone}>
             {summary}

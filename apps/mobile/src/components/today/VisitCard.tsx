@@ -56,7 +56,7 @@ function OtherVisitContent({ visit, facts, timeZone }: CardContentProps) {
           {formatTime(visit.planned_end, timeZone)}
         </Text>
       </View>
-      <View className="shrink grow basis-44 gap-1">
+      <View className="grow basis-44 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="subheading" className="shrink">
             {visit.service_user.full_name}

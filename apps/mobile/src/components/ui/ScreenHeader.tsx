@@ -31,7 +31,7 @@ export function ScreenHeader({ title, overline, subtitle, onBack, trailing }: Sc
       )}
       <View className="min-h-touch flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
         {/* A status chip wraps below a long name, but a tab screen's button stays beside its title. */}
-        <View className={onBack ? "shrink grow" : "shrink grow basis-36"}>
+        <View className={onBack ? "max-w-full grow" : "grow basis-36"}>
           {!!overline && (
             <Text variant="caption" color="muted">
               {overline}
