@@ -26,6 +26,11 @@ test("Directions opens the maps app at the stored coordinates", async () => {
   expect(adapters.linking.getLastRequest()).toMatchObject({ lat: 53.905, lng: -1.693 });
 });
 
+test.each(["scheduled", "in_progress"] as const)("a %s visit shows the map", async (status) => {
+  await renderVisit({ status });
+  expect(screen.getByLabelText("Map of 14 Orchard Close")).toBeOnTheScreen();
+});
+
 test("a build without a Maps key shows the address and no map", async () => {
   await renderVisit({}, { prepare: ({ adapters }) => (adapters.map = { MapPreview: null }) });
   expect(screen.getByText("14 Orchard Close")).toBeOnTheScreen();

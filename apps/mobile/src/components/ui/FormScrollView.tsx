@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef } from "react";
+import { createContext, useCallback, useEffect, useRef } from "react";
 import {
   ScrollView,
   TextInput,
@@ -18,6 +18,8 @@ interface FormScrollViewProps extends Pick<ScrollViewProps, "children" | "refres
   /** "fill" takes the remaining height; "content" takes no more than its children need. */
   height: "fill" | "content";
   contentClassName: string;
+  /** A change scrolls to the top. */
+  scrollResetKey?: string;
 }
 
 /** A scroll view that keeps the focused input above the keyboard, and new field errors in view. */
@@ -26,6 +28,7 @@ export function FormScrollView({
   height,
   contentClassName,
   refreshControl,
+  scrollResetKey,
 }: FormScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -40,6 +43,10 @@ export function FormScrollView({
       scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
     });
   }, []);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   function handleLayout(event: LayoutChangeEvent) {
     viewportRef.current.height = event.nativeEvent.layout.height;

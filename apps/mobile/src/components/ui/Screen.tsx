@@ -19,8 +19,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   footerVariant?: keyof typeof FOOTER_CLASSES;
   /** When false, the content has no padding and supplies its own list or scroll view. */
   isScrollable?: boolean;
-  /** A change resets the scroll position and remounts the content. */
-  contentKey?: string;
+  /** A change scrolls the content to the top. */
+  scrollResetKey?: string;
   /** Enables pull-to-refresh on a scrollable screen. */
   onRefresh?: () => unknown;
 }
@@ -32,7 +32,7 @@ export function Screen({
   footer,
   footerVariant = "bar",
   isScrollable = true,
-  contentKey,
+  scrollResetKey,
   onRefresh,
   title,
   ...headerProps
@@ -45,7 +45,7 @@ export function Screen({
         {!!toolbar && <View className="gap-3 px-gutter pb-3">{toolbar}</View>}
         {isScrollable ? (
           <FormScrollView
-            key={contentKey}
+            scrollResetKey={scrollResetKey}
             height="fill"
             contentClassName="grow gap-3 px-gutter pb-3"
             refreshControl={refreshControl}

@@ -9,12 +9,7 @@ import { getCoordinates } from "@/lib/geofence";
 import type { Visit } from "@/lib/records";
 import { splitAddress } from "@/lib/visits";
 
-interface AddressCardProps {
-  serviceUser: Visit["service_user"];
-  hasMap: boolean;
-}
-
-export function AddressCard({ serviceUser, hasMap }: AddressCardProps) {
+export function AddressCard({ serviceUser }: { serviceUser: Visit["service_user"] }) {
   const { t } = useTranslation();
   const { linking, map } = useAdapters();
   const { geofence_m: geofenceM } = useOrganisation();
@@ -24,7 +19,7 @@ export function AddressCard({ serviceUser, hasMap }: AddressCardProps) {
   const { firstLine, otherLines } = splitAddress(serviceUser.address);
   return (
     <Card variant="unpadded">
-      {hasMap && coordinates && map.MapPreview && (
+      {coordinates && map.MapPreview && (
         <View
           accessible
           role="img"
@@ -38,7 +33,7 @@ export function AddressCard({ serviceUser, hasMap }: AddressCardProps) {
       <View className="gap-3 px-4 py-3.5">
         {/* The button keeps its width beside a short address, and fills a line under a long one. */}
         <View className="flex-row flex-wrap items-center gap-3">
-          <View className="shrink grow-[99]">
+          <View className="max-w-full grow-[99]">
             <Text variant="subheading">{firstLine}</Text>
             {!!otherLines && (
               <Text variant="caption" color="muted">

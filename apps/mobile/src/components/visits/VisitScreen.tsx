@@ -59,14 +59,14 @@ export function VisitScreen({ visit, query }: VisitScreenProps) {
         {...screenProps}
         subtitle={birthDate ? t("visits.born", { date: birthDate }) : t("visits.noBirthDate")}
         toolbar={tabBar}
-        contentKey={tab}
+        scrollResetKey={tab}
         footer={<CheckOutFooter visit={visit} />}
       >
         <QueryStatus query={query} />
         <VisitTabPanel visit={visit} tab={tab} />
         <Section title={t("visits.about")} description={plannedTimes}>
           <VisitSummaryCard visit={visit} />
-          <AddressCard serviceUser={serviceUser} hasMap={false} />
+          <AddressCard serviceUser={serviceUser} />
           <AttendanceCard visit={visit} />
         </Section>
       </Screen>
@@ -79,7 +79,7 @@ export function VisitScreen({ visit, query }: VisitScreenProps) {
       {visit.status === "missed" && <MissedNotice visit={visit} />}
       {visit.status === "completed" && <AttendanceCard visit={visit} />}
       <AllergyNotice allergies={serviceUser.allergies} />
-      <AddressCard serviceUser={serviceUser} hasMap />
+      <AddressCard serviceUser={serviceUser} />
       <VisitSummaryCard visit={visit} />
       {tabBar}
       <VisitTabPanel visit={visit} tab={tab} />
