@@ -7,6 +7,9 @@ import { Pressable, ScrollView, View } from "react-native";
 import { Text } from "@/components/ui";
 import { listWeekDates } from "@/lib/calendar";
 
+/** The gutter less a tab's padding. It gives way so that seven tabs fit in 360 points. */
+const SIDE_MARGIN = 18;
+
 interface DayTabProps {
   date: string;
   isSelected: boolean;
@@ -28,7 +31,7 @@ function DayTab({ date, isSelected, isToday, onPress }: DayTabProps) {
     >
       <View
         className={clsx(
-          "items-center rounded-control border-2 px-0.5 py-1.5",
+          "items-center rounded-control border-2 px-1 py-1.5",
           isSelected ? "bg-primary" : "bg-surface",
           isSelected || isToday ? "border-primary" : "border-surface",
         )}
@@ -63,17 +66,22 @@ export function WeekStrip({ date, today, onSelect }: WeekStripProps) {
   useEffect(() => scrollViewRef.current?.scrollTo({ x: scrollX, animated: false }), [scrollX]);
 
   return (
-    <View className="-mx-0.5">
+    <View className="-mx-gutter">
       <ScrollView
         ref={scrollViewRef}
         horizontal
         style={{ flexGrow: 0 }}
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
+        contentContainerClassName="grow justify-center px-2.5"
         onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
         onContentSizeChange={(width) => setContentWidth(width)}
       >
-        <View role="tablist" aria-label={t("today.weekDays")} className="grow flex-row">
+        <View
+          role="tablist"
+          aria-label={t("today.weekDays")}
+          className="flex-row"
+          style={{ minWidth: Math.max(0, viewportWidth - 2 * SIDE_MARGIN) }}
+        >
           {weekDates.map((weekDate) => (
             <DayTab
               key={weekDate}
