@@ -27,6 +27,7 @@ from homeround.verifications.media_store import EncryptedFileMediaStore
 
 MAX_SOCKET_MESSAGE_SIZE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 20
+PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 MAX_LISTED_ITEM_COUNT = 10
 
 cli = typer.Typer(
@@ -106,6 +107,8 @@ def serve_api(
         access_log=False,
         # Otherwise one long download would delay a restart.
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        # The default of 5 s kills a process that is still starting on a busy host.
+        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
         # Events are about 60 bytes, and compression allocates buffers for each socket.
         ws_per_message_deflate=False,

@@ -10,7 +10,9 @@ from celery import Celery
 from httpx import ASGITransport, AsyncClient
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import IntegrityError
+from websockets.asyncio.client import connect
 
+from dev.api_process import EXECUTABLE, LISTENING_PATTERN, build_environment
 from homeround.core.access_log import AccessLogMiddleware
 from homeround.core.logs import ACCESS_LOGGER_NAME, RedactingFormatter
 
@@ -56,6 +58,26 @@ async def test_access_log_omits_the_url(logged_client, get_log, url, expected_st
 async def test_access_log_keeps_ids(logged_client, get_log, worker):
     await logged_client.get(f"/admin/workers/{worker.id}")
     assert get_log().startswith(f"GET get_worker {worker.id} 401")
+
+
+async def test_server_process_logs_no_query_string(settings, database):
+    with subprocess.Popen(  # noqa: ASYNC220 - nothing else runs on the event loop
+        [EXECUTABLE, "serve", "--port=0"],
+        env=build_environment(settings),
+        stdout=subprocess.PIPE,
+        stderr=subprocess.STDOUT,
+        text=True,
+    ) as process:
+        try:
+            base_url = next(filter(None, map(LISTENING_PATTERN.search, process.stdout)))[1]
+            async with AsyncClient(trust_env=False, timeout=60) as client:
+                await client.get(f"{base_url}/health?search={NAME}")
+            async with connect(f"{base_url.replace('http', 'ws')}/events?name={NAME}", proxy=None):
+                pass
+        finally:
+            process.terminate()
+        log = process.stdout.read()
+    assert [text in log for text in ("get_health 200", "/events", NAME)] == [True, True, False]
 
 
 def test_database_error_keeps_only_its_code_and_constraint(factory, get_log):

@@ -92,7 +92,7 @@ async def test_pdf_marks_a_corrected_dose(admin_client, factory, visit, service_
         visit, medication, outcome="refused", superseded_administration_id=original.id
     )
     pdf_text = (await export_service_user(admin_client, service_user)).pdf_text
-    assert "Replaced by a correction: Yes · Medicine: Amlodipine · Outcome: Given" in pdf_text
+    assert "Amlodipine Replaced by a correction: Yes · Outcome: Given" in pdf_text
 
 
 async def test_long_record_keeps_each_entry_once_and_in_order(

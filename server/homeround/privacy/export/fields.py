@@ -14,6 +14,8 @@ from homeround.exports import labels
 from homeround.privacy.export.section import Record
 
 DETAIL_SEPARATOR = " · "
+# These need no label, and each has its own line above the other values.
+HEADLINE_KEYS = {"name", "description", "title", "medication_id", "summary", "body"}
 
 format_time_mark = create_label_formatter(labels.TIME_MARK_LABELS)
 
@@ -61,7 +63,7 @@ PDF_FIELDS = {
     "decided_by": AuditField("Reviewed by", format_name),
     "decided_at": AuditField("Reviewed", format_instant),
     "recorded_at": AuditField("Received", format_instant),
-    "created_at": AuditField("Added", format_instant),
+    "visit_planned_start": AuditField("Visit", format_instant),
     "read_at": AuditField("Read", format_instant),
     "last_activity_at": AuditField("Last used", format_instant),
     "last_synced_at": AuditField("Phone last synced", format_instant),
@@ -79,4 +81,13 @@ def list_labelled_values(record: Record, context: FormatContext) -> list[tuple[s
         (PDF_FIELDS[key].label, text)
         for key in keys
         if record[key] is not False and (text := PDF_FIELDS[key].format_value(record[key], context))
+    ]
+
+
+def list_entry_lines(record: Record, context: FormatContext) -> list[str]:
+    headlines = {key: value for key, value in record.items() if key in HEADLINE_KEYS}
+    details = {key: value for key, value in record.items() if key not in HEADLINE_KEYS}
+    return [
+        *(text for _, text in list_labelled_values(headlines, context)),
+        DETAIL_SEPARATOR.join(map(": ".join, list_labelled_values(details, context))),
     ]

@@ -9,6 +9,7 @@ from homeround.administrations.models import Administration
 from homeround.alerts.models import Alert
 from homeround.audit.models import AuditEvent
 from homeround.database.base import Entity
+from homeround.exports.expressions import select_by_id
 from homeround.follow_ups.models import FollowUp
 from homeround.late_entries.models import LateEntry
 from homeround.medications.models import Medication
@@ -56,13 +57,16 @@ def list_service_user_sections(
             Task,
             # `task` has no index on `service_user_id`.
             Task.visit_id.in_(visit_ids),
-            columns=exclude_columns(Task),
+            columns=[
+                *exclude_columns(Task),
+                select_by_id(Visit.planned_start, Task.visit_id).label("visit_planned_start"),
+            ],
             time_key="completed_at",
         ),
         define_section("Notes", Note, "occurred_at"),
         define_section("Late entries", LateEntry, "created_at"),
         define_section("Rejected entries", RejectedAction, "occurred_at", is_dose_without_visit),
-        define_section("Changes of worker", VisitRelease, "released_at"),
+        define_section("Moved or reassigned visits", VisitRelease, "released_at"),
         define_section("Follow-ups", FollowUp, "created_at"),
         _define_alert_section(service_user_id),
         define_section("Audit trail", AuditEvent, "at", AuditEvent.id.in_(alert_event_ids)),

@@ -13,7 +13,12 @@ from homeround.audit.names import load_names
 from homeround.audit.summaries import get_summary_template
 from homeround.audit.values import FormatContext, format_instant, format_name
 from homeround.core.context import RequestContext
-from homeround.privacy.export.fields import DETAIL_SEPARATOR, PDF_FIELDS, list_labelled_values
+from homeround.privacy.export.fields import (
+    DETAIL_SEPARATOR,
+    PDF_FIELDS,
+    list_entry_lines,
+    list_labelled_values,
+)
 from homeround.privacy.export.photos import map_photo_references
 from homeround.privacy.export.section import Record, Section
 from homeround.privacy.name_index import NAME_PLACEHOLDER
@@ -59,8 +64,8 @@ async def _mark_superseded_records(context: RequestContext, records: list[Record
 
 def _build_entry_row(record: Record, time_key: str | None, context: FormatContext) -> TableRow:
     other_values = {key: value for key, value in record.items() if key != time_key}
-    details = DETAIL_SEPARATOR.join(map(": ".join, list_labelled_values(other_values, context)))
-    text = "\n".join([details, *map_photo_references(record, context.zone)])
+    lines = list_entry_lines(other_values, context)
+    text = "\n".join([*lines, *map_photo_references(record, context.zone)])
     if time_key is None:
         return [text]
     time = record[time_key]

@@ -68,7 +68,7 @@ def list_worker_sections(worker_id: UUID) -> list[Section]:
         define_section("Password links", PasswordToken, None, "expires_at"),
         define_section("Schedules", CareSchedule, None, *schedule_keys),
         _define_visit_section(worker_id),
-        define_section("Reassigned visits", VisitRelease, "released_at", "planned_start"),
+        define_section("Moved or reassigned visits", VisitRelease, "released_at", "planned_start"),
         define_section("Doses recorded", Administration, "occurred_at", *dose_keys),
         define_section("Pack checks", PillVerification, "created_at", "status"),
         define_section("Tasks recorded", Task, "completed_at", "status", "recorded_at"),
