@@ -7,6 +7,13 @@ const applicationId = process.env.HOMEROUND_APPLICATION_ID ?? "uk.homeround.app"
 const buildNumber = process.env.HOMEROUND_BUILD_NUMBER ?? "1";
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
+// Gradle and Xcode bundle a release with `expo export:embed`.
+const isReleaseBuild =
+  process.argv.includes("export:embed") && process.env.NODE_ENV === "production";
+if (isReleaseBuild && !process.env.EXPO_PUBLIC_API_URL?.startsWith("https://")) {
+  throw new Error("EXPO_PUBLIC_API_URL must be an https:// URL in a release build");
+}
+
 /** Permissions that the project template or a library declares and that the app never uses. */
 const UNUSED_ANDROID_PERMISSIONS = [
   "android.permission.READ_EXTERNAL_STORAGE",
@@ -81,10 +88,7 @@ const config: ExpoConfig = {
       { androidGoogleMapsApiKey: googleMapsApiKey, iosGoogleMapsApiKey: googleMapsApiKey },
     ],
   ],
-  extra: {
-    apiUrl: process.env.EXPO_PUBLIC_API_URL,
-    hasGoogleMapsApiKey: Boolean(googleMapsApiKey),
-  },
+  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
 };
 
 export default config;

@@ -5,19 +5,18 @@ interface ManifestElement {
   $: Record<string, string>;
 }
 
-/** Runs the config plugins, as a native build does, without writing any file. */
-function introspectConfig(environment: Record<string, string>) {
-  const output = execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
+function runExpo(command: string, environment: Record<string, string>) {
+  return execFileSync("npx", ["expo", ...command.split(" ")], {
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_DOTENV: "1", ...environment },
     encoding: "utf8",
+    stdio: "pipe",
   });
-  return JSON.parse(output);
 }
 
-const config = introspectConfig({
-  EXPO_PUBLIC_API_URL: "https://care.example.com",
-  GOOGLE_MAPS_API_KEY: "maps-key",
-});
+// Introspection runs the config plugins, as a native build does, without writing any file.
+const config = JSON.parse(
+  runExpo("config --type introspect --json", { GOOGLE_MAPS_API_KEY: "maps-key" }),
+);
 const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
@@ -50,8 +49,12 @@ test("Android backups are disabled", () => {
   expect(application.$["android:allowBackup"]).toBe("false");
 });
 
-test("the API address comes from the environment", () => {
-  expect(config.extra.apiUrl).toBe("https://care.example.com");
+test.each(["", "http://care.example.com"])("a release with the API address %j fails", (apiUrl) => {
+  const command = "export:embed --platform android --dev false --bundle-output dist/index.bundle";
+  // Expo derives NODE_ENV from --dev only if it is empty, and Jest sets it.
+  expect(() => runExpo(command, { EXPO_PUBLIC_API_URL: apiUrl, NODE_ENV: "" })).toThrow(
+    "EXPO_PUBLIC_API_URL must be an https:// URL",
+  );
 });
 
 test("the Maps key reaches both platforms", () => {

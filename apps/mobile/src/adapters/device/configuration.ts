@@ -1,18 +1,17 @@
 import Constants from "expo-constants";
 
-export interface Configuration {
+interface Configuration {
   apiUrl: string;
   hasGoogleMapsApiKey: boolean;
 }
 
-/** Reads the values that app.config.ts took from the environment at build time. */
 export function readConfiguration(): Configuration {
-  const extra: Partial<Configuration> = Constants.expoConfig?.extra ?? {};
-  if (!extra.apiUrl) {
-    throw new Error("EXPO_PUBLIC_API_URL must be set when the app is started or built");
-  }
+  // Metro supplies this variable. `Constants` is fixed when the native app is built, so it cannot
+  // hold the address of the development server that is running now.
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when Metro starts");
   return {
-    apiUrl: extra.apiUrl.replace(/\/$/, ""),
-    hasGoogleMapsApiKey: extra.hasGoogleMapsApiKey === true,
+    apiUrl: apiUrl.replace(/\/$/, ""),
+    hasGoogleMapsApiKey: Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true,
   };
 }
