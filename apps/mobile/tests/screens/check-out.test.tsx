@@ -38,6 +38,13 @@ test("nothing is sent without the confirmation", async () => {
   expect(listPostedBodies("/check-out")).toEqual([]);
 });
 
+test("the second tap of a double tap on Check out does not confirm it", async () => {
+  const app = await renderVisit({ status: "in_progress" });
+  await app.pressButton("Check out");
+  await app.pressButtonImmediately("Confirm check-out");
+  expect(screen.getByText("Ready to leave?")).toBeOnTheScreen();
+});
+
 test("confirming sends the position and checklist version, then returns to Today", async () => {
   const app = await renderVisit({ status: "in_progress", checklist_version: "version-7" });
   await app.pressButton("Check out");

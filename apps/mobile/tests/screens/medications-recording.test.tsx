@@ -48,11 +48,30 @@ test("a record reads Queued until it is sent", async () => {
 test("a tap just after a card collapses does not record the next medication", async () => {
   const tab = await renderMedicationsTab(twoDoses);
 
-  await tab.user.press(screen.getByRole("button", { name: /^Given: Amlodipine/ }));
-  await advanceTime(0);
-  await tab.pressButton(/^Given: Metformin/);
+  await tab.pressButton(/^Given: Amlodipine/);
+  await tab.pressButtonImmediately(/^Given: Metformin/);
 
   expect(tab.listEntries()).toMatchObject([{ medication_id: amlodipine.id }]);
+});
+
+test("a tap just after the visit opens records nothing", async () => {
+  const tab = await renderMedicationsTab();
+  await tab.pressButton("Back");
+  await tab.pressButton(/^Margaret Ellis/);
+
+  await tab.pressButtonImmediately(/^Given/);
+
+  expect(tab.listEntries()).toEqual([]);
+});
+
+test("a tap just after returning from check-out records nothing", async () => {
+  const tab = await renderMedicationsTab();
+  await tab.pressButton("Check out");
+  await tab.pressButton("Go to medications");
+
+  await tab.pressButtonImmediately(/^Given/);
+
+  expect(tab.listEntries()).toEqual([]);
 });
 
 test("recording a dose updates the count and re-renders no other card", async () => {

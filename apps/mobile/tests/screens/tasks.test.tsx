@@ -1,9 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { TAP_GUARD_DURATION_MS } from "@/components/ui";
-
 import { buildTask } from "../../dev/in-memory-api";
-import { advanceTime, renderVisit } from "../support/render";
+import { renderVisit } from "../support/render";
 
 const washTask = buildTask({ title: "Wash" });
 const dressTask = buildTask({ title: "Dress" });
@@ -31,16 +29,15 @@ test("Not done is saved only with a reason", async () => {
 });
 
 test("a tap just after a card collapses does not record the next task", async () => {
-  const { pressButton, listPostedBodies } = await renderTasks();
+  const { pressButton, pressButtonImmediately, listPostedBodies } = await renderTasks();
   await pressButton("Done: Wash");
-  await pressButton("Done: Dress");
+  await pressButtonImmediately("Done: Dress");
   expect(listPostedBodies(dressTask.id)).toEqual([]);
 });
 
 test("Undo opens the task again", async () => {
   const { pressButton } = await renderTasks();
   await pressButton("Done: Wash");
-  await advanceTime(TAP_GUARD_DURATION_MS);
   await pressButton("Undo: Wash");
   expect(await screen.findByText("Tasks 0/2")).toBeOnTheScreen();
 });

@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { TAP_GUARD_DURATION_MS } from "@/components/ui";
 import type { GivenDose, Medication } from "@/lib/administrations";
 import type { Visit } from "@/lib/records";
 
 import { buildDose, buildMedication, buildVisit, createId } from "../../dev/in-memory-api";
-import { advanceTime, renderApp, type RenderOptions } from "./render";
+import { renderApp, type RenderOptions } from "./render";
 
 export const amlodipine = buildMedication();
 
@@ -35,12 +34,6 @@ export async function renderMedicationsTab(fields: Partial<Visit> = {}, options?
   });
   return {
     ...app,
-    /** Presses a button, then lets the tap guard expire. */
-    async pressButton(name: string | RegExp) {
-      await app.user.press(screen.getByRole("button", { name }));
-      await advanceTime(0);
-      await advanceTime(TAP_GUARD_DURATION_MS);
-    },
     selectChoice: (name: string) => app.user.press(screen.getByRole("radio", { name })),
     listEntries: () => app.listPostedBodies("/administrations"),
   };

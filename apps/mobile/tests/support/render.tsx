@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
+import { TAP_GUARD_DURATION_MS } from "@/components/ui";
 import { AppProviders } from "@/contexts/AppProviders";
 import { getCoordinates } from "@/lib/geofence";
 import type { Organisation, Visit } from "@/lib/records";
@@ -38,6 +39,7 @@ async function mountApp(url: string, adapters: FakeAdapters) {
   });
   await waitFor(() => expect(adapters.systemUi.state.isSplashScreenVisible).toBe(false));
   await advanceTime(0);
+  await advanceTime(TAP_GUARD_DURATION_MS);
 }
 
 /** Renders the whole app at `url`, on fake adapters and an in-memory API that holds `records`. */
@@ -63,13 +65,21 @@ export async function renderApp(url: string, options: RenderOptions = {}) {
   await mountApp(url, adapters);
 
   const user = userEvent.setup();
+
+  async function pressButtonImmediately(name: string | RegExp) {
+    await user.press(await screen.findByRole("button", { name }));
+    await advanceTime(0);
+  }
+
   return {
     api,
     adapters,
     user,
+    pressButtonImmediately,
+    /** Lets any tap guard expire first. */
     async pressButton(name: string | RegExp) {
-      await user.press(await screen.findByRole("button", { name }));
-      await advanceTime(0);
+      await advanceTime(TAP_GUARD_DURATION_MS);
+      await pressButtonImmediately(name);
     },
     async setAirplaneMode(isEnabled: boolean) {
       act(() => adapters.connectivity.setAirplaneMode(isEnabled));

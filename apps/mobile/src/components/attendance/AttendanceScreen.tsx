@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button, navigateBack, Screen, type ButtonProps } from "@/components/ui";
+import { Button, navigateBack, Screen, TapGuard, type ButtonProps } from "@/components/ui";
 import type { EvidencePurpose } from "@/lib/evidence";
 import type { Visit } from "@/lib/records";
 import { splitAddress } from "@/lib/visits";
@@ -30,11 +29,11 @@ export function AttendanceScreen({ visit, purpose, actions, children }: Attendan
     >
       {children}
       {/* The actions scroll with the content: with large text, four of them fill a small phone. */}
-      <View className="grow justify-end gap-2.5">
+      <TapGuard className="grow justify-end gap-2.5">
         {actions.map((action, index) => (
           <Button key={action.label} variant={index === 0 ? "primary" : "outline"} {...action} />
         ))}
-      </View>
+      </TapGuard>
     </Screen>
   );
 }

@@ -45,7 +45,6 @@ export function CheckOutReviewStep({ visit, onConfirm }: { visit: Visit; onConfi
     <AttendanceScreen
       visit={visit}
       purpose="check_out"
-      // The cancel action is last, where a second tap on the visit's Check out button would land.
       actions={[
         { label: t("checkOut.review.confirm"), icon: "log-out", onPress: onConfirm },
         { label: t("checkOut.review.cancel"), variant: "link", onPress: navigateBack },

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -6,24 +7,27 @@ export const TAP_GUARD_DURATION_MS = 700;
 
 interface TapGuardProps {
   /** Changes whenever a child changes height, such as the count of collapsed cards. */
-  layoutKey: string | number;
+  layoutKey?: string;
   children: ReactNode;
   className?: string;
 }
 
-/** Ignores touches briefly after `layoutKey` changes, so a second tap cannot hit a button that moved. */
+/**
+ * Ignores touches briefly after mounting, regaining focus or a change of `layoutKey`, so that the
+ * second tap of a double tap cannot hit a button that has just appeared or moved.
+ */
 export function TapGuard({ layoutKey, children, className }: TapGuardProps) {
-  const [settledLayoutKey, setSettledLayoutKey] = useState(layoutKey);
+  const guardKey = [useIsFocused(), layoutKey].join();
+  const [expiredGuardKey, setExpiredGuardKey] = useState<string>();
   useEffect(() => {
-    if (layoutKey === settledLayoutKey) return undefined;
-    const timer = setTimeout(() => setSettledLayoutKey(layoutKey), TAP_GUARD_DURATION_MS);
+    const timer = setTimeout(() => setExpiredGuardKey(guardKey), TAP_GUARD_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [layoutKey, settledLayoutKey]);
+  }, [guardKey]);
   return (
     <View
       collapsable={false}
       className={className}
-      style={{ pointerEvents: layoutKey === settledLayoutKey ? "auto" : "none" }}
+      style={{ pointerEvents: guardKey === expiredGuardKey ? "auto" : "none" }}
     >
       {children}
     </View>
