@@ -16,6 +16,7 @@ interface FakeAppState extends AppStateMonitor {
 }
 
 export interface FakeDataAdapters extends DataAdapters {
+  secureStore: FakeKeyValueStore;
   keyValueStore: FakeKeyValueStore;
   fileStore: FakeFileStore;
   connectivity: FakeConnectivity;

@@ -22,6 +22,8 @@ export function createMemoryStorage(): StorageBackend {
 
 export interface FakeKeyValueStore extends KeyValueStore {
   setWritesFailing(isFailing: boolean): void;
+  /** Makes reads of `key` fail, also after a restart. Null ends the failures. */
+  setUnreadableKey(key: string | null): void;
 }
 
 export function createFakeKeyValueStore(
@@ -29,6 +31,7 @@ export function createFakeKeyValueStore(
   prefix: string,
 ): FakeKeyValueStore {
   let areWritesFailing = false;
+  const unreadableKeySetting = `unreadable-key:${prefix}`;
   const readValue = (key: string) => backend.getItem(prefix + key);
 
   function listKeys(): string[] {
@@ -38,7 +41,10 @@ export function createFakeKeyValueStore(
   }
 
   return {
-    getItem: async (key) => readValue(key),
+    async getItem(key) {
+      if (key === backend.getItem(unreadableKeySetting)) throw new Error(`Cannot read key ${key}`);
+      return readValue(key);
+    },
     async setItem(key, value) {
       const totalSize = listKeys()
         .filter((otherKey) => otherKey !== key)
@@ -52,6 +58,10 @@ export function createFakeKeyValueStore(
     getAllKeys: async () => listKeys(),
     setWritesFailing(isFailing) {
       areWritesFailing = isFailing;
+    },
+    setUnreadableKey(key) {
+      if (key === null) backend.removeItem(unreadableKeySetting);
+      else backend.setItem(unreadableKeySetting, key);
     },
   };
 }

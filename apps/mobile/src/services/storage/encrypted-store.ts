@@ -20,7 +20,7 @@ export interface Entry<Value> {
 /** JSON values, each encrypted under its own key. Operations take effect in call order. */
 export interface Collection<Value> {
   listIds(): Promise<string[]>;
-  /** Returns null for an entry that is missing or unreadable. */
+  /** Returns null for an entry that is missing or unreadable. Rejects without the key. */
   read(id: string): Promise<Entry<Value> | null>;
   readAll(): Promise<{ entries: Entry<Value>[]; unreadableIds: string[] }>;
   /** Returns the stored size, in bytes. */
@@ -56,6 +56,8 @@ export function createEncryptedStore(
     }
 
     async function readEntry(id: string): Promise<Entry<Value> | null> {
+      // A key that is unavailable for now must not make an intact entry count as unreadable.
+      await encryption.ensureKey();
       try {
         const text = await keyValueStore.getItem(prefix + id);
         if (text === null) return null;

@@ -7,6 +7,8 @@ const SECURE_STORE_KEY = "homeround.encryption-key.v1";
 
 /** AES-GCM with the installation's key, which is created on first use in the secure store. */
 export interface Encryption {
+  /** Rejects while the secure store cannot be read. */
+  ensureKey(): Promise<void>;
   encrypt(plaintext: Uint8Array): Promise<Uint8Array>;
   decrypt(ciphertext: Uint8Array): Promise<Uint8Array>;
 }
@@ -29,6 +31,7 @@ export function createEncryption({ cipher, secureStore }: DataAdapters): Encrypt
   }
 
   return {
+    ensureKey: async () => void (await getKey()),
     encrypt: async (plaintext) => cipher.encrypt(await getKey(), plaintext),
     decrypt: async (ciphertext) => cipher.decrypt(await getKey(), ciphertext),
   };

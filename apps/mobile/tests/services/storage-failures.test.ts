@@ -1,0 +1,27 @@
+import { buildGivenInput } from "../../dev/action-inputs";
+import { createSignedInDevice } from "../support/data-layer";
+
+const ENCRYPTION_KEY_NAME = "homeround.encryption-key.v1";
+
+beforeEach(() => jest.spyOn(console, "warn").mockImplementation());
+afterEach(() => jest.restoreAllMocks());
+
+describe("after a launch that could not read the encryption key", () => {
+  async function launchWithoutKey() {
+    const context = await createSignedInDevice();
+    await context.setAirplaneMode(true);
+    await context.enqueueAction(buildGivenInput(context.visit));
+    context.device.adapters.secureStore.setUnreadableKey(ENCRYPTION_KEY_NAME);
+    await context.restartApp();
+    context.device.adapters.secureStore.setUnreadableKey(null);
+    return context;
+  }
+
+  it("still has the cache and the queue", async () => {
+    const { device, visit, restartApp } = await launchWithoutKey();
+
+    await restartApp();
+
+    expect(device.getDisplayedVisit(visit.id).doses[0]?.administration?.outcome).toBe("given");
+  });
+});
