@@ -1,3 +1,7 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+
 import { unwrapResponse } from "@homeround/api-client";
 import { expect } from "@playwright/test";
 
@@ -101,6 +105,23 @@ test("a write whose response was lost leaves one row", async ({ admin, device, v
 
   expect(device.scope.queue.listPending()).toEqual([]);
   expect((await getVisitRecord(admin, visit.id)).notes).toHaveLength(1);
+});
+
+test("an action stays queued when a proxy redirects it to the API", async ({ device, visit }) => {
+  await device.scope.enqueueAction(visit, buildNoteInput(visit));
+  const { http } = device.adapters;
+  const proxy = createServer((request, response) => {
+    response.writeHead(301, { Location: http.baseUrl + request.url, Connection: "close" }).end();
+  });
+  await once(proxy.listen(0, "127.0.0.1"), "listening");
+  const proxyUrl = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  http.fetch = ({ url, method }, init) =>
+    fetch(url.replace(http.baseUrl, proxyUrl), { ...init, method });
+
+  await device.runtime.synchronise();
+  proxy.close();
+
+  expect(device.scope.queue.listPending()).toHaveLength(1);
 });
 
 test("an action is sent once when the app is killed right after the tap", async ({

@@ -43,7 +43,7 @@ export interface Clock {
 
 export interface Http {
   baseUrl: string;
-  fetch(request: Request, init?: { signal: AbortSignal }): Promise<Response>;
+  fetch(request: Request, init?: { signal: AbortSignal; redirect: "error" }): Promise<Response>;
 }
 
 export interface DataAdapters {

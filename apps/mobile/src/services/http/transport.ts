@@ -41,7 +41,9 @@ export function createTransport(
   async function sendRequest(request: Request, signal: AbortSignal): Promise<Response> {
     const sentAtMs = clock.now();
     request.headers.set("X-Device-Time", new Date(sentAtMs).toISOString());
-    const response = await createVerifiedFetch((input) => http.fetch(input, { signal }))(request);
+    // A 301 or 302 turns a POST into a GET, and the API's 405 for that would count as a rejection.
+    const init = { signal, redirect: "error" } as const;
+    const response = await createVerifiedFetch((input) => http.fetch(input, init))(request);
 
     // A response that waited while the app was suspended carries an outdated server time.
     if (clock.now() - sentAtMs < REQUEST_TIMEOUT_MS) {
