@@ -61,13 +61,14 @@ export function createSynchroniser(
       { cancelRefetch: false },
     );
     const currentTime = device.serverClock.getCurrentTime();
+    const today = getLocalDate(currentTime, getTimeZone());
     try {
-      await prefetchOfflineData(cache, getLocalDate(currentTime, getTimeZone()), currentTime);
+      await prefetchOfflineData(cache, today, currentTime);
     } catch {
       // The server is unreachable, so nothing is pruned. The next synchronisation continues.
       return;
     }
-    await pruneSnapshots(cache, currentTime);
+    await pruneSnapshots(cache, today, currentTime);
     await pruneAcknowledgedActions(cache, queue);
   });
 

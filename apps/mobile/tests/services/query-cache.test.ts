@@ -9,6 +9,7 @@ import {
   buildVisit,
   createId,
   defineFailingRoute,
+  defineRoute,
   TEST_DATE,
   TEST_TIME,
 } from "../../dev/in-memory-api";
@@ -64,6 +65,16 @@ describe("prefetch", () => {
     await advanceTime(5 * MINUTE_MS);
 
     expect(await listKeys()).not.toContain(visit.service_user.id);
+  });
+
+  it("keeps today's list when the directory omits a person who is on it", async () => {
+    const { api, device, advanceTime } = await createSignedInDevice();
+    api.addRoutes(defineRoute("get", "/service-users", () => ({ items: [] })));
+    await device.scope.queryClient.invalidateQueries({ queryKey: queryKeys.directory });
+
+    await advanceTime(MINUTE_MS);
+
+    expect(device.scope.cache.getSnapshot(createDayVisitsQuery(TEST_DATE))?.data).toHaveLength(1);
   });
 
   it("does not count a download as a sync while an action is unsent", async () => {

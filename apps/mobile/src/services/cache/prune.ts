@@ -5,9 +5,11 @@ import { isMissingAtRevision } from "@/lib/queued-action";
 import { queryKeys } from "@/services/query-keys";
 import type { ActionQueue } from "@/services/queue/action-queue";
 import { createDirectoryQuery } from "@/services/service-users.service";
+import { createDayVisitsQuery } from "@/services/visits.service";
 
 import { isAffectedByAction, listCachedVisits } from "./affected-queries";
 import { listAssignedServiceUserIds } from "./cached-visits";
+import { listOfflineDates } from "./prefetch";
 import { isSnapshot, type WorkerCache } from "./query-cache";
 
 const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60_000;
@@ -32,10 +34,21 @@ function listServiceUserIds(query: Query): unknown[] {
  * Erases the records of people who are no longer assigned, and snapshots that nothing has
  * requested for a day. Call it after a prefetch, which requests all that must stay.
  */
-export async function pruneSnapshots(cache: WorkerCache, currentTime: Date): Promise<void> {
+export async function pruneSnapshots(
+  cache: WorkerCache,
+  today: string,
+  currentTime: Date,
+): Promise<void> {
   const directory = cache.getSnapshot(createDirectoryQuery());
   if (!directory) return;
-  const assignedIds = new Set<unknown>(directory.data.map((serviceUser) => serviceUser.id));
+  const prefetchedVisits = listOfflineDates(today).flatMap(
+    (date) => cache.getSnapshot(createDayVisitsQuery(date))?.data ?? [],
+  );
+  // The directory omits an archived person, whose completed visit stays in the day list.
+  const assignedIds = new Set<unknown>([
+    ...directory.data.map((serviceUser) => serviceUser.id),
+    ...listAssignedServiceUserIds(prefetchedVisits),
+  ]);
 
   for (const { query, snapshot } of listSnapshots(cache)) {
     const isUnassigned =
