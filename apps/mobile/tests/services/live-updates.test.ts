@@ -35,7 +35,22 @@ async function startDevice(clockOffsetMs = 0) {
   await Promise.all([runtime.synchronise(), flushTasks()]);
   const scope = runtime.session.getScope()!;
   const getNotifications = adapters.notifications.store.getState;
-  return { api, adapters, runtime, scope, createAdapters, getNotifications, stopUpdates };
+
+  function correctClock() {
+    jest.setSystemTime(Date.now() + clockOffsetMs);
+    clockOffsetMs = 0;
+  }
+
+  return {
+    api,
+    adapters,
+    runtime,
+    scope,
+    correctClock,
+    createAdapters,
+    getNotifications,
+    stopUpdates,
+  };
 }
 
 afterEach(() => jest.clearAllTimers());
@@ -50,6 +65,17 @@ test("schedules a reminder by the device's clock, with no personal data", async 
       body: "You have a visit at 12:00.",
       triggerAtMs: Date.parse("2027-01-15T14:45:00Z"),
     },
+  ]);
+});
+
+test("reschedules a reminder when the device's clock is corrected", async () => {
+  const { runtime, getNotifications, correctClock } = await startDevice(-3 * HOUR_MS);
+
+  correctClock();
+  await Promise.all([runtime.synchronise(), flushTasks()]);
+
+  expect(getNotifications().scheduled).toMatchObject([
+    { triggerAtMs: Date.parse("2027-01-15T11:45:00Z") },
   ]);
 });
 

@@ -32,7 +32,7 @@ function listCachedDayVisits({ queryClient }: WorkerScope): Visit[] {
 }
 
 function createNotifier(adapters: Adapters): Notifier {
-  const { notifications, clock } = adapters;
+  const { notifications } = adapters;
   const { session, serverClock } = getRuntime(adapters);
   let scheduleFingerprint: string | undefined;
 
@@ -69,10 +69,10 @@ function createNotifier(adapters: Adapters): Notifier {
     const currentTime = serverClock.getCurrentTime();
     const { actions } = scope.queue.store.getState();
     const reminders = listReminders(listCachedDayVisits(scope), actions, currentTime);
-    const fingerprint = JSON.stringify(reminders);
+    const clockOffsetMs = serverClock.getOffsetMs();
+    const fingerprint = JSON.stringify([clockOffsetMs, reminders]);
     if (fingerprint === scheduleFingerprint) return;
 
-    const clockOffsetMs = currentTime.getTime() - clock.now();
     const { timezone } = scope.initialWorker.organisation;
     await notifications.replaceSchedule(
       reminders.map(({ visitId, plannedStart, remindAtMs }) => ({
