@@ -8,7 +8,7 @@ import {
   defineFailingRoute,
   TEST_TIME,
 } from "../../dev/in-memory-api";
-import type { SimulatedDevice } from "../../dev/simulated-device";
+import { createPendingPromise, type SimulatedDevice } from "../../dev/simulated-device";
 import {
   countRequests,
   createSignedInDevice,
@@ -103,7 +103,62 @@ describe("inactivity", () => {
   });
 });
 
+describe("sign-out", () => {
+  it("reaches the server after a restart and a reconnection", async () => {
+    const { api, device, restartApp, setAirplaneMode } = await createSignedInDevice();
+    const { refreshToken } = device.scope.session.getCredentials();
+    await setAirplaneMode(true);
+    await device.runtime.session.signOut();
+
+    await restartApp();
+    await setAirplaneMode(false);
+
+    const request = api.requests.find(({ path }) => path === "/auth/sign-out");
+    expect(request?.body).toEqual({ refresh_token: refreshToken });
+    expect(await countEntries(device, "retained-tokens")).toBe(0);
+  });
+
+  it("is completed by the next launch after a kill", async () => {
+    const { device, restartApp, setAirplaneMode } = await createSignedInDevice();
+    await setAirplaneMode(true);
+    device.adapters.keyValueStore.removeItem = createPendingPromise;
+    void device.runtime.session.signOut();
+    await flushPromises();
+
+    await restartApp();
+
+    expect(getSessionState(device).status).toBe("signed_out");
+    expect(await countEntries(device, "cache")).toBe(0);
+  });
+
+  it("still counts unsent actions after a password reset invalidates the token", async () => {
+    const { api, device, setAirplaneMode } = await createDeviceWithUnsentNote();
+    const error = createApiError(401, "invalid_token");
+    api.addRoutes(defineFailingRoute("post", "/auth/submit-queued-actions", error));
+    await device.runtime.session.signOut();
+
+    await setAirplaneMode(false);
+
+    expect(getSessionState(device).retainedActionCount).toBe(1);
+  });
+});
+
 describe("a shared phone", () => {
+  it("erases the cache of a session that could not be opened when another worker signs in", async () => {
+    const { api, device, restartApp, signIn } = await createSignedInDevice();
+    const cachePrefix = `${api.records.me.id}/cache/`;
+    const warn = jest.spyOn(console, "warn").mockImplementation();
+    device.adapters.secureStore.setUnreadableKey("homeround.session.v1");
+    await restartApp();
+    device.adapters.secureStore.setUnreadableKey(null);
+    warn.mockRestore();
+
+    api.records.me = buildMe({ id: createId() });
+    await signIn();
+
+    expect((await device.adapters.keyValueStore.getAllKeys()).join()).not.toContain(cachePrefix);
+  });
+
   it("keeps only pending actions and drafts after sign-out", async () => {
     const { device, visit, enqueueAction, setAirplaneMode } = await createSignedInDevice();
     await enqueueAction(buildNoteInput(visit, "Sent"));

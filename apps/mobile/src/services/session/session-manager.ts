@@ -12,7 +12,7 @@ import {
   type SessionStore,
 } from "@/stores/session.store";
 
-import { createActiveSession } from "./active-session";
+import { type ActiveSession, createActiveSession } from "./active-session";
 import type { Credentials } from "./credentials";
 import { createRetainedQueues } from "./retained-queues";
 
@@ -23,7 +23,7 @@ export interface SessionManager {
   restore(): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   signOut(): Promise<void>;
-  /** Submits the queues that disabled workers left on this device. Never rejects. */
+  /** Reports ended sessions to the API, and submits disabled workers' queues. Never rejects. */
   submitRetainedQueues(): Promise<void>;
 }
 
@@ -33,6 +33,7 @@ export function createSessionManager(device: DeviceServices): SessionManager {
   const retainedQueues = createRetainedQueues(device);
   // A session is closed completely before the next one opens.
   const runTransition = createSerialExecutor();
+  let currentSession: ActiveSession | null = null;
   let scope: WorkerScope | null = null;
 
   async function publishRetainedActionCount(): Promise<void> {
@@ -41,7 +42,7 @@ export function createSessionManager(device: DeviceServices): SessionManager {
 
   const submitRetainedQueues = coalesceCalls(() =>
     runTransition(publishRetainedActionCount)
-      .then(retainedQueues.submitForDisabledWorkers)
+      .then(retainedQueues.submitQueues)
       .then(publishRetainedActionCount)
       .catch(logFailure("Submitting retained queues")),
   );
@@ -51,20 +52,24 @@ export function createSessionManager(device: DeviceServices): SessionManager {
     const { workerId, refreshToken } = credentials;
     const closingScope = scope;
     const logError = logFailure("Closing the session");
+    currentSession = null;
     scope = null;
     store.setState({ status: "signed_out", endReason: reason });
-    await closingScope?.close();
+    // The token is retained first: after a kill, it tells the next launch to finish these steps.
+    await Promise.all([retainedQueues.retainToken(workerId, refreshToken), closingScope?.close()]);
     await eraseWorkerCache(device, workerId).catch(logError);
-    await retainedQueues.retain(workerId, refreshToken).catch(logError);
     await credentialStorage.remove().catch(logError);
     await publishRetainedActionCount().catch(logError);
-    if (reason !== "signed_out") void submitRetainedQueues();
+    void submitRetainedQueues();
   }
 
   async function openSession(credentials: Credentials, worker?: Me): Promise<void> {
     const session = createActiveSession(device, credentials, (reason) => {
-      void runTransition(() => closeSession(session.getCredentials(), reason));
+      void runTransition(async () => {
+        if (currentSession === session) await closeSession(session.getCredentials(), reason);
+      });
     });
+    currentSession = session;
     if (session.expireIfInactive()) return;
     scope = await openWorkerScope(device, session, worker);
     store.setState({ status: "signed_in", endReason: null });
@@ -74,7 +79,18 @@ export function createSessionManager(device: DeviceServices): SessionManager {
     if (scope) return;
     await serverClock.restore();
     const credentials = await credentialStorage.read();
-    if (credentials) await openSession(credentials);
+    if (!credentials) return;
+    const hasEnded = await retainedQueues.hasToken(credentials.workerId, credentials.refreshToken);
+    if (hasEnded) await closeSession(credentials, "signed_out");
+    else await openSession(credentials);
+  }
+
+  /** Also closes a stored session that could not be opened. */
+  async function closePreviousSession(): Promise<void> {
+    currentSession?.end("signed_out");
+    const credentials =
+      currentSession?.getCredentials() ?? (await credentialStorage.read().catch(() => null));
+    if (credentials) await closeSession(credentials, "signed_out");
   }
 
   async function signIn(email: string, password: string): Promise<void> {
@@ -88,10 +104,10 @@ export function createSessionManager(device: DeviceServices): SessionManager {
       refreshToken: tokens.refresh_token,
       lastActivityAtMs: serverClock.getCurrentTime().getTime(),
     };
-    scope?.session.end("signed_out");
     await runTransition(async () => {
+      await closePreviousSession();
+      await retainedQueues.releaseToken(worker.id);
       await credentialStorage.write(credentials);
-      await retainedQueues.release(worker.id);
       await openSession(credentials, worker);
     });
   }
@@ -109,11 +125,7 @@ export function createSessionManager(device: DeviceServices): SessionManager {
         throw error;
       }),
     async signOut() {
-      if (!scope) return;
-      const body = { refresh_token: scope.session.getCredentials().refreshToken };
-      scope.session.end("signed_out");
-      // If this request is lost, the server ends the session by inactivity.
-      publicApi.POST("/auth/sign-out", { body }).catch(() => undefined);
+      currentSession?.end("signed_out");
       await runTransition(() => Promise.resolve());
     },
     submitRetainedQueues,
