@@ -46,8 +46,8 @@ function createRuntime(adapters: DataAdapters): Runtime {
     let cancelTimer = adapters.clock.schedule(handleTimeout, SYNC_INTERVAL_MS);
     function handleTimeout(): void {
       cancelTimer = adapters.clock.schedule(handleTimeout, SYNC_INTERVAL_MS);
-      void synchroniseWorker();
-      if (session.store.getState().endReason === "disabled") void session.submitRetainedQueues();
+      // With no scope, this retries a failed restore and the requests of ended sessions.
+      void (session.getScope() ? synchroniseWorker() : synchronise());
     }
     return () => cancelTimer();
   }

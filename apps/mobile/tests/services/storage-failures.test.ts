@@ -1,3 +1,5 @@
+import { SYNC_INTERVAL_MS } from "@/services/runtime";
+
 import { buildGivenInput } from "../../dev/action-inputs";
 import { createSignedInDevice } from "../support/data-layer";
 
@@ -23,5 +25,13 @@ describe("after a launch that could not read the encryption key", () => {
     await restartApp();
 
     expect(device.getDisplayedVisit(visit.id).doses[0]?.administration?.outcome).toBe("given");
+  });
+
+  it("opens the session on the timer", async () => {
+    const { device, advanceTime } = await launchWithoutKey();
+
+    await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(device.scope.queue.listPending()).toHaveLength(1);
   });
 });
