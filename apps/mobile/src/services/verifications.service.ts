@@ -20,6 +20,7 @@ export async function downloadPhoto(
   const content = await unwrapResponse(
     api.GET("/verifications/{verification_id}/photos/{kind}", {
       params: { path: { verification_id: verificationId, kind } },
+      headers: { Accept: "image/jpeg" },
       parseAs: "arrayBuffer",
     }),
   );

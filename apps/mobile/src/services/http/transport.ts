@@ -11,7 +11,7 @@ import type { NetworkStore } from "@/stores/network.store";
 import type { ServerClock } from "./server-clock";
 
 export const REQUEST_TIMEOUT_MS = 20_000;
-const FILE_UPLOAD_TIMEOUT_MS = 120_000;
+export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
 function hasJsonBody(message: Request | Response): boolean {
   return message.headers.get("Content-Type")?.startsWith("application/json") ?? false;
@@ -19,14 +19,19 @@ function hasJsonBody(message: Request | Response): boolean {
 
 function getTimeoutMs(request: Request): number {
   const isFileUpload = request.method === "POST" && !hasJsonBody(request);
-  return isFileUpload ? FILE_UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const isFileDownload = request.headers.get("Accept") === "image/jpeg";
+  return isFileUpload || isFileDownload ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
 }
 
-/** Reads a JSON body at once, so that the timeout also covers a body that stalls. */
+/** Reads the body at once, so that the timeout also covers a body that stalls. */
 async function bufferResponse(response: Response): Promise<Response> {
-  if (!hasJsonBody(response)) return response;
-  const text = await response.text();
-  return new Response(text || null, { status: response.status, headers: response.headers });
+  const { status, headers } = response;
+  if (status === 204) return response;
+  const body = await (hasJsonBody(response) ? response.text() : response.arrayBuffer());
+  // On Android, expo/fetch resolves with whatever arrived before the connection broke. Partial
+  // JSON fails to parse, but the API client would return an empty body as `undefined` data.
+  if (body === "") throw new NetworkError(`Response with status ${status} has an empty JSON body`);
+  return new Response(body, { status, headers });
 }
 
 /**
