@@ -1,5 +1,7 @@
 import type { ErrorCode, Schemas } from "@homeround/api-client";
 
+import type { Snapshot } from "./query-state";
+
 /** The queue adds these fields to every request. */
 type Body<Request> = Omit<Request, "client_id" | "device_at" | "clock_offset_ms">;
 
@@ -52,6 +54,12 @@ export interface ActionProgress {
 export type QueuedAction = ActionInput & ActionMetadata & ActionProgress;
 export type ActionOfType<Type extends QueuedAction["type"]> = Extract<QueuedAction, { type: Type }>;
 export type AdministrationAction = ActionOfType<"administration">;
+/** The server stores the reason of a no-access report as a note. */
+export type NoteAction = ActionOfType<"note" | "no_access">;
+
+export function isNoteAction(action: QueuedAction): action is NoteAction {
+  return action.type === "note" || action.type === "no_access";
+}
 
 export function isPending(action: QueuedAction): boolean {
   return action.status === "pending";
@@ -60,6 +68,27 @@ export function isPending(action: QueuedAction): boolean {
 /** Whether server data requested at `revision` may lack `action`, which must then be applied. */
 export function isMissingAtRevision(action: QueuedAction, revision: number): boolean {
   return isPending(action) || (action.revision !== undefined && action.revision > revision);
+}
+
+/**
+ * Returns the highest revision among `actions` that a snapshot of an earlier launch contains.
+ * Revisions are reused once their actions are pruned, so the times must agree too.
+ */
+export function findContainedRevision(
+  actions: readonly QueuedAction[],
+  snapshot: Snapshot<unknown>,
+): number {
+  const containedActions = actions.filter(
+    (action) =>
+      action.acknowledgedAt !== undefined &&
+      Date.parse(action.acknowledgedAt) < snapshot.fetchedAtMs &&
+      !isMissingAtRevision(action, snapshot.revision),
+  );
+  return getHighestRevision(containedActions);
+}
+
+export function getHighestRevision(actions: readonly QueuedAction[]): number {
+  return Math.max(0, ...actions.map((action) => action.revision ?? 0));
 }
 
 export interface VisitActions {

@@ -1,7 +1,7 @@
 import { createMarQuery } from "@/services/mar.service";
 import { queryKeys } from "@/services/query-keys";
 import { createDirectoryQuery, createServiceUserQuery } from "@/services/service-users.service";
-import { createDayVisitsQuery } from "@/services/visits.service";
+import { createDayVisitsQuery, createVisitQuery } from "@/services/visits.service";
 
 import { buildGivenInput, buildNoteInput } from "../../dev/action-inputs";
 import {
@@ -138,6 +138,23 @@ describe("an acknowledged dose", () => {
 
     expect(device.scope.queue.store.getState().actions).toEqual([]);
     expect(getDisplayedAdministration(device, visit.id)?.outcome).toBe("given");
+  });
+
+  it("stays withdrawn after a restart once the office has withdrawn it", async () => {
+    const { api, device, visit, advanceTime, enqueueAction, restartApp } =
+      await createSignedInDevice();
+    // A visit that was opened earlier keeps a snapshot without the dose, so the action stays too.
+    const { cache, queryClient } = device.scope;
+    await queryClient.fetchQuery(cache.getQueryOptions(createVisitQuery(visit.id)));
+    const unrecordedVisit = structuredClone(visit);
+    await enqueueAction(buildGivenInput(visit));
+
+    api.records.visits = [unrecordedVisit];
+    await advanceTime(MINUTE_MS);
+    stallDownloads(device);
+    await restartApp();
+
+    expect(getDisplayedAdministration(device, visit.id)).toBeNull();
   });
 
   it("stays given over a cache from a launch that acknowledged more actions", async () => {

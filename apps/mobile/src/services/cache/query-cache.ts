@@ -2,6 +2,7 @@ import { type ApiClient, ApiError } from "@homeround/api-client";
 import { QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
 
 import type { Snapshot } from "@/lib/query-state";
+import { findContainedRevision } from "@/lib/queued-action";
 import type { ServerClock } from "@/services/http/server-clock";
 import type { ActionQueue } from "@/services/queue/action-queue";
 import type { Partition } from "@/services/storage/encrypted-store";
@@ -80,8 +81,8 @@ export async function loadWorkerCache(options: CacheOptions): Promise<WorkerCach
     for (const queryKey of queryKeys) {
       const snapshot = await snapshotStorage.read(queryKey);
       if (!snapshot || isClosed || queryClient.getQueryData(queryKey) !== undefined) continue;
-      // Revisions restart at each launch, so every stored action is applied over this snapshot.
-      queryClient.setQueryData(queryKey, { ...snapshot, revision: 0 }, { updatedAt: 0 });
+      const revision = findContainedRevision(queue.store.getState().actions, snapshot);
+      queryClient.setQueryData(queryKey, { ...snapshot, revision }, { updatedAt: 0 });
     }
   }
 

@@ -1,6 +1,11 @@
 import type { ErrorCode } from "@homeround/api-client";
 
-import { type ActionProgress, isPending, type QueuedAction } from "@/lib/queued-action";
+import {
+  type ActionProgress,
+  getHighestRevision,
+  isPending,
+  type QueuedAction,
+} from "@/lib/queued-action";
 import { logFailure } from "@/services/log-failure";
 import type { Partition } from "@/services/storage/encrypted-store";
 import { createQueueStore, type QueueStore } from "@/stores/queue.store";
@@ -9,7 +14,7 @@ import { createQueueStore, type QueueStore } from "@/stores/queue.store";
 export interface ActionQueue {
   store: QueueStore;
   listPending(): QueuedAction[];
-  /** Starts at 1 on each launch, and increases with each acknowledgement. */
+  /** Starts above every stored action's revision, and increases with each acknowledgement. */
   getRevision(): number;
   allocateSequence(): number;
   /** Publishes `action` only once it is stored. Rejects when the write fails. */
@@ -28,14 +33,12 @@ export async function loadActionQueue(storage: Partition): Promise<ActionQueue> 
 
   const { entries, unreadableIds } = await collection.readAll();
   const reportedIds = await reports.listIds();
-  let revision = 1;
-  const actions = entries
-    .map(({ value }) => (value.status === "acknowledged" ? { ...value, revision } : value))
-    .sort((a, b) => a.sequence - b.sequence);
+  const actions = entries.map(({ value }) => value).sort((a, b) => a.sequence - b.sequence);
   const store = createQueueStore({
     actions,
     unreadableIds: unreadableIds.filter((id) => !reportedIds.includes(id)),
   });
+  let revision = getHighestRevision(actions) + 1;
   let sequence = Math.max(0, ...actions.map((action) => action.sequence));
 
   async function updateAction(action: QueuedAction, progress: ActionProgress): Promise<void> {
