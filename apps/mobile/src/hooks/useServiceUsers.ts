@@ -1,8 +1,8 @@
 import type { Schemas } from "@homeround/api-client";
 
-import { applyActionsToMar } from "@/lib/apply-actions";
+import { applyActionsToMar, applyActionsToProfile } from "@/lib/apply-actions";
 import type { QueryState } from "@/lib/query-state";
-import type { Mar } from "@/lib/records";
+import type { Mar, Profile } from "@/lib/records";
 import { createMarQuery } from "@/services/mar.service";
 import { createDirectoryQuery, createServiceUserQuery } from "@/services/service-users.service";
 
@@ -13,8 +13,9 @@ export function useServiceUsers(): QueryState<Schemas["DirectoryEntry"][]> {
   return useCachedQuery(createDirectoryQuery());
 }
 
-export function useServiceUser(serviceUserId: string): QueryState<Schemas["ServiceUserProfile"]> {
-  return useCachedQuery(createServiceUserQuery(serviceUserId));
+export function useServiceUser(serviceUserId: string): QueryState<Profile> {
+  const query = useSnapshotQuery(createServiceUserQuery(serviceUserId));
+  return useQueryState(query, useAppliedActions(query.snapshot, applyActionsToProfile));
 }
 
 export function useMar(serviceUserId: string, month: string): QueryState<Mar> {

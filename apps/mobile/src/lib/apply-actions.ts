@@ -4,8 +4,14 @@
  */
 import { applyAdministrationToMar, applyAdministrationToVisit } from "./apply-administration";
 import { calculateDistanceM } from "./geofence";
-import { type ActionOfType, isPending, type QueuedAction } from "./queued-action";
-import type { Author, Mar, Me, Note, Visit } from "./records";
+import {
+  type ActionOfType,
+  isNoteAction,
+  isPending,
+  type NoteAction,
+  type QueuedAction,
+} from "./queued-action";
+import type { Author, Mar, Me, Note, Profile, Visit } from "./records";
 
 function getDistanceM(
   visit: Visit,
@@ -48,15 +54,10 @@ function applyCheckOut(visit: Visit, action: ActionOfType<"check_out">): Visit {
   };
 }
 
-function appendNote(
-  visit: Visit,
-  action: ActionOfType<"note" | "no_access">,
-  author: Author,
-): Visit {
-  if (visit.notes.some((note) => note.id === action.id)) return visit;
-  const note: Note = {
+function buildNote(action: NoteAction, author: Author): Note {
+  return {
     id: action.id,
-    visit_id: visit.id,
+    visit_id: action.visitId,
     author_id: author.id,
     author_name: author.full_name,
     body: action.type === "note" ? action.body.body : action.body.reason,
@@ -66,7 +67,19 @@ function appendNote(
     late_entry: null,
     is_queued: isPending(action),
   };
-  return { ...visit, notes: [...visit.notes, note] };
+}
+
+function appendNote(visit: Visit, action: NoteAction, author: Author): Visit {
+  if (visit.notes.some((note) => note.id === action.id)) return visit;
+  return { ...visit, notes: [...visit.notes, buildNote(action, author)] };
+}
+
+/** `visit` is another visit of the note's service user. A closed visit takes no later note. */
+function applyLastNote(visit: Visit, action: NoteAction, author: Author): Visit {
+  const { last_note: lastNote, status } = visit;
+  const isOpen = status === "scheduled" || status === "in_progress";
+  const isLatest = !lastNote || Date.parse(action.occurredAt) >= Date.parse(lastNote.occurred_at);
+  return isOpen && isLatest ? { ...visit, last_note: buildNote(action, author) } : visit;
 }
 
 function applyNoAccess(visit: Visit, action: ActionOfType<"no_access">, author: Author): Visit {
@@ -96,12 +109,12 @@ function applyTask(visit: Visit, action: ActionOfType<"task">, author: Author): 
 }
 
 function applyAction(visit: Visit, action: QueuedAction, author: Author): Visit {
-  // A dose recorded at one visit also changes what the same person's other visits show.
-  if (action.type === "administration") {
-    const isSameServiceUser = action.serviceUserId === visit.service_user.id;
-    return isSameServiceUser ? applyAdministrationToVisit(visit, action, author) : visit;
+  if (action.serviceUserId !== visit.service_user.id) return visit;
+  // A dose or a note at one visit also changes what the same person's other visits show.
+  if (action.type === "administration") return applyAdministrationToVisit(visit, action, author);
+  if (action.visitId !== visit.id) {
+    return isNoteAction(action) ? applyLastNote(visit, action, author) : visit;
   }
-  if (action.visitId !== visit.id) return visit;
   switch (action.type) {
     case "check_in":
       return applyCheckIn(visit, action);
@@ -130,6 +143,22 @@ export function applyActionsToVisits(
   author: Author,
 ): Visit[] {
   return visits.map((visit) => applyActionsToVisit(visit, actions, author));
+}
+
+export function applyActionsToProfile(
+  profile: Profile,
+  actions: readonly QueuedAction[],
+  author: Author,
+): Profile {
+  const newNotes = actions
+    .filter(isNoteAction)
+    .filter(({ serviceUserId }) => serviceUserId === profile.id)
+    .filter(({ id }) => !profile.recent_notes.some((note) => note.id === id))
+    .map((action) => buildNote(action, author));
+  const notes = [...newNotes, ...profile.recent_notes].sort(
+    (a, b) => Date.parse(b.occurred_at) - Date.parse(a.occurred_at),
+  );
+  return { ...profile, recent_notes: notes };
 }
 
 export function applyActionsToMar(mar: Mar, actions: readonly QueuedAction[], worker: Me): Mar {

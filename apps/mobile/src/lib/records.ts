@@ -8,6 +8,11 @@ export type Mar = Schemas["MarChart"];
 
 export type Task = Schemas["TaskResponse"] & { is_queued?: boolean };
 export type Note = Schemas["NoteResponse"] & { is_queued?: boolean };
+export type ProfileNote = Schemas["ServiceUserNote"] & { is_queued?: boolean };
+
+export interface Profile extends Omit<Schemas["ServiceUserProfile"], "recent_notes"> {
+  recent_notes: ProfileNote[];
+}
 
 export interface Visit extends Omit<Schemas["VisitResponse"], "tasks" | "notes"> {
   tasks: Task[];

@@ -7,7 +7,7 @@ import { useServiceUser } from "@/hooks/useServiceUsers";
 import { useDayVisits, useVisit } from "@/hooks/useVisits";
 import type { QueryState } from "@/lib/query-state";
 
-import { buildCheckInInput, buildGivenInput } from "../../dev/action-inputs";
+import { buildCheckInInput, buildGivenInput, buildNoteInput } from "../../dev/action-inputs";
 import {
   buildDose,
   buildMedication,
@@ -80,6 +80,18 @@ it("says when cached content was fetched after an offline launch", async () => {
     isStale: true,
     updatedAt: new Date(TEST_TIME),
   });
+});
+
+it("lists a queued note among the profile's recent notes", async () => {
+  const { device, visit, enqueueAction, setAirplaneMode } = await createSignedInDevice();
+  await setAirplaneMode(true);
+  await enqueueAction(buildNoteInput(visit, "Felt dizzy"));
+
+  const result = await renderOnDevice(device, () => useServiceUser(visit.service_user.id));
+
+  expect(getData(result.current).recent_notes).toMatchObject([
+    { body: "Felt dizzy", is_queued: true },
+  ]);
 });
 
 it("erases a cached profile that the server now denies", async () => {

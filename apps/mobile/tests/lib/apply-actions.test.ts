@@ -97,3 +97,16 @@ it("gives an acknowledged note the time of its upload as the server's time", () 
     { occurred_at: TEST_TIME, created_at: acknowledgedAt, is_queued: false },
   ]);
 });
+
+it.each([
+  ["scheduled", "Felt dizzy"],
+  ["completed", undefined],
+  ["cancelled", undefined],
+] as const)("gives the same person's %s visit the last note %s", (status, expectedBody) => {
+  const visit = buildVisit();
+  const actions = buildActions(visit, [buildNoteInput(visit, "Felt dizzy")]);
+
+  const otherVisit = applyActionsToVisit(buildVisit({ status }), actions, worker);
+
+  expect(otherVisit.last_note?.body).toBe(expectedBody);
+});

@@ -1,7 +1,7 @@
 import { partialMatchKey, type Query } from "@tanstack/react-query";
 
 import type { Snapshot } from "@/lib/query-state";
-import type { QueuedAction } from "@/lib/queued-action";
+import { isNoteAction, type QueuedAction } from "@/lib/queued-action";
 import type { Visit } from "@/lib/records";
 import { queryKeys } from "@/services/query-keys";
 
@@ -13,7 +13,9 @@ export function listCachedVisits(query: Query): Visit[] {
 /** Whether the server's answer to `query` can change when it receives `action`. */
 export function isAffectedByAction(query: Query, action: QueuedAction): boolean {
   const { serviceUserId, type } = action;
-  if (partialMatchKey(query.queryKey, queryKeys.serviceUser(serviceUserId))) return type === "note";
+  if (partialMatchKey(query.queryKey, queryKeys.serviceUser(serviceUserId))) {
+    return isNoteAction(action);
+  }
   if (partialMatchKey(query.queryKey, queryKeys.allMarsOfServiceUser(serviceUserId))) {
     return type !== "note" && type !== "task";
   }
