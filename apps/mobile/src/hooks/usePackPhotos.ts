@@ -24,7 +24,8 @@ export function usePhotoUri(verificationId: string, kind: PhotoKind): UseQueryRe
   return useQuery({
     queryKey: ["pack-photos", verificationId, kind],
     queryFn: async () => createJpegUri(await photoQueue.loadPhoto(verificationId, kind)),
-    staleTime: Infinity,
+    // Unlike Infinity, "static" also ignores the invalidation that follows each live event.
+    staleTime: "static",
     gcTime: PHOTO_CACHE_TIME_MS,
   });
 }

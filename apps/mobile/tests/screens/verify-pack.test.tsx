@@ -60,6 +60,17 @@ it("shows Checking and then Verified with the pocket ringed", async () => {
   expect(screen.getByRole("img", { name: /with the emptied pocket ringed/ })).toBeOnTheScreen();
 });
 
+it("does not download the photos again after a live event", async () => {
+  const { adapters, api, submitPhotos, verifications } = await renderVisit();
+  await submitPhotos();
+  api.requests.length = 0;
+
+  adapters.pushChannel.emitEvent({ type: "verification", id: verifications[0]!.id });
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(api.requests.filter(({ path }) => path.includes("/photos/"))).toEqual([]);
+});
+
 it("explains a mismatch and shows it on the dose", async () => {
   const { pressButtons, setResult, submitPhotos } = await renderVisit();
   await submitPhotos();
