@@ -30,7 +30,10 @@ def sanitise_photo(field: str, content: bytes) -> bytes:
         check_limit(field, "pixels", source.width * source.height, MAX_PIXEL_COUNT)
         source.thumbnail(STORED_SIZE_LIMIT)
         image = ImageOps.exif_transpose(source).convert("RGB")
-    except (OSError, SyntaxError, ValueError) as error:
+    except ImageTooLargeError:
+        raise
+    except Exception as error:
+        # Damaged EXIF data makes Pillow raise undocumented types, such as IndexError.
         raise InvalidImageError(
             f"{field} is not a complete JPEG image", {"field": field}
         ) from error

@@ -12,6 +12,13 @@ from homeround.verifications.rules import ANALYSIS_TIMEOUT
 from tests.verifications.support import build_image, post_photos
 
 
+def build_image_with_damaged_exif():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Renumbers the text tag Make as XResolution, which must hold a number.
+    return build_image(exif=exif).replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02", 1)
+
+
 async def download_photo(client, verification_id, kind="before"):
     return await client.get(f"/verifications/{verification_id}/photos/{kind}")
 
@@ -43,6 +50,7 @@ async def test_upload_is_audited(database, worker, verification_id):
         pytest.param(build_image(image_format="PNG"), 422, "invalid_image", id="png"),
         pytest.param(build_image()[:-200], 422, "invalid_image", id="truncated_data"),
         pytest.param(build_image()[:30], 422, "invalid_image", id="truncated_header"),
+        pytest.param(build_image_with_damaged_exif(), 422, "invalid_image", id="damaged_exif"),
         pytest.param(build_image() + bytes(MAX_BYTE_COUNT), 413, "image_too_large", id="bytes"),
         pytest.param(build_image((4001, 4000)), 413, "image_too_large", id="pixels"),
     ],
