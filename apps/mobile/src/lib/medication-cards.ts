@@ -12,7 +12,7 @@ import {
   isColleagueResponsible,
   listGivenWarnings,
   type DoseWarning,
-} from "./dose-entry";
+} from "./dose-warnings";
 import type { Visit } from "./records";
 
 interface CardData {
@@ -42,7 +42,7 @@ interface MedicationCards {
   notGiven: DoseCardData[];
   prn: PrnCardData[];
   selfAdministered: Medication[];
-  /** Changes when a card is added or removed, or gains or loses a record. */
+  /** Changes when a card is added or removed, or gains or loses a record or a warning. */
   layoutKey: string;
 }
 
@@ -67,7 +67,11 @@ function listCardWarnings(
 ): DoseWarning[] {
   if (dose && isGiven(dose.administration)) return [];
   const warnings = listGivenWarnings(visit, { medication, dose }, currentTime);
-  if (visit.status === "in_progress") return warnings;
+  if (visit.status === "in_progress") {
+    // The card already shows a record that the worker has just made; the entry's sheet still warns.
+    const isOwnRecord = dose?.administration?.visit_id === visit.id;
+    return warnings.filter(({ cause }) => !(isOwnRecord && cause === "not_required"));
+  }
   // The other causes depend on the time of giving, which is unknown outside a visit in progress.
   return warnings.filter(({ cause }) => cause === "reported_given" || cause === "possibly_given");
 }
@@ -126,7 +130,11 @@ export function buildMedicationCards(
     prn,
     selfAdministered: visit.medications.filter(({ id }) => visit.self_medication_ids.includes(id)),
     layoutKey: [...due, ...notGiven, ...prn]
-      .flatMap((card) => [card.id, ...card.administrations.map((row) => row.id)])
+      .flatMap((card) => [
+        card.id,
+        card.warnings.length,
+        ...card.administrations.map((row) => row.id),
+      ])
       .join(),
   };
 }

@@ -1,6 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDose, buildMedication, buildServiceUser } from "../../dev/in-memory-api";
+import {
+  buildAdministration,
+  buildDose,
+  buildMedication,
+  buildServiceUser,
+} from "../../dev/in-memory-api";
 import { amlodipine, buildGivenDose, renderMedicationsTab } from "../support/medications";
 
 const limits = { min_interval_minutes: 240, ingredient_group: "paracetamol" };
@@ -113,4 +118,17 @@ test("a dose under Not given yet is recorded against its own due time", async ()
   await tab.pressButton("Save as given");
 
   expect(tab.listEntries()).toMatchObject([{ due_at: dose.due_at, flagged: false }]);
+});
+
+test("a dose that an earlier visit marked not required warns and is not offered again", async () => {
+  const administration = buildAdministration(amlodipine, {
+    outcome: "not_required",
+    reason: "Given by family",
+  });
+  const dose = buildDose(amlodipine, { is_responsible: false, administration });
+
+  await renderMedicationsTab({ doses: [], not_given_yet: [dose] });
+
+  expect(screen.getByText(/It may have been taken already/)).toBeOnTheScreen();
+  expect(screen.queryByText("Offer again")).not.toBeOnTheScreen();
 });

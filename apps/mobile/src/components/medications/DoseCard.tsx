@@ -51,6 +51,7 @@ function RecordedDose(props: DoseContentProps) {
   const { t } = useTranslation();
   const { medication, dose, onStartEntry } = props;
   const isOutstanding = !isGiven(dose.administration);
+  const isRefused = dose.administration?.outcome === "refused";
   const heading = (
     <>
       <Text variant="subheading" className="max-w-full">
@@ -83,7 +84,11 @@ function RecordedDose(props: DoseContentProps) {
       {dose.has_conflict && <Notice tone="danger" message={t("medications.record.conflict")} />}
       <DoseWarnings warnings={props.warnings} />
       {isOutstanding && props.visitStatus === "in_progress" && !isStopped(medication) && (
-        <OpenEntryButton {...props} icon="repeat" label={t("medications.actions.offerAgain")} />
+        <OpenEntryButton
+          {...props}
+          icon={isRefused ? "repeat" : undefined}
+          label={t(`medications.actions.${isRefused ? "offerAgain" : "recordAgain"}`)}
+        />
       )}
     </>
   );

@@ -8,13 +8,8 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useRecordAdministration } from "@/hooks/useRecordAdministration";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import type { Outcome } from "@/lib/administrations";
-import {
-  isFlaggedByDefault,
-  listGivenWarnings,
-  requiresFlag,
-  type DoseEntry,
-  type DoseWarning,
-} from "@/lib/dose-entry";
+import { isFlaggedByDefault, type DoseEntry } from "@/lib/dose-entry";
+import { listGivenWarnings, requiresFlag, type DoseWarning } from "@/lib/dose-warnings";
 import type { Visit } from "@/lib/records";
 
 import { DoseWarnings } from "./DoseWarnings";

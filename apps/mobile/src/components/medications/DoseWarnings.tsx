@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
-import type { DoseWarning } from "@/lib/dose-entry";
+import type { DoseWarning } from "@/lib/dose-warnings";
 
 interface DoseWarningsProps {
   warnings: readonly DoseWarning[];

@@ -6,7 +6,8 @@ import { useAdapters } from "@/contexts/AdaptersContext";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useLatestCallback } from "@/hooks/useLatestCallback";
 import { useRecordAdministration } from "@/hooks/useRecordAdministration";
-import { isColleagueResponsible, listGivenWarnings, type DoseEntry } from "@/lib/dose-entry";
+import type { DoseEntry } from "@/lib/dose-entry";
+import { isColleagueResponsible, listGivenWarnings } from "@/lib/dose-warnings";
 import type { Visit } from "@/lib/records";
 
 import { DoseEntrySheet } from "./DoseEntrySheet";

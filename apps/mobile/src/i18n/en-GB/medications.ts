@@ -13,6 +13,7 @@ export const medications = {
     change: "Change",
     record: "Record this dose",
     offerAgain: "Offer again",
+    recordAgain: "Add an entry",
     givePrn: "Record a dose",
   },
   due: "due\u00a0{{time}}",
@@ -71,6 +72,12 @@ export const medications = {
     possibly_given: "{{name}} may have given this. Check before giving.",
     not_due_yet: "This isn't due until {{time}}.",
     medication_stopped: "This medicine has been stopped. Don't give it.",
+    unlisted:
+      "This is no longer on your list. It may have been stopped, changed or given by someone else. Don't give it.",
+    not_required:
+      "This was marked not required. It may have been taken already. Check before giving.",
+    concurrent_dose:
+      "This visit has another dose of this medicine. Don't give both without asking the office.",
     no_record: "No record received. Check before giving.",
   },
   entry: {
