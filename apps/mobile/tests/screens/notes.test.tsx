@@ -63,3 +63,19 @@ test("a note that cannot be stored stays in the form", async () => {
   expect(screen.getByDisplayValue("Ate well.", { includeHiddenElements: true })).toBeOnTheScreen();
   expect(listPostedBodies("/notes")).toEqual([]);
 });
+
+test("unsaved text stays readable when the office cancels the visit", async () => {
+  const { api, visit, pullToRefresh } = await writeNote("Bruise on left arm");
+  api.records.visits = [{ ...visit, status: "cancelled" }];
+  await pullToRefresh();
+  await screen.findByText("This visit was cancelled");
+  expect(screen.getByText("Bruise on left arm")).toBeOnTheScreen();
+});
+
+test("unsaved text stays readable when the office reassigns the visit", async () => {
+  const { api, pullToRefresh } = await writeNote("Bruise on left arm");
+  api.records.visits = [];
+  await pullToRefresh();
+  await screen.findByText("Access denied");
+  expect(screen.getByText("Bruise on left arm")).toBeOnTheScreen();
+});

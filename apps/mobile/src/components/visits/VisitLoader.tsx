@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { QueryStatus } from "@/components/common/QueryBoundary";
+import { UnsavedNote } from "@/components/notes/UnsavedNote";
 import { navigateBack, Screen, Skeleton, SkeletonGroup } from "@/components/ui";
 import { useVisit } from "@/hooks/useVisits";
 import type { QueryState } from "@/lib/query-state";
@@ -30,6 +31,7 @@ export function VisitLoader({ title, children }: VisitLoaderProps) {
   return (
     <Screen title={title} onBack={navigateBack}>
       <QueryStatus query={query} skeleton={SKELETON} />
+      {query.status === "denied" && <UnsavedNote visitId={id} />}
     </Screen>
   );
 }

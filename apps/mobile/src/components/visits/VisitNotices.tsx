@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { UnsavedNote } from "@/components/notes/UnsavedNote";
 import { ListCard, Notice, StateMessage } from "@/components/ui";
 import type { Visit } from "@/lib/records";
 
@@ -8,16 +9,19 @@ import { CallOfficeRow } from "./CallOfficeRow";
 export function CancelledMessage({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   return (
-    <StateMessage
-      icon="slash"
-      tone="muted"
-      title={t("visits.cancelled.title")}
-      message={t("visits.cancelled.message")}
-    >
-      {!!visit.cancel_reason && (
-        <Notice tone="muted" title={t("visits.cancelled.reason")} message={visit.cancel_reason} />
-      )}
-    </StateMessage>
+    <>
+      <StateMessage
+        icon="slash"
+        tone="muted"
+        title={t("visits.cancelled.title")}
+        message={t("visits.cancelled.message")}
+      >
+        {!!visit.cancel_reason && (
+          <Notice tone="muted" title={t("visits.cancelled.reason")} message={visit.cancel_reason} />
+        )}
+      </StateMessage>
+      <UnsavedNote visitId={visit.id} />
+    </>
   );
 }
 

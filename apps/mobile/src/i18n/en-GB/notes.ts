@@ -2,6 +2,7 @@ export const notes = {
   add: "Add a note",
   continue: "Finish your note",
   unsaved: "You started a note and haven't saved it.",
+  unsavable: "It can't be added to this visit now. If the office needs to know, call them.",
   newNote: "New note",
   bodyLabel: "Note",
   bodyPlaceholder: "How were they? What should the team know?",
