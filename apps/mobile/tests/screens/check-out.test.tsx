@@ -78,3 +78,11 @@ test("manual check-out is offered even where manual check-in is not", async () =
     { method: "manual", reason: "I've already left" },
   ]);
 });
+
+test("a visit that the office closes during check-out says so", async () => {
+  const { api, visit, pressButton, pullToRefresh } = await renderVisit({ status: "in_progress" });
+  await pressButton("Check out");
+  api.records.visits = [{ ...visit, status: "completed" }];
+  await pullToRefresh();
+  expect(await screen.findByText("Closed by the office")).toBeOnTheScreen();
+});

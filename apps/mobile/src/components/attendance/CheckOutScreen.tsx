@@ -20,19 +20,19 @@ export function CheckOutScreen({ visit }: { visit: Visit }) {
   const [step, setStep] = useState<"review" | "evidence" | "manual">("review");
   const [lastPosition, setLastPosition] = useState<Position>();
   const blockers = findCheckOutBlockers(visit);
-  const isStarted = visit.status === "in_progress" || visit.status === "completed";
+  const shouldReturn = visit.status !== "in_progress" && visit.check_out_at === null;
 
-  // The server can reject a queued check-in while this screen is open.
+  // The visit's own screen explains a rejected check-in, or that the office closed the visit.
   useEffect(() => {
-    if (!isStarted) router.dismissTo(`/visits/${visit.id}`);
-  }, [isStarted, visit.id]);
+    if (shouldReturn) router.dismissTo(`/visits/${visit.id}`);
+  }, [shouldReturn, visit.id]);
 
   function submitCheckOut(evidence: Evidence): Promise<boolean> {
     const body = { ...evidence, checklist_version: visit.checklist_version };
     return recordAction(visit, { type: "check_out", body });
   }
 
-  if (!isStarted) return null;
+  if (shouldReturn) return null;
   if (visit.status === "completed") {
     return <RecordedStep visit={visit} purpose="check_out" nextPath="/" />;
   }
