@@ -57,3 +57,8 @@ test.each(["scheduled", "completed"] as const)(
     expect(screen.queryByRole("button", { name: /Wash|Dress/ })).not.toBeOnTheScreen();
   },
 );
+
+test("an open task of a closed visit reads as not recorded", async () => {
+  await renderVisit({ status: "completed", tasks: [washTask] });
+  expect(screen.getByText("Not recorded")).toBeOnTheScreen();
+});

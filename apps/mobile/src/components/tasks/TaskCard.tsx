@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { DraftReasonSheet } from "@/components/common/DraftReasonSheet";
-import { Button, Card, IconTile, Text } from "@/components/ui";
+import { Button, Card, IconTile, ListCard, ListRow, Text } from "@/components/ui";
 import { useRecordAction } from "@/hooks/useRecordAction";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import type { Task, Visit } from "@/lib/records";
@@ -64,27 +64,37 @@ export function TaskCard({ visit, task }: { visit: Visit; task: Task }) {
       </Card>
     );
   }
+  if (!isEditable) {
+    return (
+      <ListCard>
+        <ListRow
+          icon="circle"
+          tone="muted"
+          title={task.title}
+          description={t(visit.status === "scheduled" ? "tasks.toDo" : "tasks.notRecorded")}
+        />
+      </ListCard>
+    );
+  }
   return (
     <Card className="gap-3">
       <Text variant="subheading">{task.title}</Text>
-      {isEditable && (
-        <View className="flex-row gap-2">
-          <Button
-            label={t("tasks.done")}
-            accessibilityLabel={`${t("tasks.done")}: ${task.title}`}
-            className="flex-1"
-            onPress={() => recordStatus("done")}
-          />
-          <Button
-            label={t("tasks.notDone")}
-            accessibilityLabel={`${t("tasks.notDone")}: ${task.title}`}
-            variant="neutral"
-            className="flex-1"
-            onPress={() => setIsReasonOpen(true)}
-          />
-        </View>
-      )}
-      {isEditable && isReasonOpen && (
+      <View className="flex-row gap-2">
+        <Button
+          label={t("tasks.done")}
+          accessibilityLabel={`${t("tasks.done")}: ${task.title}`}
+          className="flex-1"
+          onPress={() => recordStatus("done")}
+        />
+        <Button
+          label={t("tasks.notDone")}
+          accessibilityLabel={`${t("tasks.notDone")}: ${task.title}`}
+          variant="neutral"
+          className="flex-1"
+          onPress={() => setIsReasonOpen(true)}
+        />
+      </View>
+      {isReasonOpen && (
         <DraftReasonSheet
           draftKey={`task:${task.id}`}
           title={t("tasks.notDone")}

@@ -1,6 +1,8 @@
 export const tasks = {
   done: "Done",
   notDone: "Not done",
+  toDo: "To do",
+  notRecorded: "Not recorded",
   undo: "Undo",
   checkInFirst: "Check in to record tasks.",
   reasons: {
