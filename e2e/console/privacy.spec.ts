@@ -30,6 +30,21 @@ test("an administrator exports a worker's record", async ({ admin, adminConsole 
   await expectArchiveDownload(adminConsole, "Priya Shah 2027-01-15.zip");
 });
 
+test("cancelling an export aborts its request", async ({ admin, adminConsole }) => {
+  const { page } = adminConsole;
+  await adminConsole.signIn(admin.credentials, "/workers");
+  await page.route("**/export", () => adminConsole.pressButton("Cancel"));
+  await adminConsole.selectMenuItem("Priya Shah", "Export their record");
+  const failedRequest = page.waitForEvent("requestfailed", (request) =>
+    request.url().endsWith("/export"),
+  );
+
+  await adminConsole.pressButton("Download");
+
+  expect((await failedRequest).failure()?.errorText).toBe("net::ERR_ABORTED");
+  await expect(adminConsole.getDialog()).toBeHidden();
+});
+
 test("an administrator erases a record past the retention period", async ({
   admin,
   adminConsole,

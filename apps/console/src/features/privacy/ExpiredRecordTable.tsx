@@ -61,7 +61,7 @@ function createColumns(onSelectAction: SelectAction): ColumnDef<ExpiredRecord>[]
       id: "actions",
       header: () => <span className="sr-only">Actions</span>,
       cell: ({ row: { original: serviceUser } }) => (
-        <div className="flex justify-end gap-2">
+        <div className="flex justify-end gap-2 max-lg:pr-2">
           {BUTTONS.map(({ name, label, ...appearance }) => (
             <Button
               key={name}

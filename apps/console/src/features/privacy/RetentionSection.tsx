@@ -47,7 +47,7 @@ export function RetentionSection({ settings }: RetentionProps) {
   return (
     <Section
       title="Retention period"
-      description="Once it has passed, a service user's record is listed below. It stays until an administrator erases it."
+      description="Once it has passed, a service user's record is listed below. It stays until you erase it."
     >
       <div className="mt-auto flex flex-wrap items-center gap-3">
         <IconTile icon={Archive} />

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Code, Download, FileText, type Icon, Image } from "react-feather";
 
 import { Button, Dialog, DialogBody, DialogFooter, IconTile, Notice } from "@/components/ui";
@@ -45,29 +46,31 @@ interface ExportDialogProps {
   person: Person;
   items: ArchiveItem[];
   warning: string;
-  fetchExport: (personId: string) => Promise<Blob>;
+  fetchExport: (personId: string, signal: AbortSignal) => Promise<Blob>;
   onClose: () => void;
 }
 
 function ExportDialog({ person, items, warning, fetchExport, onClose }: ExportDialogProps) {
   const { today } = useTimeFormat();
   const download = useFileDownload();
+  const [abortController] = useState(() => new AbortController());
 
   function startDownload() {
     const fileName = `${person.full_name} ${today}.zip`;
-    download.mutate({ fileName, fetchFile: () => fetchExport(person.id) }, { onSuccess: onClose });
+    const fetchFile = () => fetchExport(person.id, abortController.signal);
+    download.mutate({ fileName, fetchFile }, { onSuccess: onClose });
   }
 
-  function requestClose() {
-    // A closed dialog could not show that the download failed.
-    if (!download.isPending) onClose();
+  function cancelExport() {
+    abortController.abort();
+    onClose();
   }
 
   return (
     <Dialog
       title={`Export the record of ${person.full_name}`}
       description="One ZIP file. The audit trail will show that you exported it."
-      onClose={requestClose}
+      onClose={cancelExport}
     >
       <DialogBody>
         <ul className="flex flex-col gap-3">
@@ -98,7 +101,7 @@ function ExportDialog({ person, items, warning, fetchExport, onClose }: ExportDi
             </Notice>
           )}
         </div>
-        <Button variant="outline" disabled={download.isPending} onClick={requestClose}>
+        <Button variant="outline" onClick={cancelExport}>
           Cancel
         </Button>
         <Button icon={Download} isLoading={download.isPending} onClick={startDownload}>

@@ -18,14 +18,16 @@ export async function eraseServiceUser(serviceUserId: string): Promise<void> {
   await unwrapResponse(api.POST("/admin/service-users/{service_user_id}/erase", { params }));
 }
 
-export function fetchServiceUserExport(serviceUserId: string): Promise<Blob> {
+export function fetchServiceUserExport(serviceUserId: string, signal: AbortSignal): Promise<Blob> {
   const params = createPathParams(serviceUserId);
   return unwrapResponse(
-    api.GET("/admin/service-users/{service_user_id}/export", { params, parseAs: "blob" }),
+    api.GET("/admin/service-users/{service_user_id}/export", { params, signal, parseAs: "blob" }),
   );
 }
 
-export function fetchWorkerExport(workerId: string): Promise<Blob> {
+export function fetchWorkerExport(workerId: string, signal: AbortSignal): Promise<Blob> {
   const params = { path: { worker_id: workerId } };
-  return unwrapResponse(api.GET("/admin/workers/{worker_id}/export", { params, parseAs: "blob" }));
+  return unwrapResponse(
+    api.GET("/admin/workers/{worker_id}/export", { params, signal, parseAs: "blob" }),
+  );
 }
