@@ -64,7 +64,7 @@ async def capture_rejection(
 
 
 def _can_worker_retry(submission: Submission, times: ActionTimes, error: ApiError) -> bool:
-    """A worker who is still at the door sees a failed check-in or check-out and tries again."""
+    """Within `IMMEDIATE_REJECTION_PERIOD` the worker can retry a check-in or check-out."""
     return (
         submission.action_type in (ActionType.CHECK_IN, ActionType.CHECK_OUT)
         and times.is_verified
@@ -150,7 +150,9 @@ async def _notify_office(
             f"{author_name} reports giving a dose that a colleague also gave. See Rejected entries."
         )
         await _open_follow_up_once(context, visit, cause, "Dose recorded twice", summary)
-    await publish_event(context, "visit", visit.id, [visit.worker_id])
+    await publish_event(
+        context, "visit", visit.id, [visit.worker_id], service_user_id=visit.service_user_id
+    )
 
 
 async def _count_actions_without_visit(context: RequestContext) -> int:

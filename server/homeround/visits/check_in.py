@@ -41,7 +41,10 @@ async def record_check_in(
             raise CheckMethodNotAllowedError("method is manual but allow_manual_checkin is false")
         verify_evidence(context.organisation, action.service_user, request)
 
-    is_superseded = visit.check_in_at is not None
+    is_after_check_out = (
+        visit.check_out_at is not None and action.times.occurred_at > visit.check_out_at
+    )
+    is_superseded = visit.check_in_at is not None or is_after_check_out
     values = build_evidence_values("check_in", action, request)
     if not visit.is_started:
         await _update_arrival_follow_ups(context, action)
@@ -148,7 +151,7 @@ async def _update_arrival_follow_ups(context: RequestContext, action: CareAction
 
 
 async def _report_access_gained(context: RequestContext, action: CareAction) -> None:
-    """Tell an office that is still dealing with a no-access report that the door has opened."""
+    """Append the check-in time to the visit's no-access follow-up, if that is still open."""
     if action.visit.missed_reason != MissedReason.NO_ACCESS:
         return
     is_open = exists().where(

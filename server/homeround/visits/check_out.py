@@ -68,7 +68,7 @@ async def _verify_checklist(
     context: RequestContext, action: CareAction, checklist_version: str | None
 ) -> None:
     """Open items that the device knew of block the check-out; the others open a follow-up."""
-    visit = await load_visit(context, action.visit.id)
+    visit = await load_visit(context, action.visit.id, is_office=action.is_office_entry)
     medication_names = {medication.id: medication.name for medication in visit.medications}
     open_items = filter_open_items(build_checklist(visit.tasks, visit.doses))
     known, unknown = split_by_version(open_items, checklist_version)

@@ -274,3 +274,29 @@ async def test_accepted_given_is_not_checked_against_its_own_correction(
     await decide_actions(admin_client, "accept")
 
     assert [row.flag_causes for row in database.list_rows(Administration)] == [[], []]
+
+
+async def test_accepted_check_out_completes_a_visit_that_was_cancelled_in_progress(
+    worker_client, admin_client, clock, database, visit
+):
+    await post_check_in(worker_client, visit)
+    await cancel_visit(admin_client, visit)
+    clock.set_time(build_instant("10:00"))
+    await post_check_out(worker_client, visit, device_at=build_instant("09:25"))
+
+    await decide_actions(admin_client, "accept")
+
+    row = database.reload_row(visit)
+    assert (row.status, row.check_out_at) == ("completed", build_instant("09:25"))
+
+
+async def test_accepted_check_in_is_never_after_the_check_out(
+    worker_client, admin_client, clock, database, visit
+):
+    clock.set_time(build_instant("10:00"))
+    await post_check_out(worker_client, visit, device_at=build_instant("09:25"))
+    await post_check_in(worker_client, visit, device_at=build_instant("09:40"))
+
+    assert (await decide_actions(admin_client, "accept")).status_code == 204
+
+    assert database.reload_row(visit).check_in_at is None
