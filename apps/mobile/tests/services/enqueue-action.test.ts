@@ -56,6 +56,21 @@ it("neither shows nor sends an action that storage refused", async () => {
   expect(listSentNotes(api)).toEqual([]);
 });
 
+it("does not send a refused action that storage kept regardless", async () => {
+  const { api, device, visit, enqueueAction, restartApp } = await createSignedInDevice();
+  const { keyValueStore } = device.adapters;
+  const { setItem } = keyValueStore;
+  keyValueStore.setItem = async (key, value) => {
+    await setItem(key, value);
+    throw new Error("Failed to write manifest file.");
+  };
+
+  await enqueueAction(buildNoteInput(visit));
+  await restartApp();
+
+  expect(listSentNotes(api)).toEqual([]);
+});
+
 it("saves an immediate second attempt after a failed save", async () => {
   const { device, visit, enqueueAction } = await createSignedInDevice();
   device.adapters.keyValueStore.setWritesFailing(true);

@@ -56,7 +56,13 @@ export async function loadActionQueue(storage: Partition): Promise<ActionQueue> 
     getRevision: () => revision,
     allocateSequence: () => ++sequence,
     async append(action) {
-      await collection.write(action.id, action);
+      try {
+        await collection.write(action.id, action);
+      } catch (error) {
+        // AsyncStorage on iOS keeps a refused value in memory, and stores it with the next write.
+        await Promise.allSettled([collection.remove(action.id)]);
+        throw error;
+      }
       store.setState((state) => ({ actions: [...state.actions, action] }));
     },
     markAcknowledged: (action, acknowledgedAt) =>
