@@ -35,3 +35,28 @@ describe("after a launch that could not read the encryption key", () => {
     expect(device.scope.queue.listPending()).toHaveLength(1);
   });
 });
+
+describe("after storage refused every write", () => {
+  it("still has the visits for a second attempt offline", async () => {
+    const { device, visit, enqueueAction, restartApp, setAirplaneMode } =
+      await createSignedInDevice();
+    await setAirplaneMode(true);
+    device.adapters.keyValueStore.setWritesFailing(true);
+    await enqueueAction(buildGivenInput(visit));
+
+    await restartApp();
+
+    expect(device.getDisplayedVisit(visit.id)).toEqual(visit);
+  });
+
+  it("still opens the session offline", async () => {
+    const { device, restartApp, setAirplaneMode } = await createSignedInDevice();
+    device.adapters.keyValueStore.setWritesFailing(true);
+    await device.runtime.synchronise();
+    await setAirplaneMode(true);
+
+    await restartApp();
+
+    expect(device.runtime.session.store.getState().status).toBe("signed_in");
+  });
+});

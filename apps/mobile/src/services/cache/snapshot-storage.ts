@@ -42,7 +42,7 @@ export interface SnapshotStorage {
   remove(queryKey: QueryKey): void;
   /** Resolves once all earlier calls have taken effect. */
   flush(): Promise<void>;
-  /** Evicts the least important kind of entry. Returns false when only `GET /me` is left. */
+  /** Evicts the least important kind of entry. Returns false when only launch queries are left. */
   freeSpace(): Promise<boolean>;
   removeAll(): Promise<void>;
 }
@@ -64,7 +64,7 @@ export function createSnapshotStorage(storage: Partition): SnapshotStorage {
   }
 
   async function freeSpace(): Promise<boolean> {
-    const entries = listEntriesByRank().filter(({ rank }) => rank > 0);
+    const entries = listEntriesByRank().filter(({ rank }) => rank >= LAUNCH_KEY_PREFIXES.length);
     for (const { id, rank } of entries) {
       if (rank === entries.at(-1)?.rank) await removeEntry(id);
     }
@@ -85,8 +85,9 @@ export function createSnapshotStorage(storage: Partition): SnapshotStorage {
     try {
       sizesById.set(id, await collection.write(id, snapshot));
     } catch {
-      // The previous snapshot may lack actions that are about to leave the queue.
-      await removeEntry(id);
+      // The previous snapshot may lack actions that are about to leave the queue. No action
+      // affects `GET /me`, and an offline launch needs it.
+      if (id !== hashKey(queryKeys.me)) await removeEntry(id);
     }
     await enforceSizeLimits();
   }
