@@ -18,6 +18,7 @@ import {
   countRequests,
   createSignedInDevice,
   flushPromises,
+  HOUR_MS,
   MINUTE_MS,
 } from "../support/data-layer";
 
@@ -54,6 +55,27 @@ describe("prefetch", () => {
       visits: [buildVisit({ status: "cancelled" })],
     });
     expect(countRequests(api, `/service-users/${visit.service_user.id}`)).toBe(0);
+  });
+
+  it("refetches a changed MAR chart at most once a minute", async () => {
+    const { api, device, visit, advanceTime, enqueueAction } = await createSignedInDevice();
+    const marPath = `/service-users/${visit.service_user.id}/mar`;
+
+    await enqueueAction(buildGivenInput(visit));
+    await device.scope.synchronise();
+    expect(countRequests(api, marPath)).toBe(1);
+
+    await advanceTime(MINUTE_MS);
+    expect(countRequests(api, marPath)).toBe(2);
+  });
+
+  it("corrects the offset at the next synchronisation after the clock is set back", async () => {
+    const { device, advanceTime } = await createSignedInDevice();
+    device.clock.setTime(device.clock.now() - HOUR_MS);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(device.runtime.serverClock.getOffsetMs()).toBe(HOUR_MS);
   });
 
   it("erases a person who is no longer assigned", async () => {
@@ -129,10 +151,10 @@ describe("an acknowledged dose", () => {
   });
 
   it("leaves the queue once the stored cache contains it", async () => {
-    const { device, visit, enqueueAction, restartApp } = await createSignedInDevice();
+    const { device, visit, advanceTime, enqueueAction, restartApp } = await createSignedInDevice();
     await enqueueAction(buildGivenInput(visit));
 
-    await device.scope.synchronise();
+    await advanceTime(MINUTE_MS);
     stallDownloads(device);
     await restartApp();
 
@@ -158,10 +180,10 @@ describe("an acknowledged dose", () => {
   });
 
   it("stays given over a cache from a launch that acknowledged more actions", async () => {
-    const { device, visit, enqueueAction, restartApp } = await createSignedInDevice();
+    const { device, visit, advanceTime, enqueueAction, restartApp } = await createSignedInDevice();
     await enqueueAction(buildNoteInput(visit, "First"));
     await enqueueAction(buildNoteInput(visit, "Second"));
-    await device.scope.synchronise();
+    await advanceTime(MINUTE_MS);
     stallDownloads(device);
     await restartApp();
 

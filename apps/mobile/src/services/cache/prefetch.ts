@@ -11,8 +11,15 @@ import type { WorkerCache } from "./query-cache";
 import type { QueryDefinition } from "./query-definition";
 
 const PREFETCH_DAY_OFFSETS = [0, 1, 2];
-const LIST_MAX_AGE_MS = 5 * 60_000;
-const SERVICE_USER_MAX_AGE_MS = 60 * 60_000;
+
+interface AgeLimits {
+  validMs: number;
+  invalidatedMs: number;
+}
+
+const LIST_AGE_LIMITS: AgeLimits = { validMs: 5 * 60_000, invalidatedMs: 0 };
+/** A MAR chart is slow to download and to compress, so a series of doses shares one refetch. */
+const SERVICE_USER_AGE_LIMITS: AgeLimits = { validMs: 60 * 60_000, invalidatedMs: 60_000 };
 
 export function listOfflineDates(today: string): string[] {
   return PREFETCH_DAY_OFFSETS.map((dayOffset) => addDays(today, dayOffset));
@@ -29,9 +36,11 @@ export async function prefetchOfflineData(
 ): Promise<void> {
   const { queryClient } = cache;
 
-  async function refreshQuery(definition: QueryDefinition<unknown>, maxAgeMs: number) {
+  async function refreshQuery(definition: QueryDefinition<unknown>, limits: AgeLimits) {
     const ageMs = currentTime.getTime() - (cache.getSnapshot(definition)?.fetchedAtMs ?? 0);
-    if (ageMs < maxAgeMs && !queryClient.getQueryState(definition.queryKey)?.isInvalidated) return;
+    const isInvalidated = queryClient.getQueryState(definition.queryKey)?.isInvalidated;
+    // The age is negative after the device's clock was set back.
+    if (Math.abs(ageMs) < (isInvalidated ? limits.invalidatedMs : limits.validMs)) return;
     try {
       await queryClient.fetchQuery({ ...cache.getQueryOptions(definition), staleTime: 0 });
     } catch (error) {
@@ -41,7 +50,7 @@ export async function prefetchOfflineData(
 
   const dates = listOfflineDates(today);
   const listQueries = [...dates.map(createDayVisitsQuery), createMeQuery(), createDirectoryQuery()];
-  for (const definition of listQueries) await refreshQuery(definition, LIST_MAX_AGE_MS);
+  for (const definition of listQueries) await refreshQuery(definition, LIST_AGE_LIMITS);
 
   for (const date of dates) {
     const visits = cache.getSnapshot(createDayVisitsQuery(date))?.data ?? [];
@@ -50,6 +59,6 @@ export async function prefetchOfflineData(
       createServiceUserQuery(serviceUserId),
       ...months.map((month) => createMarQuery(serviceUserId, month)),
     ]);
-    for (const definition of definitions) await refreshQuery(definition, SERVICE_USER_MAX_AGE_MS);
+    for (const definition of definitions) await refreshQuery(definition, SERVICE_USER_AGE_LIMITS);
   }
 }
