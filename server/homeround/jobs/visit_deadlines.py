@@ -1,25 +1,36 @@
 """Finds visits that have passed a deadline, and handles each of them once."""
 
 from collections.abc import Awaitable, Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, text
+from sqlalchemy import ColumnElement, and_, exists, false, or_, select, text, true
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
 from homeround.core.context import ServiceContext
 from homeround.core.dependencies import Resources
+from homeround.follow_ups.enums import FollowUpCause
+from homeround.follow_ups.models import FollowUp
 from homeround.jobs import deadline_handlers
 from homeround.jobs.context import process_rows
 from homeround.jobs.models import HandledDeadline
 from homeround.visits.enums import VisitStatus
 from homeround.visits.locking import lock_visit_for_care
-from homeround.visits.models import Visit
+from homeround.visits.models import Visit, VisitRelease
 from homeround.visits.rules import LATE_CHECK_IN_THRESHOLD, LATE_CHECK_OUT_THRESHOLD
 
 IS_SCHEDULED = Visit.status == VisitStatus.SCHEDULED
 HAS_WORKER = Visit.worker_id.is_not(None)
+HAS_UNREPORTED_RELEASE = exists().where(
+    VisitRelease.visit_id == Visit.id,
+    ~exists().where(
+        FollowUp.visit_id == VisitRelease.visit_id,
+        FollowUp.cause == FollowUpCause.UNASSIGNED_VISIT,
+        FollowUp.resolved_at.is_(None) | (FollowUp.resolved_at >= VisitRelease.released_at),
+    ),
+)
 
 
 @dataclass(frozen=True)
@@ -31,8 +42,8 @@ class Deadline:
     planned_time: InstrumentedAttribute[datetime]
     offset: timedelta
     handler: Callable[[ServiceContext, Visit], Awaitable[None]]
-    # The handler ends `condition`, so it runs again whenever the office restores the condition.
-    is_repeatable: bool = False
+    # While this holds, a deadline that has been handled is pending again.
+    repeat_condition: ColumnElement[bool] = field(default_factory=false)
 
     def build_pending_condition(self, now: datetime) -> ColumnElement[bool]:
         has_passed = and_(self.condition, self.planned_time <= now - self.offset)
@@ -42,7 +53,7 @@ class Deadline:
             HandledDeadline.planned_time == self.planned_time,
             HandledDeadline.worker_id.is_not_distinct_from(Visit.worker_id),
         )
-        return has_passed if self.is_repeatable else has_passed & ~is_handled
+        return has_passed & (~is_handled | self.repeat_condition)
 
 
 # "missed" is first, so that after downtime a missed visit is not also reported as due and late.
@@ -53,7 +64,7 @@ DEADLINES = (
         Visit.planned_end,
         timedelta(minutes=60),
         deadline_handlers.mark_visit_missed,
-        is_repeatable=True,
+        repeat_condition=true(),
     ),
     Deadline(
         "unassigned",
@@ -61,6 +72,7 @@ DEADLINES = (
         Visit.planned_start,
         timedelta(hours=-12),
         deadline_handlers.report_unassigned_visit,
+        repeat_condition=HAS_UNREPORTED_RELEASE,
     ),
     Deadline(
         "due",
@@ -109,14 +121,12 @@ async def _handle_pending_deadlines(context: ServiceContext, visit_id: UUID) -> 
         is_pending = select(deadline.build_pending_condition(context.now))
         if not await context.session.scalar(is_pending.where(Visit.id == visit_id)):
             continue
-        if not deadline.is_repeatable:
-            context.session.add(
-                HandledDeadline(
-                    org_id=visit.org_id,
-                    visit_id=visit.id,
-                    name=deadline.name,
-                    planned_time=getattr(visit, deadline.planned_time.key),
-                    worker_id=visit.worker_id,
-                )
-            )
+        statement = insert(HandledDeadline).values(
+            org_id=visit.org_id,
+            visit_id=visit.id,
+            name=deadline.name,
+            planned_time=getattr(visit, deadline.planned_time.key),
+            worker_id=visit.worker_id,
+        )
+        await context.session.execute(statement.on_conflict_do_nothing())
         await deadline.handler(context, visit)

@@ -97,6 +97,22 @@ async def test_unassigned_visit_is_reported_12_hours_ahead(
     assert list_open_causes(database) == expected_causes
 
 
+async def test_visit_that_loses_its_worker_again_is_reported_once_more(
+    factory, service_user, worker, admin_client, clock, run_job_at, database
+):
+    visit = factory.create_visit(service_user, planned_start=clock.get_time() + timedelta(hours=5))
+    for minute, worker_id in enumerate([worker.id, None]):
+        await run_job_at(9, minute)
+        await admin_client.patch(f"/admin/visits/{visit.id}", json={"worker_id": worker_id})
+
+    await run_job_at(9, 2)
+    follow_up = database.get_row(FollowUp, cause="unassigned_visit", resolved_at=None)
+    await admin_client.post(f"/admin/follow-ups/{follow_up.id}/resolve", json={"note": "Son goes"})
+    await run_job_at(9, 3)
+
+    assert len(database.list_rows(FollowUp)) == 2
+
+
 async def test_concurrent_runs_act_once(visit, job_resources, clock, database):
     clock.advance_time(hours=2)
     await asyncio.gather(*(handle_visit_deadlines(job_resources) for _ in range(5)))
