@@ -4,7 +4,8 @@ from fastapi import APIRouter
 
 from homeround.auth.dependencies import CoordinatorContext
 from homeround.core.schemas import ItemList
-from homeround.schedules import service
+from homeround.daily_schedule.schemas import ChangePreview
+from homeround.schedules import preview, service
 from homeround.schedules.schemas import ScheduleCreate, ScheduleResponse, ScheduleUpdate
 
 router = APIRouter(prefix="/admin/schedules", tags=["schedules"])
@@ -29,3 +30,19 @@ async def update_schedule(
 ) -> ScheduleResponse:
     schedule = await service.update_schedule(context, schedule_id, request)
     return ScheduleResponse.model_validate(schedule)
+
+
+@router.post("/preview")
+async def preview_new_schedule(
+    context: CoordinatorContext, request: ScheduleCreate
+) -> ChangePreview:
+    """List the consequences of creating the schedule. Nothing is stored."""
+    return await preview.preview_new_schedule(context, request)
+
+
+@router.post("/{schedule_id}/preview")
+async def preview_schedule_update(
+    context: CoordinatorContext, schedule_id: UUID, request: ScheduleUpdate
+) -> ChangePreview:
+    """List the consequences of the update. Nothing is stored."""
+    return await preview.preview_schedule_update(context, schedule_id, request)

@@ -7,7 +7,6 @@ from homeround.audit.bulk import AuditedRow, record_audit_events
 from homeround.audit.service import update_with_audit
 from homeround.core.context import ServiceContext
 from homeround.database.queries import acquire_advisory_lock, check_version, get_row
-from homeround.events.service import publish_event
 from homeround.schedules.generation import (
     create_missing_visits,
     lock_schedule,
@@ -16,6 +15,7 @@ from homeround.schedules.generation import (
 from homeround.schedules.models import CareSchedule
 from homeround.schedules.schemas import ScheduleCreate, ScheduleUpdate
 from homeround.service_users.models import ServiceUser
+from homeround.service_users.notifications import publish_service_user_change
 from homeround.visits.admin_service import verify_service_user, verify_worker
 from homeround.visits.change_alerts import VisitChange, announce_visit_changes
 
@@ -33,12 +33,16 @@ async def list_schedules(
 
 
 async def create_schedule(context: ServiceContext, request: ScheduleCreate) -> CareSchedule:
+    schedule = await insert_schedule(context, request)
+    await _apply_schedule(context, schedule)
+    return schedule
+
+
+async def insert_schedule(context: ServiceContext, request: ScheduleCreate) -> CareSchedule:
     await acquire_advisory_lock(context.session, request.service_user_id)
     await verify_service_user(context, request.service_user_id)
     await verify_worker(context, request.default_worker_id)
-
     [schedule] = await insert_schedules(context, [request])
-    await _apply_schedule(context, schedule)
     return schedule
 
 
@@ -79,11 +83,14 @@ async def unassign_worker_from_schedules(context: ServiceContext, worker_id: UUI
         )
 
 
-async def _apply_schedule(context: ServiceContext, schedule: CareSchedule) -> None:
+async def update_schedule_visits(
+    context: ServiceContext, schedule: CareSchedule
+) -> list[VisitChange]:
     changes = await update_future_visits(context, schedule)
     new_visits = await create_missing_visits(context, schedule)
-    changes += [VisitChange(visit, old_plan=None) for visit in new_visits]
-    await announce_visit_changes(context, changes)
-    await publish_event(
-        context, "service_user", schedule.service_user_id, [schedule.default_worker_id]
-    )
+    return changes + [VisitChange(visit, old_plan=None) for visit in new_visits]
+
+
+async def _apply_schedule(context: ServiceContext, schedule: CareSchedule) -> None:
+    await announce_visit_changes(context, await update_schedule_visits(context, schedule))
+    await publish_service_user_change(context, schedule.service_user_id)

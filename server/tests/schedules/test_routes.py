@@ -14,25 +14,6 @@ EVERY_DAY = [*WEEKDAYS, 6, 7]
 
 
 @pytest.fixture
-def schedule_body(service_user, worker):
-    return {
-        "service_user_id": service_user.id,
-        "description": "Lunch call",
-        "days_of_week": EVERY_DAY,
-        "start_time": "12:00",
-        "duration_min": 30,
-        "default_worker_id": worker.id,
-        "task_titles": ["Prepare lunch"],
-    }
-
-
-@pytest.fixture
-async def schedule(admin_client, schedule_body):
-    response = await admin_client.post("/admin/schedules", json=schedule_body)
-    return response.raise_for_status().json()
-
-
-@pytest.fixture
 def update_schedule(admin_client, schedule):
     return lambda **body: admin_client.patch(f"/admin/schedules/{schedule['id']}", json=body)
 
