@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -9,6 +10,7 @@ from homeround.core.fields import Instant, LongTextOrEmpty, Reason
 from homeround.core.schemas import RequestModel, ResponseModel, VersionedRequest
 from homeround.late_entries.enums import LateEntryKind
 from homeround.notes.schemas import NoteContent
+from homeround.tasks.enums import TaskStatus
 from homeround.tasks.schemas import TaskOutcome
 
 MAX_ENTRY_COUNT = 200
@@ -47,6 +49,23 @@ class LateEntryRequest(VersionedRequest):
     )
     tasks: list[LateTask] = Field(default_factory=list, max_length=MAX_ENTRY_COUNT)
     note: NoteContent | None = None
+
+
+class TimeCorrectionRequest(VersionedRequest):
+    """A time that is null stays as it is."""
+
+    visit_id: UUID
+    check_in_at: Instant | None = None
+    check_out_at: Instant | None = None
+    reason: Reason
+
+
+class TaskCorrectionRequest(VersionedRequest):
+    """`expected_version` is that of the task's visit."""
+
+    task_id: UUID
+    status: Literal[TaskStatus.DONE, TaskStatus.NOT_DONE]
+    reason: Reason
 
 
 class LateEntryResponse(ResponseModel):

@@ -14,6 +14,7 @@ from homeround.follow_ups.enums import LATENESS_CAUSES
 from homeround.follow_ups.service import close_obsolete_follow_ups
 from homeround.late_entries.enums import LateEntryKind
 from homeround.late_entries.log import log_late_entry
+from homeround.late_entries.rules import verify_instants
 from homeround.late_entries.schemas import LateEntryRequest
 from homeround.notes.service import record_note
 from homeround.queued_actions.action import CareAction, apply_action_values
@@ -27,7 +28,6 @@ from homeround.visits.events import publish_care_event
 from homeround.visits.locking import lock_visit_for_care
 from homeround.visits.models import Visit
 from homeround.visits.planning import assign_attended_visit
-from homeround.visits.rules import MAX_VISIT_DURATION
 from homeround.workers.models import Worker
 
 
@@ -91,16 +91,7 @@ def _verify_times(visit: Visit, request: LateEntryRequest, now: datetime) -> Non
     instants = {"check_in_at": request.check_in_at, "check_out_at": request.check_out_at}
     for index, administration in enumerate(request.administrations):
         instants[f"administrations.{index}.occurred_at"] = administration.occurred_at
-    earliest = visit.planned_start - MAX_VISIT_DURATION
-    latest = min(now, visit.planned_end + MAX_VISIT_DURATION)
-    for field, instant in instants.items():
-        if instant is not None and not earliest <= instant <= latest:
-            raise InvalidFieldError(field, "must be in the past and within a day of the visit")
-
-    check_in_at = request.check_in_at or visit.check_in_at
-    check_out_at = request.check_out_at or visit.check_out_at
-    if check_in_at and check_out_at and check_out_at < check_in_at:
-        raise InvalidFieldError("check_out_at", "must not be before the check-in")
+    verify_instants(visit, instants, now)
 
 
 async def _record_entries(
