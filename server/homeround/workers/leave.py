@@ -1,5 +1,6 @@
 """Annual leave balances, one for each worker and calendar year."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,7 +8,7 @@ from sqlalchemy import select
 from homeround.audit.service import record_audit_event, update_with_audit
 from homeround.core.context import ServiceContext
 from homeround.core.local_time import get_local_date
-from homeround.database.queries import check_version, lock_row
+from homeround.database.queries import check_version, get_row, lock_row
 from homeround.events.service import publish_event
 from homeround.workers.models import LeaveBalance, Worker
 from homeround.workers.schemas import LeaveBalanceUpdate
@@ -21,6 +22,12 @@ async def find_current_leave_balance(
     context: ServiceContext, worker_id: UUID
 ) -> LeaveBalance | None:
     return await _find_leave_balance(context, worker_id, get_current_year(context))
+
+
+async def list_leave_balances(context: ServiceContext, worker_id: UUID) -> Sequence[LeaveBalance]:
+    await get_row(context.session, Worker, worker_id)
+    statement = select(LeaveBalance).filter_by(worker_id=worker_id).order_by(LeaveBalance.year)
+    return (await context.session.scalars(statement)).all()
 
 
 async def set_leave_balance(

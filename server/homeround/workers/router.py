@@ -70,6 +70,14 @@ async def update_worker(
     return await service.update_worker(context, worker_id, body)
 
 
+@router.get("/admin/workers/{worker_id}/leave-balances")
+async def list_leave_balances(
+    worker_id: UUID, context: CoordinatorContext
+) -> ItemList[LeaveBalanceResponse]:
+    balances = await leave.list_leave_balances(context, worker_id)
+    return ItemList(items=[LeaveBalanceResponse.model_validate(balance) for balance in balances])
+
+
 @router.put("/admin/workers/{worker_id}/leave-balances/{year}")
 async def set_leave_balance(
     worker_id: UUID,

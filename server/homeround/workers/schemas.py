@@ -18,6 +18,9 @@ LeaveDays = Annotated[Decimal, Field(ge=0, le=366, decimal_places=2)]
 
 
 class LeaveBalanceUpdate(VersionedRequest):
+    """An `expected_version` of 0 expects that the year has no balance yet."""
+
+    expected_version: Annotated[int, Field(ge=0)] | None = None
     entitled_days: LeaveDays
     taken_days: LeaveDays
     booked_days: LeaveDays

@@ -80,3 +80,20 @@ async def test_stale_leave_edit_is_a_conflict(admin_client, worker):
     response = await admin_client.put(path, json=LEAVE | {"expected_version": 1})
 
     assert response.json()["code"] == "edit_conflict"
+
+
+async def test_second_first_entry_of_leave_is_a_conflict(admin_client, worker):
+    path = f"/admin/workers/{worker.id}/leave-balances/2027"
+    (await admin_client.put(path, json=LEAVE | {"expected_version": 0})).raise_for_status()
+
+    response = await admin_client.put(path, json=LEAVE | {"expected_version": 0})
+
+    assert response.json()["code"] == "edit_conflict"
+
+
+async def test_office_reads_the_leave_of_every_year(admin_client, worker):
+    path = f"/admin/workers/{worker.id}/leave-balances"
+    for year in (2028, 2027):
+        await admin_client.put(f"{path}/{year}", json=LEAVE)
+
+    assert [item["year"] for item in (await admin_client.get(path)).json()["items"]] == [2027, 2028]
