@@ -111,7 +111,8 @@ class EventHub:
         except ValidationError:
             logger.exception("Ignoring an invalid payload on channel %s", NOTIFY_CHANNEL)
             return
-        self._broadcast_event(Event(type=envelope.type, id=envelope.id), _list_topics(envelope))
+        event = Event(type=envelope.type, id=envelope.id, service_user_id=envelope.service_user_id)
+        self._broadcast_event(event, _list_topics(envelope))
 
     def _broadcast_event(self, event: Event, topics: list[Topic]) -> None:
         recipients = {item for topic in topics for item in self._subscriptions.get(topic, ())}

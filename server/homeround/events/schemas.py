@@ -20,13 +20,18 @@ class EventEnvelope(BaseModel):
     worker_ids: list[UUID]
     type: EventType | Literal["session"]
     id: UUID
+    service_user_id: UUID | None = None
 
 
 class Event(BaseModel):
-    """`resync` has no id: it tells a client to refetch everything."""
+    """`resync` has no id: it tells a client to refetch everything.
+
+    `service_user_id`, if set, lets a client ignore the events of other service users.
+    """
 
     type: EventType | Literal["session", "resync"]
     id: UUID | None = None
+    service_user_id: UUID | None = None
 
 
 class SocketAuthentication(BaseModel):

@@ -20,18 +20,30 @@ async def publish_event(
     event_type: EventType | Literal["session"],
     entity_id: UUID,
     worker_ids: Iterable[UUID | None] = (),
+    *,
+    service_user_id: UUID | None = None,
 ) -> None:
     """Tell the office, and the workers in `worker_ids`, that an entity has changed."""
-    await publish_events(context, event_type, {entity_id: worker_ids})
+    await publish_events(
+        context, event_type, {entity_id: worker_ids}, service_user_id=service_user_id
+    )
 
 
 async def publish_events(
     context: ServiceContext,
     event_type: EventType | Literal["session"],
     worker_ids_by_entity_id: Mapping[UUID, Iterable[UUID | None]],
+    *,
+    service_user_id: UUID | None = None,
 ) -> None:
     envelopes = (
-        EventEnvelope(org_id=context.org_id, worker_ids=batch, type=event_type, id=entity_id)
+        EventEnvelope(
+            org_id=context.org_id,
+            worker_ids=batch,
+            type=event_type,
+            id=entity_id,
+            service_user_id=service_user_id,
+        )
         for entity_id, worker_ids in worker_ids_by_entity_id.items()
         for batch in _split_recipients(worker_ids)
     )

@@ -64,7 +64,9 @@ async def announce_visit_changes(
         for worker_id, title, text in descriptions:
             lines_by_worker[worker_id].append(_AlertLine(visit, title, text))
         worker_ids = [worker_id for worker_id, _, _ in descriptions]
-        await publish_event(context, "visit", visit.id, worker_ids)
+        await publish_event(
+            context, "visit", visit.id, worker_ids, service_user_id=visit.service_user_id
+        )
 
     for worker_id, lines in lines_by_worker.items():
         if worker_id is not None and worker_id != excluded_worker_id:

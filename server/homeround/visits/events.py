@@ -20,4 +20,10 @@ async def publish_care_event(context: ServiceContext, visit: Visit) -> None:
             Visit.status.in_([VisitStatus.SCHEDULED, VisitStatus.IN_PROGRESS]),
         )
     )
-    await publish_event(context, "visit", visit.id, [visit.worker_id, *worker_ids])
+    await publish_event(
+        context,
+        "visit",
+        visit.id,
+        [visit.worker_id, *worker_ids],
+        service_user_id=visit.service_user_id,
+    )

@@ -16,6 +16,7 @@ from tests.events.support import (
     receive_message,
     send_general_alert,
 )
+from tests.visits.support import post_check_in
 
 TERMINATE_LISTENER = text(
     "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
@@ -58,6 +59,16 @@ async def test_change_reaches_only_its_own_organisations_office(
 
     assert await receive_change(socket) == {"type": "worker", "id": str(worker.id)}
     assert (await receive_change(other_socket))["type"] == "organisation"
+
+
+async def test_visit_event_names_its_service_user(
+    subscribe_client, admin_client, worker_client, visit
+):
+    socket = await subscribe_client(admin_client)
+
+    await post_check_in(worker_client, visit)
+
+    assert (await receive_change(socket))["service_user_id"] == str(visit.service_user_id)
 
 
 async def test_own_scope_omits_the_events_of_other_workers(
