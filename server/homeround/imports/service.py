@@ -12,6 +12,7 @@ from homeround.auth.dependencies import (
 from homeround.core.context import RequestContext
 from homeround.core.dependencies import Resources
 from homeround.core.local_time import get_local_date
+from homeround.database.bulk import disable_sequential_scans
 from homeround.database.queries import acquire_advisory_lock
 from homeround.imports.errors import InvalidSpreadsheetError
 from homeround.imports.importers.base import AnyImporter
@@ -68,6 +69,7 @@ async def import_spreadsheet(
             message = f"file has {report.error_count} errors, so nothing was created"
             raise InvalidSpreadsheetError(message, report.model_dump(exclude={"preview"}))
         if report.created_count:
+            await disable_sequential_scans(context.session)
             await importer.create_records(context, plan.requests)
             await _audit_import(context, entity_type, report)
     return report
