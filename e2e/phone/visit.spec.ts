@@ -101,3 +101,30 @@ test("no answer opens a follow-up for the office", async ({ admin, page, phone }
   const { items } = await unwrapResponse(admin.client.GET("/admin/follow-ups"));
   expect(items).toMatchObject([{ cause: "no_access" }]);
 });
+
+test("saving a dose from its sheet does not warn about that same dose", async ({
+  admin,
+  page,
+  phone,
+}) => {
+  const { worker, serviceUser } = await createAssignedVisit(admin);
+  await admin.createMedication({ service_user_id: serviceUser.id });
+  await phone.signIn(worker);
+  await phone.openVisit("Margaret Ellis");
+  await phone.checkIn();
+  await phone.pressButton(/^Add reason or flag/);
+  await page.getByRole("radio", { name: "Given" }).click();
+  // A screen reader announces an alert even if it is mounted for a single render.
+  const alertTexts = await page.evaluateHandle(() => {
+    const texts: unknown[] = [];
+    new MutationObserver(() =>
+      document.querySelectorAll('[role="alert"]').forEach((alert) => texts.push(alert.textContent)),
+    ).observe(document.body, { childList: true, subtree: true });
+    return texts;
+  });
+
+  await phone.pressButton("Save");
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  expect(await alertTexts.jsonValue()).toEqual([]);
+});

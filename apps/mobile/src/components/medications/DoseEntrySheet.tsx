@@ -43,10 +43,13 @@ export function DoseEntrySheet({ visit, entry, onClose }: DoseEntrySheetProps) {
   const [unitCount, setUnitCount] = useState(original?.unit_count ?? null);
   const [flagOverride, setFlagOverride] = useState<boolean | null>(null);
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
+  // `visit` gains the entry before the sheet unmounts, and the entry must not warn about itself.
+  const [visitAtSave, setVisitAtSave] = useState<Visit | null>(null);
 
   const isVoided = selection === "voided";
   const outcome = isVoided ? entry.outcome : selection;
-  const warnings = selection === "given" ? listGivenWarnings(visit, entry, currentTime) : [];
+  const warnings =
+    selection === "given" ? listGivenWarnings(visitAtSave ?? visit, entry, currentTime) : [];
   const reasonGroup = getReasonGroup(entry, selection, warnings);
   const defaultFlag =
     original?.outcome === selection ? original.flagged : !isVoided && isFlaggedByDefault(outcome);
@@ -78,7 +81,11 @@ export function DoseEntrySheet({ visit, entry, onClose }: DoseEntrySheetProps) {
   async function saveEntry(reason: string): Promise<boolean> {
     setHasAttemptedSave(true);
     if (outcome === null || (needsUnitCount && unitCount === null)) return false;
-    return recordAdministration(entry, { outcome, reason, isFlagged, unitCount, isVoided });
+    setVisitAtSave(visit);
+    const values = { outcome, reason, isFlagged, unitCount, isVoided };
+    const isStored = await recordAdministration(entry, values);
+    if (!isStored) setVisitAtSave(null);
+    return isStored;
   }
 
   return (
