@@ -17,7 +17,7 @@ export function DistanceCard({ icon, tone, distanceM, title, message }: Distance
   return (
     <Card variant="hero" className="items-center gap-2">
       <IconTile icon={icon} tone={tone} size="large" />
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.5} className="pt-3">
+      <Text role="heading" variant="display" className="pt-3">
         {distance}
       </Text>
       <Text variant="subheading" className="text-center">

@@ -28,8 +28,8 @@ const MARKS: Record<CellMark, { fillClass: string; icon: IconName }> = {
 };
 
 const SIZES = {
-  regular: { sizeClass: "h-10 w-10 rounded-[10px]", textVariant: "label" },
-  small: { sizeClass: "h-7 w-7 rounded-lg", textVariant: "micro" },
+  regular: { sizeClass: "h-10 w-10 rounded-[10px]", textVariant: "label", maxScale: 1.3 },
+  small: { sizeClass: "h-7 w-7 rounded-lg", textVariant: "micro", maxScale: 1 },
 } as const;
 
 export function MarkBadge({ mark }: { mark: CellMark }) {
@@ -49,11 +49,11 @@ interface CellBadgeProps {
 
 export function CellBadge({ kind, mark, size = "regular" }: CellBadgeProps) {
   const { boxClass, code, icon, color } = KINDS[kind];
-  const { sizeClass, textVariant } = SIZES[size];
+  const { sizeClass, textVariant, maxScale } = SIZES[size];
   return (
     <View className={clsx("items-center justify-center", sizeClass, boxClass)}>
       {code && (
-        <Text variant={textVariant} weight="bold" color={color} maxFontSizeMultiplier={1.2}>
+        <Text variant={textVariant} weight="bold" color={color} maxFontSizeMultiplier={maxScale}>
           {code}
         </Text>
       )}

@@ -24,13 +24,13 @@ function DayHeader({ date, isToday }: { date: string; isToday: boolean }) {
   const day = parseISO(date);
   return (
     <View className={clsx("w-touch items-center py-2", isToday && "bg-primary-tint/60")}>
-      <Text variant="micro" color={isToday ? "primary" : "muted"} maxFontSizeMultiplier={1.4}>
+      <Text variant="micro" color={isToday ? "primary" : "muted"} maxFontSizeMultiplier={1.3}>
         {format(day, "EEE")}
       </Text>
       <Text
         variant="subheading"
         color={isToday ? "primary" : "foreground"}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.3}
       >
         {format(day, "d")}
       </Text>

@@ -1,6 +1,7 @@
+import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { getCellKind, listCellMarks, type CellKind, type MarRow } from "@/lib/mar-cells";
@@ -8,10 +9,12 @@ import { getCellKind, listCellMarks, type CellKind, type MarRow } from "@/lib/ma
 import { CellBadge, MarkBadge } from "./CellBadge";
 
 const COMMON_KINDS: CellKind[] = ["given", "refused", "missed", "not_required", "no_record", "due"];
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 function LegendItem({ label, children }: { label: string; children: ReactNode }) {
+  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   return (
-    <View className="w-1/2 flex-row items-center gap-2 pr-1">
+    <View className={clsx("flex-row items-center gap-2 pr-3", hasTwoColumns ? "w-1/2" : "w-full")}>
       <View className="h-7 w-7 items-center justify-center">{children}</View>
       <Text variant="caption" color="muted" className="flex-1">
         {label}

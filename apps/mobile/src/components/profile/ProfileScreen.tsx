@@ -46,9 +46,7 @@ export function ProfileScreen() {
       <Card className="flex-row items-center gap-3">
         <Avatar name={worker.full_name} size="large" />
         <View className="flex-1 gap-0.5">
-          <Text variant="heading" maxFontSizeMultiplier={1.5}>
-            {worker.full_name}
-          </Text>
+          <Text variant="heading">{worker.full_name}</Text>
           <Text variant="caption" color="muted">
             {[t(`profile.roles.${worker.role}`), worker.organisation.name].join(" · ")}
           </Text>

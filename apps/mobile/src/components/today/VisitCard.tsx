@@ -29,7 +29,7 @@ function CurrentVisitContent({ visit, facts, timeZone }: CardContentProps) {
         </Text>
         <VisitStatusChip visit={visit} isOnSolid />
       </View>
-      <Text variant="title" color="on-solid" role="heading" maxFontSizeMultiplier={1.5}>
+      <Text variant="title" color="on-solid" role="heading">
         {visit.service_user.full_name}
       </Text>
       <Text variant="detail" color="on-solid">

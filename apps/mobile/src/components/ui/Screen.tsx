@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { BottomInset } from "./BottomInset";
@@ -8,11 +8,14 @@ import { FormScrollView } from "./FormScrollView";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { useRefreshControl } from "./useRefreshControl";
 
+/** At a font scale of 1. In a shorter window a pinned toolbar leaves the content too little room. */
+const MIN_HEIGHT_FOR_PINNED_TOOLBAR = 560;
+
 const FOOTER_CLASSES = { bar: "border-t border-border bg-surface", plain: "" };
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   children: ReactNode;
-  /** Stays between the header and the scrolling content. */
+  /** Pinned below the header, if the window has room. */
   toolbar?: ReactNode;
   /** The main actions, pinned above the home indicator or the keyboard. */
   footer?: ReactNode;
@@ -38,11 +41,13 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const refreshControl = useRefreshControl(onRefresh);
+  const { height, fontScale } = useWindowDimensions();
+  const isToolbarPinned = !isScrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNED_TOOLBAR;
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
       <View className="flex-1 bg-background">
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
-        {!!toolbar && <View className="gap-3 px-gutter pb-3">{toolbar}</View>}
+        {isToolbarPinned && !!toolbar && <View className="gap-3 px-gutter pb-3">{toolbar}</View>}
         {isScrollable ? (
           <FormScrollView
             scrollResetKey={scrollResetKey}
@@ -50,6 +55,7 @@ export function Screen({
             contentClassName="grow gap-3 px-gutter pb-3"
             refreshControl={refreshControl}
           >
+            {!isToolbarPinned && toolbar}
             {children}
             {!footer && <BottomInset />}
           </FormScrollView>

@@ -37,7 +37,7 @@ export function ScreenHeader({ title, overline, subtitle, onBack, trailing }: Sc
               {overline}
             </Text>
           )}
-          <Text role="heading" variant={onBack ? "heading" : "title"} maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant={onBack ? "heading" : "title"}>
             {title}
           </Text>
           {!!subtitle && (

@@ -63,7 +63,7 @@ export function Sheet({
             >
               <View className="flex-row items-start gap-3 px-gutter pb-3 pt-gutter">
                 <View className="min-h-touch flex-1 justify-center">
-                  <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+                  <Text role="heading" variant="heading">
                     {title}
                   </Text>
                   {!!subtitle && (

@@ -30,6 +30,10 @@ const VARIANTS = {
   micro: { sizeClass: "text-micro", weight: "regular" },
 } as const;
 
+/** At twice these sizes, an ordinary name or word is wider than a phone. */
+const LARGE_VARIANTS: (keyof typeof VARIANTS)[] = ["display", "title", "heading"];
+const LARGE_VARIANT_MAX_SCALE = 1.5;
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
@@ -51,6 +55,7 @@ export function Text({
   return (
     <NativeText
       className={clsx(sizeClass, weightClass, COLOR_CLASSES[color], className)}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LARGE_VARIANT_MAX_SCALE : undefined}
       {...textProps}
     />
   );

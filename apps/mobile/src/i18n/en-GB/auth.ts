@@ -18,7 +18,7 @@ export const auth = {
     close: "Back to sign-in",
   },
   errors: {
-    emailRequired: "Enter your email address, like you@yourcompany.co.uk.",
+    emailRequired: "Enter your email address in full.",
     passwordRequired: "Enter your password.",
     invalid_credentials: "That email or password isn't right. Check them and try again.",
     account_disabled: "Your account has been disabled. Contact your coordinator.",
