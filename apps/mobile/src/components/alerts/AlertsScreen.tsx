@@ -1,4 +1,3 @@
-import { addDays, formatLongDate } from "@homeround/formatting";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -9,7 +8,7 @@ import { QueryStatus } from "@/components/common/QueryBoundary";
 import { Button, EmptyState, Notice, Screen, Section, useRefreshControl } from "@/components/ui";
 import { useAlertList, useAlertMutations } from "@/hooks/useAlerts";
 import { useOrganisation } from "@/hooks/useCurrentWorker";
-import { useTimeFormatter } from "@/hooks/useTimeFormatter";
+import { useDayLabel } from "@/hooks/useDayLabel";
 import { type Alert, buildAlertListRows, isVisitUnavailable } from "@/lib/alerts";
 
 import { AlertCard } from "./AlertCard";
@@ -17,10 +16,7 @@ import { NotificationPermissionNotice } from "./NotificationPermissionNotice";
 import { UnavailableVisitDialog } from "./UnavailableVisitDialog";
 
 function DateHeading({ date }: { date: string }) {
-  const { t } = useTranslation();
-  const { today } = useTimeFormatter();
-  const titles = { [today]: t("alerts.today"), [addDays(today, -1)]: t("alerts.yesterday") };
-  return <Section title={titles[date] ?? formatLongDate(date)} />;
+  return <Section title={useDayLabel(date)} />;
 }
 
 export function AlertsScreen() {

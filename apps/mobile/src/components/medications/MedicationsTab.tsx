@@ -18,10 +18,6 @@ export function MedicationsTab({ visit }: { visit: Visit }) {
   const { startEntry, entryOverlay } = useDoseEntry(visit);
   const cards = buildMedicationCards(visit, useCurrentWorker().id, useCurrentTime());
 
-  if (visit.status === "cancelled") {
-    return <Notice tone="muted" icon="lock" message={t("medications.readOnly.cancelled")} />;
-  }
-
   const renderDoseCard = (card: DoseCardData) => (
     <DoseCard key={card.id} {...card} onStartEntry={startEntry} />
   );

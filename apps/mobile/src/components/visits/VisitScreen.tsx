@@ -57,7 +57,11 @@ export function VisitScreen({ visit, query }: VisitScreenProps) {
     return (
       <Screen
         {...screenProps}
-        subtitle={birthDate ? t("visits.born", { date: birthDate }) : t("visits.noBirthDate")}
+        subtitle={
+          birthDate
+            ? t("serviceUsers.born", { date: birthDate })
+            : t("serviceUsers.profile.birthDateNotRecorded")
+        }
         toolbar={tabBar}
         scrollResetKey={tab}
         footer={<CheckOutFooter visit={visit} />}

@@ -6,8 +6,6 @@ export const alerts = {
   unread: "Unread",
   markAllRead: "Mark all read",
   markAllFailed: "Not marked as read. Check your signal, then try again.",
-  today: "Today",
-  yesterday: "Yesterday",
   justNow: "Just now",
   minutesAgo_one: "{{count}} minute ago",
   minutesAgo_other: "{{count}} minutes ago",

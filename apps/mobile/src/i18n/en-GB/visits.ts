@@ -11,8 +11,6 @@ export const visits = {
   tabs: { medications: "Medications", tasks: "Tasks", notes: "Notes" },
   tabsLabel: "Visit records",
   tabProgress: "{{name}}, {{recorded}} of {{total}} recorded",
-  born: "Born {{date}}",
-  noBirthDate: "Date of birth not recorded",
   about: "About this visit",
   mapLabel: "Map of {{address}}",
   directions: "Directions",
