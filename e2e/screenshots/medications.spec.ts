@@ -1,6 +1,6 @@
 import type { Locator } from "@playwright/test";
 
-import { expect, test } from "../support/phone";
+import { expect, Phone, test } from "../support/phone";
 import { capturePhoneScreen } from "../support/screenshots";
 import { createMedicationScenario } from "./medication-scenario";
 
@@ -50,7 +50,7 @@ test("Medications tab", async ({ admin, phone, page }) => {
   await capturePhoneScreen(page, "medications-interval-warning");
 });
 
-test("Medications tab of the second worker", async ({ admin, phone, page }) => {
+test("Medications tab of the second worker", async ({ admin, browser, phone, page, server }) => {
   const { worker, colleague, createVisitToday } = await createMedicationScenario(admin);
   await createVisitToday(colleague.id);
   await createVisitToday(worker.id);
@@ -63,6 +63,20 @@ test("Medications tab of the second worker", async ({ admin, phone, page }) => {
   await phone.pressButton(/^Record this dose: Amlodipine/);
   await expect(phone.getButton("Record it myself")).toBeVisible();
   await capturePhoneScreen(page, "medications-second-worker-confirmation");
+
+  await phone.setAirplaneMode(true);
+  await phone.pressButton("Record it myself");
+  await page.getByRole("radio", { name: "Given" }).click();
+  await phone.recordWithButton("Save");
+  const colleaguePhone = await Phone.create(await browser.newPage(), server.url);
+  await colleaguePhone.signIn(colleague);
+  await colleaguePhone.openVisit("Margaret Ellis");
+  await colleaguePhone.checkIn();
+  await colleaguePhone.recordWithButton("Given: Amlodipine 5 mg");
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText(/^This dose has more than one record/)).toBeVisible();
+  await colleaguePhone.page.close();
+  await capturePhoneScreen(page, "medications-conflict");
 });
 
 test("Medications tab after a reassignment", async ({ admin, phone, page }) => {

@@ -5,9 +5,25 @@ import { unwrapResponse } from "@homeround/api-client";
 import { expect, test, type Phone } from "../support/phone";
 import { capturePhoneScreen } from "../support/screenshots";
 
+const TASK_TITLES = ["Wash and dress", "Change bed linen", "Prepare breakfast"];
+/** Equals `CONFIRMATION_DURATION_MS` of the app's RecordedStep.tsx. */
+const CONFIRMATION_DURATION_MS = 1800;
+
 async function captureWhenVisible(phone: Phone, text: string | RegExp, name: string) {
   await expect(phone.getText(text).first()).toBeVisible();
   await capturePhoneScreen(phone.page, name);
+}
+
+/** Drops the timer that dismisses the confirmation. Pausing the clock would also pause axe. */
+async function captureConfirmation(phone: Phone, buttonName: string, name: string) {
+  await phone.page.evaluate((durationMs) => {
+    const setTimeout = window.setTimeout.bind(window);
+    Reflect.set(window, "setTimeout", (...values: Parameters<Window["setTimeout"]>) =>
+      values[1] === durationMs ? 0 : setTimeout(...values),
+    );
+  }, CONFIRMATION_DURATION_MS);
+  await phone.pressButton(buttonName);
+  await captureWhenVisible(phone, "80 m from the address", name);
 }
 
 test.beforeEach(async ({ admin, phone }) => {
@@ -27,7 +43,7 @@ test.beforeEach(async ({ admin, phone }) => {
     days_of_week: [5],
     start_time: "09:15",
     duration_min: 45,
-    task_titles: ["Wash and dress", "Change bed linen", "Prepare breakfast"],
+    task_titles: TASK_TITLES,
   };
   await unwrapResponse(admin.client.POST("/admin/schedules", { body }));
   await phone.signIn(worker);
@@ -63,6 +79,25 @@ test("Check-in", async ({ phone }) => {
   await captureWhenVisible(phone, "Call the office", "check-in-help");
   await phone.pressButton(/^Check in manually/);
   await captureWhenVisible(phone, "Running late", "check-in-manual");
+});
+
+test("Check-in and check-out confirmations", async ({ page, phone }) => {
+  await phone.setPosition({ distanceM: 80 });
+  await captureConfirmation(phone, "Check in", "check-in-confirmed");
+  await phone.pressButton("Start the visit");
+  await phone.recordWithButton("Given: Amlodipine 5 mg");
+  await phone.selectTab("Tasks");
+  for (const title of TASK_TITLES) await phone.recordWithButton(`Done: ${title}`);
+  await phone.getText("80 m from the address").scrollIntoViewIfNeeded();
+  await capturePhoneScreen(page, "visit-in-progress-details");
+  await phone.pressButton("Check out");
+  await captureConfirmation(phone, "Confirm check-out", "check-out-confirmed");
+});
+
+test("Check-in after the visit's end", async ({ clock, phone }) => {
+  await clock.setTime("2027-01-15T10:10:00Z");
+  await phone.restartApp();
+  await captureWhenVisible(phone, "Check-in was open until 10:00.", "visit-too-late");
 });
 
 test("No answer and access denied", async ({ page, phone }) => {
