@@ -1,5 +1,6 @@
 """Connections and transactions that run under row-level security."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -8,12 +9,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url, text
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import Session, SessionTransaction
 
 from homeround.database.types import register_cipher
 from homeround.settings import Settings
 
+POOL_TIMEOUT_SECONDS = 30
 SET_IDENTITY = text(
     "SELECT set_config('homeround.org_id', :org_id, true),"
     " set_config('homeround.worker_id', :worker_id, true),"
@@ -84,6 +87,7 @@ class Database:
         self._create_session = async_sessionmaker(
             self.engine, sync_session_class=IdentifiedSession, expire_on_commit=False
         )
+        self._free_connections = asyncio.Semaphore(settings.database_pool_size)
 
     @asynccontextmanager
     async def begin_transaction(self, identity: Identity | None) -> AsyncIterator[AsyncSession]:
@@ -92,9 +96,26 @@ class Database:
         With no `identity`, the request role reads no organisation's rows and the job role reads
         all. Do not nest calls: a request that holds two connections can exhaust the pool.
         """
-        async with self._create_session(info={"identity": identity}) as session:
+        async with (
+            self._reserve_connection(),
+            self._create_session(info={"identity": identity}) as session,
+        ):
             yield session
             await session.commit()
+
+    @asynccontextmanager
+    async def _reserve_connection(self) -> AsyncIterator[None]:
+        """Wait in arrival order. In the pool's own queue, new callers can starve waiting ones."""
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._free_connections.acquire()
+        except TimeoutError:
+            message = f"No connection was free within {POOL_TIMEOUT_SECONDS} s"
+            raise PoolTimeoutError(message) from None
+        try:
+            yield
+        finally:
+            self._free_connections.release()
 
     async def close(self) -> None:
         await self.engine.dispose()

@@ -3,9 +3,9 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
-from homeround.core.context import ServiceContext
+from homeround.core.context import RequestContext, ServiceContext
 from homeround.core.local_time import get_local_date
 from homeround.core.pagination import PageQuery
 from homeround.medications.schemas import MedicationResponse
@@ -21,14 +21,19 @@ from homeround.service_users.schemas import (
     ServiceUserProfile,
 )
 from homeround.service_users.service import read_service_user
+from homeround.workers.enums import ADMIN_ROLES
 
 RECENT_NOTE_COUNT = 10
+# Repeats part of the policy, which by itself is tested against every row of the organisation.
+IS_ASSIGNED = text("id = ANY((SELECT list_assigned_service_user_ids())::uuid[])")
 
 
-async def list_directory(context: ServiceContext) -> list[DirectoryEntry]:
+async def list_directory(context: RequestContext) -> list[DirectoryEntry]:
     """Return the active service users that the row-level policies let the caller see."""
     columns = [getattr(ServiceUser, name) for name in DirectoryEntry.model_fields]
     statement = select(*columns).where(ServiceUser.active).order_by(ServiceUser.full_name)
+    if context.actor.role not in ADMIN_ROLES:
+        statement = statement.where(IS_ASSIGNED)
     return [DirectoryEntry.model_validate(row) for row in await context.session.execute(statement)]
 
 

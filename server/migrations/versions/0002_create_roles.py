@@ -37,8 +37,10 @@ RETURN coalesce(nullif(current_setting('homeround.now', true), '')::timestamptz,
 CREATE FUNCTION get_worker_role() RETURNS text
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
+    -- IS TRUE keeps the planner off the index on org_id, which it prefers while the table is small.
     RETURN (
-        SELECT role FROM worker WHERE id = get_worker_id() AND org_id = get_org_id() AND active
+        SELECT role FROM worker
+        WHERE id = get_worker_id() AND (org_id = get_org_id()) IS TRUE AND active
     );
 END $$;
 
