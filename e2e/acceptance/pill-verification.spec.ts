@@ -1,7 +1,7 @@
 import { giveDoseWithPhotos, startMedicationVisit, submitAfterPhoto } from "../support/pack-check";
 import { expect, test } from "../support/phone";
 
-test.afterEach(({ server }) => server.setAnalyzer("real"));
+test.beforeEach(({ server }) => server.setAnalyzer("real"));
 
 test("check 7: an offline analyzer gives Unable to check and the dose stays saved", async ({
   admin,

@@ -8,6 +8,8 @@ async function captureState(phone: Phone, name: string, expectedText: string | R
   await capturePhoneScreen(phone.page, `verify-pack-${name}`);
 }
 
+test.beforeEach(({ server }) => server.setAnalyzer("real"));
+
 test("verify pack, from the before photo to Verified", async ({ admin, phone, server }) => {
   const { serviceUser } = await startMedicationVisit(admin, phone);
   await phone.pressButton(/^Verify pack/);

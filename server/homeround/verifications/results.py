@@ -45,8 +45,20 @@ async def record_decision(
     )
     if decision.status is VerificationStatus.MISMATCH:
         await report_mismatch(context, verification)
-    await publish_event(context, "verification", verification.id, [verification.created_by])
-    await publish_event(context, "visit", verification.visit_id, [verification.created_by])
+    await publish_event(
+        context,
+        "verification",
+        verification.id,
+        [verification.created_by],
+        service_user_id=verification.service_user_id,
+    )
+    await publish_event(
+        context,
+        "visit",
+        verification.visit_id,
+        [verification.created_by],
+        service_user_id=verification.service_user_id,
+    )
 
 
 async def report_mismatch(context: ServiceContext, verification: PillVerification) -> None:

@@ -95,7 +95,9 @@ async def create_verification(
         service_user_id=verification.service_user_id,
         visit_id=verification.visit_id,
     )
-    await publish_event(context, "verification", verification.id)
+    await publish_event(
+        context, "verification", verification.id, service_user_id=verification.service_user_id
+    )
     return build_response(verification, context.now)
 
 

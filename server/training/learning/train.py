@@ -68,7 +68,8 @@ def train_network(network_name: str, scene_directory: Path, step_count: int) -> 
 
     dataset, losses = create_dataset(scene_directory), []
     for step in range(completed_step_count + 1, step_count + 1):
-        schedule = min(step / WARMUP_STEP_COUNT, 1 - (step - 1) / step_count)
+        progress = (step - 1) / step_count
+        schedule = min(step / WARMUP_STEP_COUNT, 1 - 0.75 * progress, 1.5 * (1 - progress))
         images, *targets = map(torch.from_numpy, dataset.sample_batch(np.random.default_rng(step)))
         loss = compute_loss(network(images), *targets)
         network.zero_grad()

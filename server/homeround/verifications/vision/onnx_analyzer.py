@@ -17,6 +17,7 @@ from homeround.verifications.analyzer import (
 from homeround.verifications.vision.appearance import has_different_contents
 from homeround.verifications.vision.layout_matching import find_alignments
 from homeround.verifications.vision.network_inputs import RgbImage
+from homeround.verifications.vision.peer_comparison import PocketPair, refine_probabilities
 from homeround.verifications.vision.pocket_detection import DetectedPocket, PocketDetector
 
 WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
@@ -24,8 +25,6 @@ WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
 REFILL_PRIOR = 0.1
 # As a fraction of the photo's size.
 MAX_UNOPENED_PACK_SHIFT = 0.12
-
-PocketPair = tuple[DetectedPocket, DetectedPocket]
 
 
 def decode_jpeg(jpeg: bytes) -> RgbImage:
@@ -87,7 +86,7 @@ def pair_pockets(before: list[DetectedPocket], after: list[DetectedPocket]) -> l
     ]
     # A symmetric pack may have been turned round. Every pairing without a refilled pocket gives
     # the same emptied count, so the choice among those affects only which pockets are marked.
-    pairs = min(pairings, key=count_refilled_pockets)
+    pairs = refine_probabilities(min(pairings, key=count_refilled_pockets))
     return pairs if is_identifiable(pairs) else []
 
 

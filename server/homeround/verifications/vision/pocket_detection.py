@@ -24,6 +24,7 @@ DETECTOR_SIZE_MULTIPLE = 32
 MIN_POCKET_SCORE = 0.4
 MAX_BOX_OVERLAP = 0.25
 MAX_CANDIDATE_COUNT = 64
+CROP_SCALES = (1.05, 1.25)
 
 
 @dataclass(frozen=True)
@@ -51,7 +52,7 @@ class PocketDetector:
         pockets = []
         for box, centre_score in self._find_candidates(image):
             crop = crop_pocket(image, box)
-            probabilities = self._classify_crop(crop)
+            probabilities = self._classify_box(image, box)
             full, empty = (
                 float(probabilities[CropClass.FULL]),
                 float(probabilities[CropClass.EMPTY]),
@@ -87,8 +88,10 @@ class PocketDetector:
         rotated[1:3] *= -1
         return np.asarray((upright + rotated[:, ::-1, ::-1]) / 2, np.float32)
 
-    def _classify_crop(self, crop: RgbImage) -> FloatArray:
-        """Return the probability of each `CropClass`, averaged over four rotations."""
-        batch = build_batch([np.rot90(crop, turn_count) for turn_count in range(4)])
-        weights = np.exp(self._classifier.run(None, {"images": batch})[0])
-        return np.asarray((weights / weights.sum(axis=1, keepdims=True)).mean(axis=0), np.float32)
+    def _classify_box(self, image: RgbImage, box: FloatArray) -> FloatArray:
+        """Return the probability of each `CropClass`, from the mean logits of several views."""
+        crops = [crop_pocket(image, box * [1, 1, scale, scale]) for scale in CROP_SCALES]
+        rotations = [np.rot90(crop, turn_count) for crop in crops for turn_count in range(4)]
+        batch = build_batch([*rotations, *(crop[::-1] for crop in rotations)])
+        weights = np.exp(self._classifier.run(None, {"images": batch})[0].mean(axis=0))
+        return np.asarray(weights / weights.sum(), np.float32)

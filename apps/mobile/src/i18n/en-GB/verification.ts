@@ -44,7 +44,7 @@ export const verification = {
   },
   record: {
     saved: "Before photo saved",
-    instruction: "Now give the dose and record it.",
+    instruction: "Now give the dose, then record it below.",
     retakeBefore: "Retake before photo",
   },
   unavailable: {
