@@ -53,4 +53,3 @@ class SetupChecklist(ResponseModel):
     has_workers: bool
     has_service_users: bool
     has_visits: bool
-    has_medications: bool

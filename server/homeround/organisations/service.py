@@ -11,7 +11,6 @@ from homeround.auth.passwords import compute_password_hash
 from homeround.core.context import RequestContext
 from homeround.database.queries import check_version, lock_row
 from homeround.events.service import publish_event
-from homeround.medications.models import Medication
 from homeround.organisations.models import Organisation
 from homeround.organisations.schemas import OrganisationCreate, OrganisationUpdate, SetupChecklist
 from homeround.service_users.models import ServiceUser
@@ -67,7 +66,6 @@ async def get_setup_checklist(context: RequestContext) -> SetupChecklist:
         exists().where(Worker.id != context.actor.id).label("has_workers"),
         exists().select_from(ServiceUser).label("has_service_users"),
         exists().select_from(Visit).label("has_visits"),
-        exists().select_from(Medication).label("has_medications"),
     )
     return SetupChecklist(
         has_office_phone=context.organisation.office_phone is not None,

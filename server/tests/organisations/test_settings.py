@@ -57,8 +57,7 @@ async def test_checklist_of_a_new_organisation_is_incomplete(admin_client):
     assert set((await get_checklist(admin_client)).values()) == {False}
 
 
-async def test_checklist_is_complete_after_set_up(admin_client, factory, service_user, visit):
-    factory.create_medication(service_user)
+async def test_checklist_is_complete_after_set_up(admin_client, visit):
     await update_settings(admin_client, office_phone="01943 496000", allow_manual_checkin=False)
 
     assert set((await get_checklist(admin_client)).values()) == {True}

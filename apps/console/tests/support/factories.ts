@@ -11,7 +11,6 @@ export const COMPLETE_CHECKLIST: Schemas["SetupChecklist"] = {
   has_workers: true,
   has_service_users: true,
   has_visits: true,
-  has_medications: true,
 };
 
 /** Returns the instant of the London clock `time` on CURRENT_DATE. */
