@@ -2,7 +2,8 @@ export type EntityType =
   "alert" | "visit" | "service_user" | "follow_up" | "worker" | "organisation" | "verification";
 
 /** `resync` means that events may have been missed. It is the first event of every connection. */
-export type ServerEvent = { type: "resync" } | { type: EntityType; id: string };
+export type ServerEvent =
+  { type: "resync" } | { type: EntityType; id: string; service_user_id?: string };
 
 /** The part of `WebSocket` that browsers and React Native have in common. */
 export interface EventSocket {

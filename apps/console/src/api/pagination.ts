@@ -5,6 +5,7 @@ interface PagedQueryDefinition<Page> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page>;
   refetchOn: EntityType[];
+  serviceUserId?: string;
 }
 
 /** Options for `useInfiniteQuery` on a list with `next_cursor`. Its data is the loaded items. */
@@ -12,6 +13,7 @@ export function createPagedQuery<Page extends { items: unknown[]; next_cursor: s
   queryKey,
   fetchPage,
   refetchOn,
+  serviceUserId,
 }: PagedQueryDefinition<Page>) {
   return infiniteQueryOptions({
     queryKey,
@@ -19,6 +21,6 @@ export function createPagedQuery<Page extends { items: unknown[]; next_cursor: s
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
     select: ({ pages }) => pages.flatMap<Page["items"][number]>((page) => page.items),
-    meta: { refetchOn },
+    meta: { refetchOn, serviceUserId },
   });
 }

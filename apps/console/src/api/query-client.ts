@@ -3,8 +3,12 @@ import { QueryClient } from "@tanstack/react-query";
 
 declare module "@tanstack/react-query" {
   interface Register {
-    /** `refetchOn` lists the live event types that invalidate the query. */
-    queryMeta: { refetchOn?: EntityType[] };
+    queryMeta: {
+      /** The live event types that invalidate the query. */
+      refetchOn?: EntityType[];
+      /** Events about any other service user are ignored. */
+      serviceUserId?: string;
+    };
   }
 }
 

@@ -7,18 +7,24 @@ import { API_BASE_URL } from "@/api/transport";
 
 const MIN_REFETCH_INTERVAL_MS = 1000;
 
+function isAffectedByEvent({ meta }: Query, event: ServerEvent): boolean {
+  const { refetchOn = [], serviceUserId } = meta ?? {};
+  if (event.type === "resync") return refetchOn.length > 0;
+  const eventServiceUserId = event.type === "service_user" ? event.id : event.service_user_id;
+  const isUnrelated = serviceUserId && eventServiceUserId && serviceUserId !== eventServiceUserId;
+  return refetchOn.includes(event.type) && !isUnrelated;
+}
+
 /** Returns an event handler that merges a burst of events into one refetch at a time. */
 function createEventHandler(queryClient: QueryClient): (event: ServerEvent) => void {
-  const pendingTypes = new Set<ServerEvent["type"]>();
+  const pendingEvents: ServerEvent[] = [];
   let isRefetching = false;
 
   async function refetchQueries(): Promise<void> {
     isRefetching = true;
-    while (pendingTypes.size > 0) {
-      const types = new Set(pendingTypes);
-      pendingTypes.clear();
-      const predicate = ({ meta }: Query) =>
-        meta?.refetchOn?.some((type) => types.has(type) || types.has("resync")) ?? false;
+    while (pendingEvents.length > 0) {
+      const events = pendingEvents.splice(0);
+      const predicate = (query: Query) => events.some((event) => isAffectedByEvent(query, event));
       // A request that is in flight may have been answered before the change, so it is repeated.
       await queryClient.refetchQueries(
         { predicate, fetchStatus: "fetching" },
@@ -31,7 +37,7 @@ function createEventHandler(queryClient: QueryClient): (event: ServerEvent) => v
   }
 
   return (event) => {
-    pendingTypes.add(event.type);
+    pendingEvents.push(event);
     if (!isRefetching) void refetchQueries();
   };
 }

@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react";
+import { screen, waitFor, within } from "@testing-library/react";
 import { expect, test } from "vitest";
 
 import { buildInstant } from "../support/factories";
@@ -62,4 +62,16 @@ test("the previous month is requested and its empty state shown", async () => {
 
   expect(await screen.findByText("No medicines this month")).toBeVisible();
   expect(listRequests(MAR_ROUTE).at(-1)?.query).toEqual({ month: "2027-06" });
+});
+
+test("only an event about this service user refetches the chart", async () => {
+  const { emitEvent, listRequests } = await renderServiceUserTab("mar");
+  await screen.findByRole("table");
+
+  emitEvent({ type: "visit", id: "other-visit", service_user_id: "arthur" });
+  await waitFor(() => expect(listRequests("GET /admin/follow-ups")).toHaveLength(2));
+  expect(listRequests(MAR_ROUTE)).toHaveLength(1);
+
+  emitEvent({ type: "visit", id: "visit", service_user_id: "margaret" });
+  await waitFor(() => expect(listRequests(MAR_ROUTE)).toHaveLength(2));
 });

@@ -18,6 +18,6 @@ export function createMarChartQuery(serviceUserId: string, month: string) {
     queryFn: () => unwrapResponse(api.GET("/service-users/{service_user_id}/mar", { params })),
     // An old cache entry would show a given dose as not recorded until the refetch finished.
     gcTime: 0,
-    meta: { refetchOn: ["service_user", "visit"] },
+    meta: { refetchOn: ["service_user", "visit"], serviceUserId },
   });
 }

@@ -1,20 +1,13 @@
 import { unwrapResponse } from "@homeround/api-client";
-import { formatMedicationName, formatShortDate } from "@homeround/formatting";
+import { formatMedicationName } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 
 import { api } from "@/api/client";
 import { Notice } from "@/components/ui";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { formatCount } from "@/lib/text";
+import { describeDates } from "@/lib/text";
 
 const DAY_COUNT = 7;
-
-function describeDates([firstDate = "", ...otherDates]: string[]): string {
-  return (
-    formatShortDate(firstDate) +
-    (otherDates.length > 0 ? ` and ${formatCount(otherDates.length, "more day")}` : "")
-  );
-}
 
 /** Lists the coming week's doses that no visit covers. */
 export function UnallocatedDosesNotice({ serviceUserId }: { serviceUserId: string }) {
@@ -23,7 +16,7 @@ export function UnallocatedDosesNotice({ serviceUserId }: { serviceUserId: strin
   const { data, isError } = useQuery({
     queryKey: ["unallocated-doses", params],
     queryFn: () => unwrapResponse(api.GET("/admin/unallocated-doses", { params })),
-    meta: { refetchOn: ["service_user", "visit"] },
+    meta: { refetchOn: ["service_user", "visit"], serviceUserId },
   });
   if (isError && !data)
     return (

@@ -10,7 +10,7 @@ export function createMedicationsQuery(serviceUserId: string) {
   return queryOptions({
     queryKey: ["medications", serviceUserId],
     queryFn: async () => (await unwrapResponse(api.GET("/admin/medications", { params }))).items,
-    meta: { refetchOn: ["service_user"] },
+    meta: { refetchOn: ["service_user"], serviceUserId },
   });
 }
 

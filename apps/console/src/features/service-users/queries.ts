@@ -36,7 +36,7 @@ export function createServiceUserQuery(serviceUserId: string) {
   return queryOptions({
     queryKey: ["service-user", serviceUserId],
     queryFn: () => unwrapResponse(api.GET("/admin/service-users/{service_user_id}", { params })),
-    meta: { refetchOn: ["service_user"] },
+    meta: { refetchOn: ["service_user"], serviceUserId },
   });
 }
 
@@ -46,7 +46,7 @@ export function createAbsencesQuery(serviceUserId: string) {
     queryKey: ["absences", serviceUserId],
     queryFn: () =>
       unwrapResponse(api.GET("/admin/service-users/{service_user_id}/absences", { params })),
-    meta: { refetchOn: ["service_user"] },
+    meta: { refetchOn: ["service_user"], serviceUserId },
   });
 }
 
@@ -58,7 +58,7 @@ export function createCheckInPositionsQuery(serviceUserId: string) {
       unwrapResponse(
         api.GET("/admin/service-users/{service_user_id}/check-in-positions", { params }),
       ),
-    meta: { refetchOn: ["visit"] },
+    meta: { refetchOn: ["visit"], serviceUserId },
   });
 }
 
@@ -70,6 +70,7 @@ export function createNotesQuery(serviceUserId: string) {
       return unwrapResponse(api.GET("/admin/service-users/{service_user_id}/notes", { params }));
     },
     refetchOn: ["visit"],
+    serviceUserId,
   });
 }
 
