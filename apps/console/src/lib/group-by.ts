@@ -2,7 +2,7 @@ export type Group<Item> = [Item, ...Item[]];
 
 /** Groups `items` by key. Groups and their items keep the order of first appearance. */
 export function groupBy<Item, Key>(
-  items: Item[],
+  items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Map<Key, Group<Item>> {
   const groups = new Map<Key, Group<Item>>();

@@ -2,6 +2,8 @@ import { clsx } from "clsx";
 import { type ComponentProps, useRef, useState } from "react";
 import { Calendar, ChevronDown, Search } from "react-feather";
 
+import { groupBy } from "@/lib/group-by";
+
 import { IconButton } from "./Button";
 
 export const INPUT_CLASSES =
@@ -11,6 +13,8 @@ export interface Option<Value = string> {
   value: Value;
   label: string;
   description?: string;
+  /** The heading under which a Select lists the option. */
+  group?: string;
 }
 
 export interface SelectProps extends ComponentProps<"select"> {
@@ -19,16 +23,28 @@ export interface SelectProps extends ComponentProps<"select"> {
   emptyLabel?: string;
 }
 
+function renderOption({ value, label }: Option) {
+  return (
+    <option key={value} value={value}>
+      {label}
+    </option>
+  );
+}
+
 export function Select({ options, emptyLabel, className, ...props }: SelectProps) {
   return (
     <div className={clsx("relative", className)}>
       <select className={clsx(INPUT_CLASSES, "appearance-none truncate pr-10")} {...props}>
         {emptyLabel && <option value="">{emptyLabel}</option>}
-        {options.map(({ value, label }) => (
-          <option key={value} value={value}>
-            {label}
-          </option>
-        ))}
+        {[...groupBy(options, ({ group }) => group)].map(([group, groupOptions]) =>
+          group ? (
+            <optgroup key={group} label={group}>
+              {groupOptions.map(renderOption)}
+            </optgroup>
+          ) : (
+            groupOptions.map(renderOption)
+          ),
+        )}
       </select>
       <ChevronDown
         aria-hidden

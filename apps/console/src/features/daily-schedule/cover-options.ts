@@ -4,17 +4,34 @@ import { formatCount } from "@/lib/text";
 
 import type { DailySchedule, ScheduleVisit } from "./queries";
 
-function isOverlapping(first: ScheduleVisit, second: ScheduleVisit): boolean {
+type PlannedWindow = Pick<ScheduleVisit, "planned_start" | "planned_end">;
+
+function occupiesWorker({ status }: ScheduleVisit): boolean {
+  return status !== "cancelled" && status !== "missed";
+}
+
+function isOverlapping(first: PlannedWindow, second: PlannedWindow): boolean {
   return (
     Date.parse(first.planned_start) < Date.parse(second.planned_end) &&
     Date.parse(second.planned_start) < Date.parse(first.planned_end)
   );
 }
 
+export function findBusyWorkerIds(
+  visits: ScheduleVisit[],
+  window: PlannedWindow,
+): Set<string | null> {
+  return new Set(
+    visits
+      .filter((visit) => occupiesWorker(visit) && isOverlapping(visit, window))
+      .map((visit) => visit.worker_id),
+  );
+}
+
 /** Lists who else could take `visits`: fewest overlaps first, and care workers before the office. */
 export function listCoverOptions(schedule: DailySchedule, visits: ScheduleVisit[]): Option[] {
   const visitsByWorker = groupBy(
-    schedule.visits.filter(({ status }) => status !== "cancelled" && status !== "missed"),
+    schedule.visits.filter(occupiesWorker),
     (visit) => visit.worker_id,
   );
   return schedule.workers

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import type { Control } from "react-hook-form";
+import { type Control, useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import {
@@ -9,13 +9,14 @@ import {
   dateSchema,
   FieldRow,
   MAX_SHORT_TEXT_LENGTH,
-  SaveError,
-  SelectField,
   TextAreaField,
   TextField,
   timeSchema,
 } from "@/components/form";
-import { createWorkerOptions, workersQuery } from "@/features/workers/queries";
+import { findBusyWorkerIds } from "@/features/daily-schedule/cover-options";
+import { createDailyScheduleQuery } from "@/features/daily-schedule/queries";
+import { WorkerField } from "@/features/workers/WorkerField";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 
 const MAX_TASK_COUNT = 50;
 
@@ -45,13 +46,28 @@ export function createPlannedWindow(plannedStart: string, durationMinutes: numbe
 
 interface VisitFieldsProps {
   control: Control<VisitFormValues, unknown, unknown>;
+  /** Undefined for a new visit. */
+  visitId?: string;
   /** A started visit cannot be moved or reassigned. */
   isStarted?: boolean;
 }
 
-export function VisitFields({ control, isStarted }: VisitFieldsProps) {
-  const { data: workers, error } = useQuery(workersQuery);
-  const workerOptions = createWorkerOptions(workers?.filter((worker) => worker.active) ?? []);
+const timingSchema = visitSchema.pick({ date: true, start_time: true, duration_min: true });
+
+/** Returns undefined until the form has a valid time and the visits of its date have loaded. */
+function useBusyWorkerIds({ control, visitId }: VisitFieldsProps) {
+  const { today, convertToInstant } = useTimeFormat();
+  const timing = timingSchema.safeParse(useWatch({ control })).data;
+  const { data: schedule } = useQuery(createDailyScheduleQuery(timing?.date ?? today));
+  if (!timing || !schedule) return undefined;
+  return findBusyWorkerIds(
+    schedule.visits.filter((visit) => visit.id !== visitId),
+    createPlannedWindow(convertToInstant(timing.date, timing.start_time), timing.duration_min),
+  );
+}
+
+export function VisitFields({ control, visitId, isStarted }: VisitFieldsProps) {
+  const busyWorkerIds = useBusyWorkerIds({ control, visitId });
   return (
     <>
       <FieldRow>
@@ -71,15 +87,13 @@ export function VisitFields({ control, isStarted }: VisitFieldsProps) {
           disabled={isStarted}
         />
       </FieldRow>
-      <SelectField
+      <WorkerField
         control={control}
         name="worker_id"
         label="Worker"
-        emptyLabel={workers ? "Unassigned" : "Loading…"}
-        options={workerOptions}
-        disabled={isStarted || !workers}
+        busyWorkerIds={busyWorkerIds}
+        disabled={isStarted}
       />
-      {!workers && <SaveError error={error} />}
       <TextAreaField
         control={control}
         name="task_titles"
