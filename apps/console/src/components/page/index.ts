@@ -1,3 +1,4 @@
+export * from "./DialogLoader";
 export * from "./Page";
 export * from "./QueryContent";
 export * from "./states";

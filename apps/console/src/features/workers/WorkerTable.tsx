@@ -27,6 +27,9 @@ function PhoneCell({ worker }: { worker: WorkerAccount }) {
     <>
       <p className="whitespace-nowrap">{worker.phone ?? "No number"}</p>
       <p className="text-caption text-muted">{formatLastSync(worker.last_synced_at)}</p>
+      {worker.emergency_contact && (
+        <p className="max-w-64 text-caption text-muted">Emergency: {worker.emergency_contact}</p>
+      )}
     </>
   );
 }
