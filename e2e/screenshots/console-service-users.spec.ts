@@ -23,8 +23,10 @@ test("a care record", async ({ admin, adminConsole }) => {
   await adminConsole.selectTab("Schedules");
   await captureState(adminConsole, "schedules", "Doses with no visit");
   await adminConsole.getButton("Edit").first().click();
-  await captureState(adminConsole, "schedule-form", "Usual worker");
+  await adminConsole.getField("Sun").uncheck();
+  await captureState(adminConsole, "schedule-form", "Before you save");
   await adminConsole.pressButton("Cancel");
+  await adminConsole.pressButton("Discard");
 
   await adminConsole.selectTab("Notes");
   await captureState(adminConsole, "notes", "Much brighter");

@@ -6,8 +6,8 @@ import { z } from "zod";
 import { api } from "@/api/client";
 import { Field, SelectField, useZodForm } from "@/components/form";
 import { Button, Dialog, DialogFooter, Select } from "@/components/ui";
-import { createProposal } from "@/features/visits/queries";
-import { VisitChangeDialog } from "@/features/visits/VisitChangeDialog";
+import { ChangeDialog } from "@/features/visits/ChangeDialog";
+import { createProposal, createVisitPreviewRequest } from "@/features/visits/queries";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { formatCount } from "@/lib/text";
 
@@ -61,6 +61,7 @@ export function ReassignDayDialog({ schedule, worker, onClose }: ReassignDayDial
       ? [{ visit, worker_id: selection === UNASSIGNED_VALUE ? null : selection }]
       : [];
   });
+  const proposals = changes.map(({ visit, worker_id }) => createProposal(visit, { worker_id }));
 
   function selectForAllVisits(selection: string) {
     rows.forEach(({ visit }) => form.setValue(visit.id, selection, { shouldDirty: true }));
@@ -89,7 +90,7 @@ export function ReassignDayDialog({ schedule, worker, onClose }: ReassignDayDial
     );
   }
   return (
-    <VisitChangeDialog
+    <ChangeDialog
       title={worker ? `Reassign ${worker.full_name}'s day` : "Assign visits"}
       description={`${formatLongDate(schedule.date)}: ${formatCount(openVisitCount, "visit")} still to start.${openVisitCount > rows.length ? ` These are the first ${rows.length}.` : ""}`}
       variant="wide"
@@ -97,7 +98,7 @@ export function ReassignDayDialog({ schedule, worker, onClose }: ReassignDayDial
       successMessage="Visits reassigned"
       isSubmitDisabled={changes.length === 0}
       form={form}
-      proposals={changes.map(({ visit, worker_id }) => createProposal(visit, { worker_id }))}
+      previewRequest={proposals.length > 0 ? createVisitPreviewRequest(proposals) : undefined}
       save={reassignVisits}
       onClose={onClose}
     >
@@ -122,6 +123,6 @@ export function ReassignDayDialog({ schedule, worker, onClose }: ReassignDayDial
           />
         ))}
       </div>
-    </VisitChangeDialog>
+    </ChangeDialog>
   );
 }

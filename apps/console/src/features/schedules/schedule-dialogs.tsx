@@ -1,26 +1,29 @@
-import { useQuery } from "@tanstack/react-query";
+import { useForm } from "react-hook-form";
 
 import {
   CheckboxField,
   CheckboxGroupField,
-  ConfirmDialog,
   createOptionalTextSchema,
   createTextSchema,
   FieldRow,
-  FormDialog,
   MAX_LONG_TEXT_LENGTH,
   MAX_SHORT_TEXT_LENGTH,
-  SaveError,
-  SelectField,
   TextAreaField,
   TextField,
   useZodForm,
 } from "@/components/form";
 import type { ServiceUserDialogProps } from "@/features/service-users/queries";
+import { ChangeDialog } from "@/features/visits/ChangeDialog";
 import { visitSchema } from "@/features/visits/visit-form";
-import { createWorkerOptions, workersQuery } from "@/features/workers/queries";
+import { WorkerField } from "@/features/workers/WorkerField";
 
-import { createSchedule, type Schedule, updateSchedule } from "./queries";
+import {
+  createNewSchedulePreviewRequest,
+  createSchedule,
+  createScheduleUpdatePreviewRequest,
+  type Schedule,
+  updateSchedule,
+} from "./queries";
 import { WEEKDAY_OPTIONS, weekdaysSchema } from "./weekdays";
 
 const scheduleSchema = visitSchema
@@ -43,7 +46,6 @@ export function ScheduleDialog({
   schedule,
   onClose,
 }: ServiceUserDialogProps & { schedule?: Schedule }) {
-  const { data: workers, error } = useQuery(workersQuery);
   const form = useZodForm(scheduleSchema, {
     description: schedule?.description ?? "",
     start_time: schedule?.start_time ?? "",
@@ -55,9 +57,15 @@ export function ScheduleDialog({
     is_primary_medication_visit: schedule?.is_primary_medication_visit ?? false,
   });
   const { control } = form;
+  const validValues = scheduleSchema.safeParse(form.watch()).data;
+  const previewRequest =
+    validValues &&
+    (schedule
+      ? createScheduleUpdatePreviewRequest(schedule, validValues)
+      : createNewSchedulePreviewRequest({ ...validValues, service_user_id: serviceUser.id }));
 
   return (
-    <FormDialog
+    <ChangeDialog
       title={schedule ? "Edit schedule" : "Add a schedule"}
       description={
         schedule
@@ -68,6 +76,7 @@ export function ScheduleDialog({
       submitLabel={schedule ? "Save" : "Add schedule"}
       successMessage="Schedule saved"
       form={form}
+      previewRequest={previewRequest}
       save={(values) =>
         schedule
           ? updateSchedule(schedule, values)
@@ -91,15 +100,7 @@ export function ScheduleDialog({
         label="Days"
         options={WEEKDAY_OPTIONS}
       />
-      <SelectField
-        control={control}
-        name="default_worker_id"
-        label="Usual worker"
-        emptyLabel={workers ? "Unassigned" : "Loading…"}
-        options={createWorkerOptions(workers?.filter((worker) => worker.active) ?? [])}
-        disabled={!workers}
-      />
-      {!workers && <SaveError error={error} />}
+      <WorkerField control={control} name="default_worker_id" label="Usual worker" />
       <FieldRow>
         <TextAreaField
           control={control}
@@ -123,7 +124,7 @@ export function ScheduleDialog({
         label="This worker gives the medicines on a double-up"
         hint="For a double-up, add one schedule for each worker."
       />
-    </FormDialog>
+    </ChangeDialog>
   );
 }
 
@@ -134,6 +135,7 @@ export function ScheduleStatusDialog({
   schedule: Schedule;
   onClose: () => void;
 }) {
+  const changes = { active: !schedule.active };
   const text = schedule.active
     ? {
         title: `Stop ${schedule.description}?`,
@@ -149,10 +151,12 @@ export function ScheduleStatusDialog({
         successMessage: "Schedule restarted",
       };
   return (
-    <ConfirmDialog
+    <ChangeDialog
       {...text}
       isDestructive={schedule.active}
-      save={() => updateSchedule(schedule, { active: !schedule.active })}
+      form={useForm()}
+      previewRequest={createScheduleUpdatePreviewRequest(schedule, changes)}
+      save={() => updateSchedule(schedule, changes)}
       onClose={onClose}
     />
   );

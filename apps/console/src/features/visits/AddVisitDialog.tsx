@@ -4,7 +4,8 @@ import { api } from "@/api/client";
 import { useZodForm } from "@/components/form";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
-import type { ProposedVisit, VisitRecord } from "./queries";
+import { ChangeDialog } from "./ChangeDialog";
+import { createVisitPreviewRequest, type ProposedVisit, type VisitRecord } from "./queries";
 import { ServiceUserField } from "./ServiceUserField";
 import {
   createPlannedWindow,
@@ -13,7 +14,6 @@ import {
   visitSchema,
   type VisitValues,
 } from "./visit-form";
-import { VisitChangeDialog } from "./VisitChangeDialog";
 
 interface AddVisitDialogProps {
   initialValues?: Partial<VisitFormValues>;
@@ -49,20 +49,20 @@ export function AddVisitDialog({ initialValues, onSaved, onClose }: AddVisitDial
   }
 
   return (
-    <VisitChangeDialog
+    <ChangeDialog
       title="Add a visit"
       description="For a visit that repeats, add a schedule on the person's page instead."
       variant="wide"
       submitLabel="Add visit"
       successMessage="Visit added"
       form={form}
-      proposals={validValues ? [createPlan(validValues)] : []}
+      previewRequest={validValues && createVisitPreviewRequest([createPlan(validValues)])}
       save={createVisit}
       onSaved={onSaved}
       onClose={onClose}
     >
       <ServiceUserField control={form.control} name="service_user" label="Service user" />
       <VisitFields control={form.control} />
-    </VisitChangeDialog>
+    </ChangeDialog>
   );
 }

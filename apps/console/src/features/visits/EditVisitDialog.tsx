@@ -3,9 +3,16 @@ import { useState } from "react";
 
 import { api } from "@/api/client";
 import { useZodForm } from "@/components/form";
+import { Notice } from "@/components/ui";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
-import { createProposal, type VisitRecord } from "./queries";
+import { ChangeDialog } from "./ChangeDialog";
+import {
+  createProposal,
+  createVisitPreviewRequest,
+  type ProposedVisit,
+  type VisitRecord,
+} from "./queries";
 import {
   createPlannedWindow,
   VisitFields,
@@ -13,12 +20,26 @@ import {
   visitSchema,
   type VisitValues,
 } from "./visit-form";
-import { VisitChangeDialog } from "./VisitChangeDialog";
 
 interface EditVisitDialogProps {
   visit: VisitRecord;
   initialValues?: Partial<VisitFormValues>;
   onClose: () => void;
+}
+
+function CheckInWindowNotice({ proposal }: { proposal: ProposedVisit }) {
+  const { nowMs, formatRecentTime } = useTimeFormat();
+  if (Date.parse(proposal.planned_start) >= nowMs) return null;
+  const endTime = formatRecentTime(proposal.planned_end);
+  return Date.parse(proposal.planned_end) <= nowMs ? (
+    <Notice tone="warning" title={`Check-in closed at ${endTime}`}>
+      If someone is still going, give the visit a new start time so that they can check in.
+    </Notice>
+  ) : (
+    <Notice tone="primary" title={`Check-in closes at ${endTime}`}>
+      If the worker will arrive after that, give the visit a new start time.
+    </Notice>
+  );
 }
 
 export function EditVisitDialog({
@@ -72,19 +93,25 @@ export function EditVisitDialog({
     );
   }
 
+  const proposal = validValues && createProposal(visit, createChanges(validValues));
   return (
-    <VisitChangeDialog
+    <ChangeDialog
       title={`Change ${visit.service_user.full_name}'s visit`}
       description={`Now ${formatDateTime(visit.planned_start)}, ${visit.worker ? `with ${visit.worker.full_name}` : "unassigned"}.`}
       variant="wide"
       submitLabel="Save changes"
       successMessage="Visit changed"
       form={form}
-      proposals={validValues ? [createProposal(visit, createChanges(validValues))] : []}
+      previewRequest={proposal && createVisitPreviewRequest([proposal])}
       save={updateVisit}
       onClose={onClose}
     >
-      <VisitFields control={form.control} isStarted={visit.check_in_at !== null} />
-    </VisitChangeDialog>
+      {proposal && !visit.check_in_at && <CheckInWindowNotice proposal={proposal} />}
+      <VisitFields
+        control={form.control}
+        visitId={visit.id}
+        isStarted={visit.check_in_at !== null}
+      />
+    </ChangeDialog>
   );
 }

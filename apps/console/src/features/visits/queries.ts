@@ -4,6 +4,8 @@ import { queryOptions } from "@tanstack/react-query";
 import { api } from "@/api/client";
 import { LAST_SYNC_POLL_INTERVAL_MS } from "@/features/workers/queries";
 
+import type { PreviewRequest } from "./ChangeDialog";
+
 export type VisitRecord = Schemas["VisitRecord"];
 export type ProposedVisit = Schemas["ProposedVisit"];
 
@@ -30,4 +32,12 @@ export function createProposal(
 ): ProposedVisit {
   const { id, service_user_id, worker_id, planned_start, planned_end } = visit;
   return { visit_id: id, service_user_id, worker_id, planned_start, planned_end, ...changes };
+}
+
+export function createVisitPreviewRequest(visits: ProposedVisit[]): PreviewRequest {
+  return {
+    key: visits,
+    fetchPreview: () =>
+      unwrapResponse(api.POST("/admin/daily-schedule/preview", { body: { visits } })),
+  };
 }
