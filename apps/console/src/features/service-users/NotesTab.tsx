@@ -1,10 +1,12 @@
 import type { Schemas } from "@homeround/api-client";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { AlertTriangle, FileText } from "react-feather";
+import { FileText } from "react-feather";
 import { Link } from "react-router";
 
 import { EmptyState, LoadMoreButton, QueryContent } from "@/components/page";
-import { Avatar, Card, Chip } from "@/components/ui";
+import { Avatar, Card } from "@/components/ui";
+import { LateEntryNotice } from "@/features/late-entries/LateEntryNotice";
+import { ConcernChip } from "@/features/visit-record/ConcernChip";
 import { useVisitLink } from "@/features/visits/useVisitLink";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
@@ -16,7 +18,7 @@ function NoteItem({ note }: { note: Schemas["ServiceUserNote"] }) {
   return (
     <li className="flex gap-3 px-5 py-4">
       <Avatar fullName={note.author_name} />
-      <div className="min-w-0 flex-1">
+      <div className="min-w-0 flex-1 space-y-2">
         <div className="flex flex-wrap items-start justify-between gap-2">
           <div className="min-w-0">
             <p className="font-semibold">{note.author_name}</p>
@@ -27,14 +29,10 @@ function NoteItem({ note }: { note: Schemas["ServiceUserNote"] }) {
               </Link>
             </p>
           </div>
-          {note.is_concern && <Chip label="Concern" icon={AlertTriangle} tone="danger" />}
+          {note.is_concern && <ConcernChip />}
         </div>
-        <p className="mt-2 max-w-3xl whitespace-pre-line">{note.body}</p>
-        {note.late_entry && (
-          <p className="mt-1 text-caption text-warning">
-            Late entry by {note.late_entry.entered_by_name}: {note.late_entry.reason}
-          </p>
-        )}
+        <p className="max-w-3xl whitespace-pre-line">{note.body}</p>
+        <LateEntryNotice mark={note.late_entry} />
       </div>
     </li>
   );

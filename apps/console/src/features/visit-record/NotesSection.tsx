@@ -1,10 +1,10 @@
 import type { Schemas } from "@homeround/api-client";
-import { AlertTriangle } from "react-feather";
 
-import { Chip, Section } from "@/components/ui";
+import { Section } from "@/components/ui";
 import { LateEntryNotice } from "@/features/late-entries/LateEntryNotice";
 
 import { Attribution } from "./Attribution";
+import { ConcernChip } from "./ConcernChip";
 
 export function NotesSection({ notes }: { notes: Schemas["NoteResponse"][] }) {
   return (
@@ -12,7 +12,7 @@ export function NotesSection({ notes }: { notes: Schemas["NoteResponse"][] }) {
       <ul className="divide-y divide-border empty:hidden">
         {notes.map((note) => (
           <li key={note.id} className="space-y-1.5 py-3 first:pt-0 last:pb-0">
-            {note.is_concern && <Chip label="Concern" icon={AlertTriangle} tone="warning" />}
+            {note.is_concern && <ConcernChip />}
             <p className="whitespace-pre-line">{note.body}</p>
             <Attribution
               authorName={note.author_name}
