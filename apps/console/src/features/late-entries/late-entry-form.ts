@@ -4,7 +4,6 @@ import { z } from "zod";
 
 import {
   createOptionalTextSchema,
-  dateSchema,
   MAX_LONG_TEXT_LENGTH,
   reasonSchema,
   timeSchema,
@@ -13,11 +12,13 @@ import { OUTCOMES, unitCountSchema } from "@/features/administrations/outcomes";
 import type { VisitRecord } from "@/features/visits/queries";
 import type { TimeFormat } from "@/lib/time-format";
 
+import { createFieldParser, localTimeSchema } from "./field-parser";
+
 /** An empty `outcome` or `status` means that the paper record has no entry for that row. */
 const valuesSchema = z.object({
   worker_id: z.string(),
-  check_in: z.object({ date: z.string(), time: z.string() }),
-  check_out: z.object({ date: z.string(), time: z.string() }),
+  check_in: localTimeSchema,
+  check_out: localTimeSchema,
   doses: z.array(
     z.object({
       medication_id: z.string(),
@@ -39,7 +40,6 @@ const valuesSchema = z.object({
 
 export type LateEntryValues = z.infer<typeof valuesSchema>;
 type DoseValues = LateEntryValues["doses"][number];
-type Path = (string | number)[];
 
 export function isFlaggable(outcome: DoseValues["outcome"]): boolean {
   return outcome === "refused" || outcome === "missed";
@@ -85,37 +85,6 @@ export function createInitialValues(
   };
 }
 
-/** Which fields are required depends on the others, so each is parsed where it is used. */
-function createFieldParser(context: z.RefinementCtx, timeFormat: TimeFormat) {
-  const addIssue = (path: Path, message: string) =>
-    context.addIssue({ code: "custom", path, message });
-
-  function parseField<Output>(
-    path: Path,
-    schema: z.ZodType<Output>,
-    text: string,
-  ): Output | undefined {
-    const { data, error } = schema.safeParse(text);
-    error?.issues.forEach((issue) => addIssue(path, issue.message));
-    return data;
-  }
-
-  function parsePastInstant(
-    path: Path,
-    values: { date: string; time: string },
-  ): string | undefined {
-    const date = parseField([...path, "date"], dateSchema, values.date);
-    const time = parseField([...path, "time"], timeSchema, values.time);
-    if (!date || !time) return undefined;
-    const instant = timeFormat.convertToInstant(date, time);
-    if (Date.parse(instant) > timeFormat.nowMs)
-      addIssue([...path, "time"], "That time hasn't happened yet");
-    return instant;
-  }
-
-  return { addIssue, parseField, parsePastInstant };
-}
-
 /** Returns the date on which the clock `time` is nearest `referenceMs`, for visits near midnight. */
 function findNearestDate(time: string, referenceMs: number, timeFormat: TimeFormat): string {
   const date = timeFormat.getLocalDate(referenceMs);
@@ -127,14 +96,18 @@ function findNearestDate(time: string, referenceMs: number, timeFormat: TimeForm
 /** Validates the form and outputs the request body. */
 export function createLateEntrySchema(visit: VisitRecord, timeFormat: TimeFormat) {
   return valuesSchema.transform((values, context): Schemas["LateEntryRequest"] => {
-    const { addIssue, parseField, parsePastInstant } = createFieldParser(context, timeFormat);
+    const { addIssue, parseField, parseVisitInstant } = createFieldParser(
+      context,
+      visit,
+      timeFormat,
+    );
     if (!values.worker_id) addIssue(["worker_id"], "Choose who did the visit");
 
     const checkInAt = visit.check_in_at
       ? undefined
-      : parsePastInstant(["check_in"], values.check_in);
+      : parseVisitInstant(["check_in"], values.check_in);
     const checkOutAt = values.check_out.time
-      ? parsePastInstant(["check_out"], values.check_out)
+      ? parseVisitInstant(["check_out"], values.check_out)
       : undefined;
     const startMs = Date.parse(checkInAt ?? visit.check_in_at ?? visit.planned_start);
     const endMs = Date.parse(checkOutAt ?? visit.check_out_at ?? visit.planned_end);
@@ -150,7 +123,7 @@ export function createLateEntrySchema(visit: VisitRecord, timeFormat: TimeFormat
           medication_id,
           due_at,
           outcome,
-          occurred_at: outcome === "given" ? parsePastInstant(path, { date, time }) : undefined,
+          occurred_at: outcome === "given" ? parseVisitInstant(path, { date, time }) : undefined,
           unit_count: due_at
             ? undefined
             : parseField([...path, "unit_count"], unitCountSchema, dose.unit_count),

@@ -1,11 +1,14 @@
 import type { Schemas } from "@homeround/api-client";
 import { formatDuration } from "@homeround/formatting";
+import { useState } from "react";
 import { LogIn, LogOut } from "react-feather";
 
-import { Chip, IconTile, Section } from "@/components/ui";
+import { Button, Chip, IconTile, Section } from "@/components/ui";
 import { TIME_MARK_CHIPS } from "@/features/audit/time-marks";
 import type { VisitRecord } from "@/features/visits/queries";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
+
+import { CorrectTimesDialog } from "./correction-dialogs";
 
 const DIRECTIONS = {
   check_in: { label: "Checked in", icon: LogIn },
@@ -79,6 +82,7 @@ function formatElapsedTime(start: string, end: string): string {
 
 export function AttendanceSection({ visit }: { visit: VisitRecord }) {
   const { check_in_at, check_out_at, planned_start, planned_end } = visit;
+  const [isCorrecting, setIsCorrecting] = useState(false);
   return (
     <Section
       title="Attendance"
@@ -87,11 +91,19 @@ export function AttendanceSection({ visit }: { visit: VisitRecord }) {
         check_out_at &&
         `Stayed ${formatElapsedTime(check_in_at, check_out_at)}, planned ${formatElapsedTime(planned_start, planned_end)}`
       }
+      actions={
+        visit.status === "completed" && (
+          <Button variant="ghost" size="small" onClick={() => setIsCorrecting(true)}>
+            Correct times
+          </Button>
+        )
+      }
     >
       <div className="grid gap-6 sm:grid-cols-2">
         <Evidence visit={visit} direction="check_in" />
         <Evidence visit={visit} direction="check_out" />
       </div>
+      {isCorrecting && <CorrectTimesDialog visit={visit} onClose={() => setIsCorrecting(false)} />}
     </Section>
   );
 }

@@ -1,10 +1,13 @@
+import type { Schemas } from "@homeround/api-client";
+import { useState } from "react";
 import { Check, X } from "react-feather";
 
-import { Chip, Section } from "@/components/ui";
+import { Button, Chip, Section } from "@/components/ui";
 import { LateEntryNotice } from "@/features/late-entries/LateEntryNotice";
 import type { VisitRecord } from "@/features/visits/queries";
 
 import { Attribution } from "./Attribution";
+import { CorrectTaskDialog } from "./correction-dialogs";
 import { UnrecordedChip } from "./MedicationsSection";
 
 const TASK_CHIPS = {
@@ -13,6 +16,7 @@ const TASK_CHIPS = {
 } as const;
 
 export function TasksSection({ visit }: { visit: VisitRecord }) {
+  const [correctedTask, setCorrectedTask] = useState<Schemas["TaskResponse"] | null>(null);
   return (
     <Section title="Tasks" description={visit.tasks.length === 0 && "None for this visit."}>
       <ul className="divide-y divide-border empty:hidden">
@@ -31,11 +35,28 @@ export function TasksSection({ visit }: { visit: VisitRecord }) {
               ) : (
                 <Chip {...TASK_CHIPS[task.status]} />
               )}
+              {visit.status === "completed" && task.status !== "open" && (
+                <Button
+                  variant="ghost"
+                  size="small"
+                  aria-label={`Correct ${task.title}`}
+                  onClick={() => setCorrectedTask(task)}
+                >
+                  Correct
+                </Button>
+              )}
             </div>
             <LateEntryNotice mark={task.late_entry} />
           </li>
         ))}
       </ul>
+      {correctedTask && (
+        <CorrectTaskDialog
+          visit={visit}
+          task={correctedTask}
+          onClose={() => setCorrectedTask(null)}
+        />
+      )}
     </Section>
   );
 }
