@@ -1,9 +1,12 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { lazy, Suspense } from "react";
 import { WifiOff } from "react-feather";
 import { Outlet, useLocation } from "react-router";
 
 import { ListSkeleton } from "@/components/page";
+import { openFollowUpCountQuery } from "@/features/follow-ups/queries";
 import { useSearchParam } from "@/hooks/useSearchParam";
+import { formatBadgeCount, joinDetails } from "@/lib/text";
 
 import { NAVIGATION_ITEMS } from "./navigation";
 import { Sidebar } from "./Sidebar";
@@ -12,9 +15,11 @@ import { useLiveUpdates } from "./useLiveUpdates";
 const VisitDrawer = lazy(() => import("@/features/visit-record/VisitDrawer"));
 
 /** Names only the section, so that no service user's name reaches the browser's history. */
-function getDocumentTitle(pathname: string): string {
+function DocumentTitle({ pathname }: { pathname: string }) {
+  const { data: openCount } = useInfiniteQuery(openFollowUpCountQuery);
   const item = NAVIGATION_ITEMS.find(({ path }) => `${pathname}/`.startsWith(`${path}/`));
-  return item ? `${item.label} · Homeround` : "Homeround";
+  const prefix = openCount ? `(${formatBadgeCount(openCount)}) ` : "";
+  return <title>{prefix + joinDetails(item?.label, "Homeround")}</title>;
 }
 
 export function Shell() {
@@ -24,7 +29,7 @@ export function Shell() {
 
   return (
     <div className="flex h-dvh flex-col md:flex-row print:block print:h-auto">
-      <title>{getDocumentTitle(pathname)}</title>
+      <DocumentTitle pathname={pathname} />
       <a
         href="#main"
         className="fixed left-3 top-3 z-50 -translate-y-24 rounded-control bg-primary px-4 py-3 font-semibold text-on-primary focus:translate-y-0 print:hidden"

@@ -33,22 +33,37 @@ function FollowUpActions({ followUp, onResolve, onReassign }: FollowUpCardProps)
   );
 
   if (followUp.resolved_at) return visitLink;
+  const { cause, visit_status: visitStatus } = followUp;
+  // Resolving would hide the warning while nobody is going, so assigning is the main action.
+  const needsWorker = cause === "unassigned_visit" && visitStatus === "scheduled";
+  const canRearrange =
+    visitStatus === "scheduled" || (cause === "missed_visit" && visitStatus === "missed");
   return (
     <>
-      {followUp.cause === "rejected_actions" ? (
+      {needsWorker && (
+        <Button variant="secondary" size="small" onClick={onReassign}>
+          Assign
+        </Button>
+      )}
+      {cause === "rejected_actions" ? (
         <ButtonLink to="/needs-attention?tab=rejected" variant="secondary" size="small">
           Review
         </ButtonLink>
       ) : (
-        <Button variant="secondary" size="small" onClick={onResolve}>
+        <Button variant={needsWorker ? "ghost" : "secondary"} size="small" onClick={onResolve}>
           Resolve
         </Button>
       )}
       {visitLink}
-      {followUp.visit_status === "scheduled" && (
+      {canRearrange && !needsWorker && (
         <Button variant="ghost" size="small" onClick={onReassign}>
-          {followUp.worker ? "Reassign" : "Assign"}
+          {visitStatus === "missed" ? "Rearrange" : "Reassign"}
         </Button>
+      )}
+      {cause === "no_access" && followUp.service_user_id && (
+        <ButtonLink to={`/service-users/${followUp.service_user_id}`} variant="ghost" size="small">
+          Contacts
+        </ButtonLink>
       )}
       {(followUp.is_urgent || CAUSE_APPEARANCES[followUp.cause].isLateness) && (
         <CallLink worker={followUp.worker} />
