@@ -61,3 +61,15 @@ it("counts every visit but renders only the rows in view", async () => {
   expect(screen.getByRole("button", { name: "200 Still to come" })).toBeVisible();
   expect(within(timeline).getAllByRole("link").length).toBeLessThan(20);
 });
+
+it("keeps the search when the date changes", async () => {
+  const { user } = await renderConsole("/", {
+    [SCHEDULE_ROUTE]: buildDailySchedule([buildScheduleVisit("10:00", "10:30")]),
+  });
+  await user.type(await screen.findByRole("searchbox"), "grace");
+
+  await user.click(screen.getByLabelText("Next day"));
+
+  await screen.findByText("Saturday 3 July");
+  expect(await screen.findByRole("searchbox")).toHaveValue("grace");
+});

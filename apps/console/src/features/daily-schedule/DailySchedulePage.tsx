@@ -15,6 +15,7 @@ import { createDailyScheduleQuery } from "./queries";
 import { ScheduleBoard } from "./ScheduleBoard";
 import { STATUS_GROUPS } from "./status-groups";
 import { SUMMARY_GRID_CLASSES } from "./StatusSummary";
+import { useBoardView } from "./useBoardView";
 
 const SKELETON = (
   <div className="space-y-3">
@@ -35,6 +36,7 @@ export default function DailySchedulePage() {
   const date = dateSchema.safeParse(dateParam).data ?? today;
   const query = useQuery(createDailyScheduleQuery(date));
   const [isAddingVisit, setIsAddingVisit] = useState(false);
+  const view = useBoardView();
 
   // Today has no parameter, so a board left open overnight moves on to the new day.
   const setDate = (nextDate: string) =>
@@ -73,6 +75,7 @@ export default function DailySchedulePage() {
           {(schedule) => (
             <ScheduleBoard
               schedule={schedule}
+              view={view}
               emptyState={
                 <EmptyState
                   icon={Calendar}

@@ -7,30 +7,24 @@ import { useOrganisation } from "@/session/current-worker";
 
 import { FollowUpPanel } from "./FollowUpPanel";
 import type { DailySchedule } from "./queries";
-import { buildTimelineRows, type ScheduleFilters } from "./rows";
+import { buildTimelineRows } from "./rows";
 import { StatusSummary } from "./StatusSummary";
 import { createTimeAxis } from "./time-axis";
 import { Timeline } from "./Timeline";
 import { type DialogRequest, TimelineDialog } from "./TimelineDialog";
-
-const DEFAULT_FILTERS: ScheduleFilters = {
-  search: "",
-  statusGroup: null,
-  includesCancelled: false,
-};
-const HOUR_WIDTH = { min: 48, default: 168, max: 288, step: 60 };
+import { type BoardView, DEFAULT_FILTERS, HOUR_WIDTH } from "./useBoardView";
 
 export function ScheduleBoard({
   schedule,
+  view: { filters, setFilters, hourWidth, setHourWidth },
   emptyState,
 }: {
   schedule: DailySchedule;
+  view: BoardView;
   emptyState: ReactNode;
 }) {
   const { timezone } = useOrganisation();
   const nowMs = useCurrentTime();
-  const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const [hourWidth, setHourWidth] = useState(HOUR_WIDTH.default);
   const [dialogRequest, setDialogRequest] = useState<DialogRequest | null>(null);
 
   const appliedFilters = useDeferredValue(filters);
