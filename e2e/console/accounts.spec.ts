@@ -14,7 +14,9 @@ test.beforeEach(async ({ admin, adminConsole }) => {
 
 test("a leave balance with half days reaches the worker", async ({ adminConsole }) => {
   await adminConsole.selectMenuItem("Grace Okafor", "Annual leave");
-  await adminConsole.fillFields({ Entitled: "28", Taken: "4.5", Booked: "3" });
+  const currentYear = adminConsole.page.getByRole("group", { name: "2027" });
+  for (const [label, value] of Object.entries({ Entitled: "28", Taken: "4.5", Booked: "3" }))
+    await currentYear.getByLabel(label).fill(value);
   await adminConsole.submitDialog("Save");
 
   await expect(adminConsole.getText("20.5 days")).toBeVisible();

@@ -72,6 +72,28 @@ test.describe("a morning", () => {
     await captureLoadedPage(adminConsole, "reassign-day", "Before you save");
   });
 
+  test("cover, corrections and leave", async ({ adminConsole }) => {
+    await adminConsole.pressButton("Reassign");
+    await adminConsole.getField("Worker").selectOption("Tom Bright");
+    await captureLoadedPage(adminConsole, "reassign-visit", "Tom Bright would have an overlap");
+
+    await adminConsole.openPath("/");
+    await adminConsole.getVisitBlock("Marta Reis", "Irene Moss").click();
+    await adminConsole.pressButton("Correct times");
+    await adminConsole.fillFields({
+      "Time left": "08:20",
+      "Reason for the correction": "Marta checked out from the car.",
+    });
+    await captureLoadedPage(adminConsole, "time-correction", "Correct the times");
+    await adminConsole.submitDialog("Save correction");
+    await captureLoadedPage(adminConsole, "visit-record-corrected", "Leaving time corrected");
+
+    await adminConsole.openPath("/workers");
+    await adminConsole.selectMenuItem("Marta Reis", "Annual leave");
+    await adminConsole.getField("Entitled").first().fill("28");
+    await captureLoadedPage(adminConsole, "annual-leave", "28 days remaining");
+  });
+
   test("lists", async ({ adminConsole }) => {
     await adminConsole.openSection("Needs attention");
     await captureLoadedPage(adminConsole, "follow-ups", "Raised");
