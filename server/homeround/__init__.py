@@ -1,4 +1,0 @@
-import os
-
-# ONNX Runtime sends telemetry to Microsoft unless this is set before it is imported.
-os.environ["ORT_DISABLE_TELEMETRY"] = "1"
