@@ -1,5 +1,23 @@
 import preset from "@homeround/theme/preset";
 
+/**
+ * Replaces utilities whose `~` selectors make the browser restyle all later siblings of any removed
+ * element, which on the day board is every row at each scroll step.
+ *
+ * @type {import("tailwindcss/types/config").PluginCreator}
+ */
+function addSeparatorUtilities({ addUtilities, matchUtilities, theme }) {
+  const selector = "& > :not(:first-child)";
+  matchUtilities(
+    { "space-y": (value) => ({ [selector]: { marginTop: value } }) },
+    { values: theme("spacing") },
+  );
+  addUtilities({
+    ".divide-y": { [selector]: { borderTopWidth: "1px" } },
+    ".divide-border": { [selector]: { "@apply border-border": {} } },
+  });
+}
+
 /** @type {import("tailwindcss").Config} */
 export default {
   presets: [preset],
@@ -22,5 +40,9 @@ export default {
       },
     },
   },
-  plugins: [({ addVariant }) => addVariant("coarse", "@media (any-pointer: coarse)")],
+  corePlugins: { space: false, divideWidth: false, divideColor: false },
+  plugins: [
+    addSeparatorUtilities,
+    ({ addVariant }) => addVariant("coarse", "@media (any-pointer: coarse)"),
+  ],
 };

@@ -1,6 +1,8 @@
 import * as formatting from "@homeround/formatting";
 import type { Instant } from "@homeround/formatting";
 
+import { memoiseResults } from "./memoise";
+
 const MAX_RELATIVE_SYNC_MINUTES = 15;
 
 export type TimeFormat = ReturnType<typeof createTimeFormat>;
@@ -8,7 +10,7 @@ export type TimeFormat = ReturnType<typeof createTimeFormat>;
 /** Binds the shared formatters to `timeZone`, and adds those that are relative to `nowMs`. */
 export function createTimeFormat(timeZone: string, nowMs: number) {
   const getLocalDate = (instant: Instant) => formatting.getLocalDate(instant, timeZone);
-  const formatTime = (instant: Instant) => formatting.formatTime(instant, timeZone);
+  const formatTime = memoiseResults((instant: Instant) => formatting.formatTime(instant, timeZone));
   const today = getLocalDate(nowMs);
 
   function appendOtherYear(text: string, date: string): string {

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
+import { memo } from "react";
 import { Check } from "react-feather";
 import { Link } from "react-router";
 
@@ -9,7 +10,7 @@ import { openFollowUpsQuery } from "@/features/follow-ups/queries";
 
 const MAX_FOLLOW_UP_COUNT = 10;
 
-export function FollowUpPanel() {
+export const FollowUpPanel = memo(function FollowUpPanel() {
   const query = useInfiniteQuery(openFollowUpsQuery);
   return (
     <section aria-label="Needs attention" className="relative max-xl:hidden">
@@ -39,4 +40,4 @@ export function FollowUpPanel() {
       </div>
     </section>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { useMemo } from "react";
 
 import { CARD_CLASSES, IconTile } from "@/components/ui";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
@@ -17,31 +18,36 @@ interface StatusSummaryProps {
 /** The day's counts. Pressing one filters the timeline to those visits. */
 export function StatusSummary({ visits, selectedGroup, onSelect }: StatusSummaryProps) {
   const nowMs = useCurrentTime();
+  const visitCounts = useMemo(
+    () =>
+      STATUS_GROUPS.map((group) => ({
+        group,
+        visitCount: visits.filter((visit) => isInGroup(visit, group, nowMs)).length,
+      })),
+    [visits, nowMs],
+  );
   return (
     <div role="group" aria-label="Filter by status" className={SUMMARY_GRID_CLASSES}>
-      {STATUS_GROUPS.map((group) => {
-        const visitCount = visits.filter((visit) => isInGroup(visit, group, nowMs)).length;
-        return (
-          <button
-            key={group.label}
-            type="button"
-            aria-pressed={group === selectedGroup}
-            onClick={() => onSelect(group === selectedGroup ? null : group)}
-            className={clsx(
-              CARD_CLASSES,
-              "flex items-center gap-2.5 py-3.5 pl-3.5 text-left ring-primary transition hover:border-control active:opacity-70 aria-pressed:border-primary aria-pressed:ring-1 lg:max-[1360px]:gap-1.5 lg:max-[1360px]:pl-2",
-            )}
-          >
-            <IconTile icon={group.icon} tone={visitCount > 0 ? group.tone : "muted"} />
-            <span>
-              <span className="block text-title font-bold tabular-nums">{visitCount}</span>{" "}
-              <span className="block whitespace-nowrap text-caption text-muted lg:max-[1360px]:text-micro">
-                {group.label}
-              </span>
+      {visitCounts.map(({ group, visitCount }) => (
+        <button
+          key={group.label}
+          type="button"
+          aria-pressed={group === selectedGroup}
+          onClick={() => onSelect(group === selectedGroup ? null : group)}
+          className={clsx(
+            CARD_CLASSES,
+            "flex items-center gap-2.5 py-3.5 pl-3.5 text-left ring-primary transition hover:border-control active:opacity-70 aria-pressed:border-primary aria-pressed:ring-1 lg:max-[1360px]:gap-1.5 lg:max-[1360px]:pl-2",
+          )}
+        >
+          <IconTile icon={group.icon} tone={visitCount > 0 ? group.tone : "muted"} />
+          <span>
+            <span className="block text-title font-bold tabular-nums">{visitCount}</span>{" "}
+            <span className="block whitespace-nowrap text-caption text-muted lg:max-[1360px]:text-micro">
+              {group.label}
             </span>
-          </button>
-        );
-      })}
+          </span>
+        </button>
+      ))}
     </div>
   );
 }

@@ -1,5 +1,5 @@
 import { useVirtualizer } from "@tanstack/react-virtual";
-import { useLayoutEffect, useRef } from "react";
+import { memo, useLayoutEffect, useRef, useState } from "react";
 
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 
@@ -20,17 +20,23 @@ interface TimelineProps {
 }
 
 /** Workers against time. Only the rows in view are rendered. */
-export function Timeline({ rows, axis, scrollKey, onOpenDialog }: TimelineProps) {
+export const Timeline = memo(function Timeline({
+  rows,
+  axis,
+  scrollKey,
+  onOpenDialog,
+}: TimelineProps) {
   const timeFormat = useTimeFormat();
   const { nowMs } = timeFormat;
   const drag = useVisitDrag(axis, timeFormat, onOpenDialog);
   const scrollRef = useRef<HTMLDivElement>(null);
   const appliedScrollKey = useRef<string>(null);
+  const [firstVisibleHourIndex, setFirstVisibleHourIndex] = useState(0);
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scrollRef.current,
     estimateSize: () => LANE_HEIGHT,
-    overscan: 3,
+    overscan: 2,
   });
 
   useLayoutEffect(() => {
@@ -53,6 +59,9 @@ export function Timeline({ rows, axis, scrollKey, onOpenDialog }: TimelineProps)
       role="region"
       aria-label="Timeline"
       tabIndex={0}
+      onScroll={({ currentTarget }) =>
+        setFirstVisibleHourIndex(Math.floor(currentTarget.scrollLeft / axis.hourWidth))
+      }
       style={{ scrollPaddingTop: HOUR_HEADER_HEIGHT }}
       className="absolute inset-0 isolate overflow-auto focus-visible:-outline-offset-2"
     >
@@ -109,6 +118,7 @@ export function Timeline({ rows, axis, scrollKey, onOpenDialog }: TimelineProps)
                     row={row}
                     top={start}
                     axis={axis}
+                    firstVisibleHourIndex={firstVisibleHourIndex}
                     timeFormat={timeFormat}
                     drag={drag}
                     onOpenDialog={onOpenDialog}
@@ -121,4 +131,4 @@ export function Timeline({ rows, axis, scrollKey, onOpenDialog }: TimelineProps)
       </div>
     </div>
   );
-}
+});

@@ -6,7 +6,7 @@ import type { TimeFormat } from "@/lib/time-format";
 
 import { RowHeader } from "./RowHeader";
 import type { TimelineRow } from "./rows";
-import type { TimeAxis } from "./time-axis";
+import { overlapsHour, type TimeAxis } from "./time-axis";
 import type { DialogRequest } from "./TimelineDialog";
 import type { VisitDrag } from "./useVisitDrag";
 import { VisitBlock } from "./VisitBlock";
@@ -18,6 +18,7 @@ interface TimelineLaneProps {
   row: TimelineRow;
   top: number;
   axis: TimeAxis;
+  firstVisibleHourIndex: number;
   timeFormat: TimeFormat;
   drag: VisitDrag;
   onOpenDialog: (request: DialogRequest) => void;
@@ -28,6 +29,7 @@ export const TimelineLane = memo(function TimelineLane({
   row,
   top,
   axis,
+  firstVisibleHourIndex,
   timeFormat,
   drag,
   onOpenDialog,
@@ -62,7 +64,8 @@ export const TimelineLane = memo(function TimelineLane({
             axis={axis}
             timeFormat={timeFormat}
             to={getVisitLink(visit.id)}
-            onDragStart={(event) => drag.startDrag(visit, event)}
+            drag={drag}
+            hasStickyLabel={overlapsHour(visit, axis, firstVisibleHourIndex)}
           />
         ))}
       </div>

@@ -1,4 +1,5 @@
 import { groupBy } from "@/lib/group-by";
+import { memoiseResults } from "@/lib/memoise";
 import { matchesSearch } from "@/lib/text";
 
 import type { DailySchedule, ScheduleVisit, ScheduleWorker } from "./queries";
@@ -46,6 +47,7 @@ export function buildTimelineRows(
   nowMs: number,
 ): TimelineRow[] {
   const { search, statusGroup, includesCancelled } = filters;
+  const isMatch = memoiseResults((name: string) => matchesSearch(name, search));
   const visitsByWorker = groupBy(
     schedule.visits.filter((visit) =>
       statusGroup
@@ -57,9 +59,9 @@ export function buildTimelineRows(
 
   return [null, ...schedule.workers].flatMap((worker) => {
     const workerId = worker?.id ?? null;
-    const isWorkerMatch = matchesSearch(worker?.full_name ?? "", search);
+    const isWorkerMatch = isMatch(worker?.full_name ?? "");
     const visits = (visitsByWorker.get(workerId) ?? []).filter(
-      (visit) => isWorkerMatch || matchesSearch(visit.service_user_name, search),
+      (visit) => isWorkerMatch || isMatch(visit.service_user_name),
     );
     const keepsEmptyRow =
       worker?.role === "care_worker" && worker.active && isWorkerMatch && !statusGroup;

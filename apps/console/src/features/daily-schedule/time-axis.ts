@@ -41,6 +41,12 @@ export function getDrawnInterval(visit: ScheduleVisit, day: Interval): Interval 
   return { startMs, endMs: Math.max(clippedEndMs, startMs + MIN_DRAWN_DURATION_MS) };
 }
 
+export function overlapsHour(visit: ScheduleVisit, day: Interval, hourIndex: number): boolean {
+  const { startMs, endMs } = getDrawnInterval(visit, day);
+  const hourStartMs = day.startMs + hourIndex * HOUR_MS;
+  return startMs < hourStartMs + HOUR_MS && hourStartMs < endMs;
+}
+
 /** Returns the instant within a visit that is nearest `nowMs`; on other dates, the earliest one. */
 export function findScrollTargetMs(visits: ScheduleVisit[], day: Interval, nowMs: number): number {
   const referenceMs = day.startMs <= nowMs && nowMs < day.endMs ? nowMs : day.startMs;
