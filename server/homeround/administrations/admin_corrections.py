@@ -35,7 +35,7 @@ async def correct_administration(
         visit=visit,
         service_user=await get_row(context.session, ServiceUser, visit.service_user_id),
         times=ActionTimes(None, context.now, original.occurred_at),
-        is_office_entry=True,
+        is_admin_entry=True,
         entered_by=context.actor_id,
         late_entry_reason=correction.reason,
     )

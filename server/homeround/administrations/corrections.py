@@ -33,7 +33,7 @@ async def validate_correction(
     is_superseded = exists().where(Administration.superseded_administration_id == original.id)
     if await context.session.scalar(select(is_superseded)):
         raise AlreadyCorrectedError(f"Administration {original.id} has already been superseded")
-    if action.is_office_entry:
+    if action.is_admin_entry:
         return
 
     if original.recorded_by != action.author_id:

@@ -72,7 +72,7 @@ def _describe_other_reports(
     administration: AdministrationResponse,
 ) -> list[str]:
     """Describe the rejected Givens, still awaiting review, that a worker's Given repeats."""
-    if action.is_office_entry or administration.outcome != Outcome.GIVEN:
+    if action.is_admin_entry or administration.outcome != Outcome.GIVEN:
         return []
     return [
         f"Given at {format_clock_time(given.occurred_at, context.zone)},"

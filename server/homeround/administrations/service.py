@@ -54,7 +54,7 @@ async def record_administration(
     instants = (occurred_at, request.due_at or occurred_at)
     time_range = min(instants), max(instants)
     history = await load_dose_history(session, service_user_id, time_range, include_givens=True)
-    if original is None and not action.is_office_entry:
+    if original is None and not action.is_admin_entry:
         await _verify_new_record(context, action, request, history)
 
     flag_causes = find_flag_causes(

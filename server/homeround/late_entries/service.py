@@ -48,7 +48,7 @@ async def create_late_entry(context: RequestContext, request: LateEntryRequest) 
         visit=visit,
         service_user=await get_row(context.session, ServiceUser, visit.service_user_id),
         times=ActionTimes(device_at=None, recorded_at=context.now, occurred_at=ended_at),
-        is_office_entry=True,
+        is_admin_entry=True,
         entered_by=context.actor_id,
         late_entry_reason=request.reason,
     )

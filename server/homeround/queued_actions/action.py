@@ -36,7 +36,7 @@ class CareAction:
     task_id: UUID | None = None
     # The office is accepting a rejected action or making a late entry: the care has happened, so
     # handlers skip their checks of status, time and evidence.
-    is_office_entry: bool = False
+    is_admin_entry: bool = False
     entered_by: UUID | None = None
     late_entry_reason: str | None = None
 

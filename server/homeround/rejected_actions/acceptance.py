@@ -37,7 +37,7 @@ async def apply_rejected_action(context: RequestContext, rejected: RejectedActio
         service_user=await get_row(context.session, ServiceUser, visit.service_user_id),
         times=ActionTimes(rejected.device_at, rejected.recorded_at, rejected.occurred_at, marks),
         task_id=await _resolve_task_id(context, rejected, visit),
-        is_office_entry=True,
+        is_admin_entry=True,
     )
     await definition.run_handler(context, action, request)
     return visit

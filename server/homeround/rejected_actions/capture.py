@@ -41,7 +41,7 @@ async def capture_rejection(
     elif rejected_action_id := await _insert_once(context, submission, visit, times, error):
         entity_id = rejected_action_id
         await _withdraw_corrected_given(context, submission.fields.superseded_administration_id)
-        await _notify_office(context, submission, visit, rejected_action_id)
+        await _open_follow_ups(context, submission, visit, rejected_action_id)
     else:
         return
 
@@ -125,7 +125,7 @@ async def _insert_once(
     )
 
 
-async def _notify_office(
+async def _open_follow_ups(
     context: RequestContext,
     submission: Submission,
     visit: TargetVisit | None,

@@ -22,7 +22,7 @@ async def record_task_outcome(
     task = await context.session.scalar(statement.execution_options(populate_existing=True))
     if task is None:
         raise NotFoundError(f"Visit {action.visit.id} has no task with id {action.task_id}")
-    if not action.is_office_entry:
+    if not action.is_admin_entry:
         # The worker's own check-out, or a late entry of this task, makes its outcome final.
         if action.visit.check_out_method is not None or task.entered_by is not None:
             raise VisitNotInProgressError(action.visit)
@@ -41,7 +41,7 @@ async def record_task_outcome(
     }
     # The task may have been recorded again while a rejected action waited for review.
     is_superseded = (
-        action.is_office_entry
+        action.is_admin_entry
         and action.entered_by is None
         and task.completed_at is not None
         and task.completed_at > action.times.occurred_at

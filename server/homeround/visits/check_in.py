@@ -35,7 +35,7 @@ async def record_check_in(
 ) -> VisitResponse:
     visit = action.visit
     is_manual = request.method == CheckMethod.MANUAL
-    if not action.is_office_entry:
+    if not action.is_admin_entry:
         await _verify_arrival(context, action, is_manual=is_manual)
         if is_manual and not context.organisation.allow_manual_checkin:
             raise CheckMethodNotAllowedError("method is manual but allow_manual_checkin is false")
@@ -53,7 +53,7 @@ async def record_check_in(
     await apply_action_values(
         context, action, visit, values, name="check_in", is_superseded=is_superseded
     )
-    if is_manual and not action.is_office_entry:
+    if is_manual and not action.is_admin_entry:
         await open_action_follow_up(
             context,
             action,
@@ -61,14 +61,14 @@ async def record_check_in(
             title="Manual check-in",
             detail=request.reason or "",
         )
-    return await load_visit(context, visit.id, is_office=action.is_office_entry)
+    return await load_visit(context, visit.id, is_admin=action.is_admin_entry)
 
 
 async def record_no_access(
     context: RequestContext, action: CareAction, request: NoAccessRequest
 ) -> VisitResponse:
     visit = action.visit
-    if not action.is_office_entry:
+    if not action.is_admin_entry:
         await _verify_arrival(context, action, is_manual=True)
 
     # An accepted report does not close a visit that is no longer this worker's to make.
@@ -93,11 +93,11 @@ async def record_no_access(
         await freeze_doses(context, [visit.id])
     add_note(context, action, NoteContent(body=request.reason, is_concern=True))
     # The follow-up of a rejected report was opened when the report was captured.
-    if not action.is_office_entry:
+    if not action.is_admin_entry:
         await open_action_follow_up(
             context, action, FollowUpCause.NO_ACCESS, title="No answer", detail=request.reason
         )
-    return await load_visit(context, visit.id, is_office=action.is_office_entry)
+    return await load_visit(context, visit.id, is_admin=action.is_admin_entry)
 
 
 CHECK_IN_ACTION = ActionDefinition(ActionType.CHECK_IN, CheckInRequest, record_check_in)

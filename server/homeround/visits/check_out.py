@@ -25,7 +25,7 @@ async def record_check_out(
     context: RequestContext, action: CareAction, request: CheckOutRequest
 ) -> VisitResponse:
     visit = action.visit
-    if not action.is_office_entry:
+    if not action.is_admin_entry:
         if visit.check_out_at is not None:
             raise VisitNotInProgressError(visit)
         await verify_attendance(context, action)
@@ -36,7 +36,7 @@ async def record_check_out(
         await apply_action_values(
             context, action, visit, values, name="check_out", is_superseded=True
         )
-        return await load_visit(context, visit.id, is_office=action.is_office_entry)
+        return await load_visit(context, visit.id, is_admin=action.is_admin_entry)
 
     await _verify_checklist(context, action, request.checklist_version)
     # Each time includes the latency of its own upload, which can reverse two close taps.
@@ -50,7 +50,7 @@ async def record_check_out(
     if check_out_at <= visit.planned_end + LATE_CHECK_OUT_THRESHOLD:
         note = f"The care worker checked out at {format_clock_time(check_out_at, context.zone)}."
         await close_obsolete_follow_ups(context, visit.id, [FollowUpCause.LATE_CHECK_OUT], note)
-    if request.method == CheckMethod.MANUAL and not action.is_office_entry:
+    if request.method == CheckMethod.MANUAL and not action.is_admin_entry:
         await open_action_follow_up(
             context,
             action,
@@ -58,7 +58,7 @@ async def record_check_out(
             title="Manual check-out",
             detail=request.reason or "",
         )
-    return await load_visit(context, visit.id, is_office=action.is_office_entry)
+    return await load_visit(context, visit.id, is_admin=action.is_admin_entry)
 
 
 CHECK_OUT_ACTION = ActionDefinition(ActionType.CHECK_OUT, CheckOutRequest, record_check_out)
@@ -68,12 +68,12 @@ async def _verify_checklist(
     context: RequestContext, action: CareAction, checklist_version: str | None
 ) -> None:
     """Open items that the device knew of block the check-out; the others open a follow-up."""
-    visit = await load_visit(context, action.visit.id, is_office=action.is_office_entry)
+    visit = await load_visit(context, action.visit.id, is_admin=action.is_admin_entry)
     medication_names = {medication.id: medication.name for medication in visit.medications}
     open_items = filter_open_items(build_checklist(visit.tasks, visit.doses))
     known, unknown = split_by_version(open_items, checklist_version)
 
-    if not known.is_empty and not action.is_office_entry:
+    if not known.is_empty and not action.is_admin_entry:
         tasks = [{"id": task.id, "title": task.title} for task in known.tasks]
         doses = [
             {

@@ -81,7 +81,7 @@ def _build_statement(common_tables: str) -> TextClause:
     """
     return text(f"""
         WITH {common_tables}, v AS MATERIALIZED (
-            SELECT *, status <> 'cancelled' OR :is_office AS has_details,
+            SELECT *, status <> 'cancelled' OR :is_admin AS has_details,
                 planned_start - :max_duration AS earliest_overlapping_start,
                 find_last_note_id(
                     service_user_id, id, coalesce(check_out_at, closed_at, 'infinity')
@@ -138,18 +138,18 @@ async def list_day_visits(
         "day_end": day_end,
         "is_today": day_start <= context.now < day_end,
         "is_queue_empty": is_queue_empty,
-        "is_office": False,
+        "is_admin": False,
     }
     return await _load_visits(context, SELECT_DAY_VISITS, parameters)
 
 
 async def load_visit(
-    context: ServiceContext, visit_id: UUID, *, is_office: bool = False
+    context: ServiceContext, visit_id: UUID, *, is_admin: bool = False
 ) -> VisitResponse:
-    """Without `is_office`, a cancelled visit has only what its card shows."""
+    """Without `is_admin`, a cancelled visit has only what its card shows."""
     # A textual statement does not trigger autoflush.
     await context.session.flush()
-    parameters = {"visit_id": visit_id, "is_office": is_office}
+    parameters = {"visit_id": visit_id, "is_admin": is_admin}
     visits = await _load_visits(context, SELECT_VISIT, parameters)
     if not visits:
         raise NotFoundError(f"No visit with id {visit_id}")

@@ -17,7 +17,7 @@ async def load_visit_record(context: ServiceContext, visit_id: UUID) -> VisitRec
     """Return everything recorded at a visit, even if it has since been cancelled."""
     session = context.session
     visit = await get_row(session, Visit, visit_id)
-    response = await load_visit(context, visit_id, is_office=True)
+    response = await load_visit(context, visit_id, is_admin=True)
     history = await _load_recorded_history(context, visit)
 
     administrations = [item for item in history.administrations if item.visit_id == visit_id]
