@@ -66,6 +66,12 @@ def is_prescribed_at(medication: MedicationResponse, due_at: datetime) -> bool:
     )
 
 
+def has_ended(medication: MedicationResponse, now: datetime, zone: ZoneInfo) -> bool:
+    if medication.stopped_at is not None and medication.stopped_at <= now:
+        return True
+    return medication.end_date is not None and medication.end_date < get_local_date(now, zone)
+
+
 def get_immediate_stop_time(medication: MedicationResponse) -> datetime | None:
     """Return `stopped_at` if the stop also ended the prompts for earlier, unrecorded doses."""
     return None if medication.is_stop_scheduled else medication.stopped_at

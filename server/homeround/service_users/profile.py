@@ -1,14 +1,12 @@
 """What an assigned worker reads about a service user."""
 
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select, text
 
 from homeround.core.context import RequestContext, ServiceContext
-from homeround.core.local_time import get_local_date
 from homeround.core.pagination import PageQuery
-from homeround.medications.schemas import MedicationResponse
+from homeround.medications.rules import has_ended
 from homeround.medications.service import list_medications
 from homeround.schedules.models import CareSchedule
 from homeround.service_users.absences import map_current_absences
@@ -51,12 +49,6 @@ async def read_profile(context: ServiceContext, service_user_id: UUID) -> Servic
     return ServiceUserProfile(
         **dict(details),
         schedules=[ProfileSchedule.model_validate(schedule) for schedule in schedules],
-        medications=[row for row in medications if not _has_ended(context, row)],
+        medications=[row for row in medications if not has_ended(row, context.now, context.zone)],
         recent_notes=notes.items,
     )
-
-
-def _has_ended(context: ServiceContext, medication: MedicationResponse) -> bool:
-    if medication.stopped_at is not None and medication.stopped_at <= context.now:
-        return True
-    return (medication.end_date or date.max) < get_local_date(context.now, context.zone)
