@@ -1,10 +1,6 @@
 import { expect, test } from "../support/phone";
 
-test("check 6: a refusal needs a reason, and then shows R on the MAR", async ({
-  admin,
-  phone,
-  page,
-}) => {
+test("a refusal needs a reason, and then shows R on the MAR", async ({ admin, phone, page }) => {
   const worker = await admin.createWorker();
   const { id: service_user_id } = await admin.createServiceUser();
   await admin.createMedication({ service_user_id });
@@ -30,7 +26,7 @@ test("check 6: a refusal needs a reason, and then shows R on the MAR", async ({
   await expect(cell.getByText("R", { exact: true })).toBeInViewport();
 });
 
-test("check 12: another worker's service user is denied by id", async ({ admin, phone, page }) => {
+test("another worker's service user is denied by id", async ({ admin, phone, page }) => {
   const unassignedWorker = await admin.createWorker();
   const assignedWorker = await admin.createWorker({ full_name: "Tom Bright" });
   const { id: service_user_id } = await admin.createServiceUser();
