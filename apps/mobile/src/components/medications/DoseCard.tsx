@@ -2,7 +2,7 @@ import { formatMedicationName } from "@homeround/formatting";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, Notice, Text } from "@/components/ui";
+import { Card, Divider, Notice, Text } from "@/components/ui";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import { isGiven, isStopped } from "@/lib/administrations";
 import type { DoseCardData } from "@/lib/medication-cards";
@@ -12,12 +12,7 @@ import { arePropsEqual, type CardProps } from "./card-props";
 import { OpenEntryButton, OutcomeButtons } from "./DoseActions";
 import { DoseWarnings } from "./DoseWarnings";
 import { LastGiven } from "./LastGiven";
-import {
-  describeDose,
-  describeResponsibleColleague,
-  joinDetails,
-  preventUnitBreaks,
-} from "./medication-text";
+import { describeResponsibleColleague, joinDetails, preventUnitBreaks } from "./medication-text";
 import { MedicationSummary } from "./MedicationSummary";
 
 type DoseCardProps = CardProps<DoseCardData>;
@@ -58,22 +53,27 @@ function RecordedDose(props: DoseContentProps) {
         {preventUnitBreaks(formatMedicationName(medication))}
       </Text>
       <Text variant="caption" color="muted">
-        {isOutstanding
-          ? joinDetails(describeDose(medication), props.timing, medication.instructions)
-          : joinDetails(medication.dose, props.timing)}
+        {joinDetails(medication.dose, props.timing)}
       </Text>
-      {isOutstanding && <LastGiven instant={props.lastGivenAt} />}
     </>
   );
   return (
     <>
+      {isOutstanding && (
+        <>
+          <MedicationSummary medication={medication} timing={props.timing}>
+            <LastGiven instant={props.lastGivenAt} />
+          </MedicationSummary>
+          <Divider />
+        </>
+      )}
       {props.administrations.map((original, index) => (
         <AdministrationRow
           key={original.id}
           visitId={props.visitId}
           administration={original}
           medication={medication}
-          heading={index === 0 && heading}
+          heading={!isOutstanding && index === 0 && heading}
           onChange={
             props.correctableIds.includes(original.id)
               ? () => onStartEntry({ medication, dose, outcome: original.outcome, original })
