@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildProfile } from "../../dev/in-memory-api";
 import { renderVisit } from "../support/render";
 
 async function writeNote(body: string) {
-  const app = await renderVisit({ status: "in_progress" });
+  const app = await renderVisit({ status: "in_progress" }, { profiles: [buildProfile()] });
   await app.user.press(screen.getByRole("tab", { name: "Notes" }));
   await app.pressButton("Add a note");
   await app.user.paste(screen.getByLabelText("Note"), body);
@@ -38,6 +39,14 @@ test("an offline note is queued, then shows when it was sent", async () => {
   expect(await screen.findByText("Queued")).toBeOnTheScreen();
   await setAirplaneMode(false);
   expect(await screen.findByText("Sent 09:00")).toBeOnTheScreen();
+});
+
+test("an offline note is marked as queued on the service user's profile", async () => {
+  const { pressButton, setAirplaneMode } = await writeNote("Ate well.");
+  await setAirplaneMode(true);
+  await pressButton("Save note");
+  await pressButton(/^Margaret, 85/);
+  expect(screen.getByText("Grace Okafor · today 09:00 · Queued")).toBeOnTheScreen();
 });
 
 test("closing asks before it discards typed text", async () => {

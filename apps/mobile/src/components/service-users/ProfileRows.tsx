@@ -12,6 +12,7 @@ import { useOrganisation } from "@/hooks/useCurrentWorker";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import type { Medication } from "@/lib/administrations";
 import { getPrescribedDates } from "@/lib/prescribed-dates";
+import type { ProfileNote } from "@/lib/records";
 
 export function ContactRow({
   contact,
@@ -85,22 +86,20 @@ export function MedicationRow({ medication }: { medication: Medication }) {
   );
 }
 
-export function RecentNoteRow({ note }: { note: Schemas["ServiceUserNote"] }) {
+export function RecentNoteRow({ note }: { note: ProfileNote }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useTimeFormatter();
   return (
     <View className="gap-1 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption" color="muted" className="shrink">
-          {joinDetails(note.author_name, formatDayAndTime(note.occurred_at))}
+          {joinDetails(
+            note.author_name,
+            formatDayAndTime(note.occurred_at),
+            note.is_queued && t("visits.queued"),
+          )}
         </Text>
-        {note.is_concern && (
-          <StatusChip
-            label={t("serviceUsers.profile.concern")}
-            icon="alert-triangle"
-            tone="danger"
-          />
-        )}
+        {note.is_concern && <StatusChip label={t("notes.concern")} icon="flag" tone="danger" />}
       </View>
       <Text variant="detail">{note.body}</Text>
     </View>

@@ -37,6 +37,5 @@ export const serviceUsers = {
     ends: "Ends {{date}}",
     notes: "Recent notes",
     noNotes: "No recent notes.",
-    concern: "Concern",
   },
 } as const;
