@@ -7,8 +7,8 @@ const FONT_SIZES = preset.theme?.extend?.fontSize as Record<string, [string, str
 const MAX_SCALE_BY_SELECTOR = {
   // Large variants, and the subtitle of a screen or sheet.
   ".text-display, .text-title, .text-heading, :is(.text-title, .text-heading) + .text-caption": 1.5,
-  // The MAR grid's pinned column, and its cells.
-  ".border-r": 1.5,
+  // The MAR's month and pinned column, and its cells.
+  "[aria-live], .border-r": 1.5,
   ".w-touch": 1.3,
   // Avatars, and the MAR legend's badges.
   '.rounded-full[aria-hidden="true"], .w-7': 1,

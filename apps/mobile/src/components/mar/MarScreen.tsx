@@ -39,7 +39,13 @@ function MonthPicker({ month, onChange }: { month: string; onChange: (month: str
         accessibilityLabel={t("mar.previousMonth")}
         onPress={() => onChange(addMonths(month, -1))}
       />
-      <Text role="heading" aria-live="polite" variant="subheading" className="flex-1 text-center">
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="subheading"
+        maxFontSizeMultiplier={1.5}
+        className="flex-1 text-center"
+      >
         {formatMonth(month)}
       </Text>
       <IconButton

@@ -25,7 +25,7 @@ function TaskOutcome({ task, onUndo }: { task: Task; onUndo?: () => void }) {
     <Animated.View entering={FadeIn.duration(200)}>
       <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <IconTile icon={isDone ? "check" : "x"} tone={isDone ? "success" : "warning"} />
-        <View accessible className="grow basis-40 gap-0.5">
+        <View accessible className="grow basis-32 gap-0.5">
           <Text variant="subheading">{task.title}</Text>
           <Text variant="caption" color="muted">
             {details.filter(Boolean).join(" · ")}
