@@ -141,6 +141,18 @@ async def test_late_entry_names_both_people(
     )
 
 
+async def test_correction_in_a_later_year_states_the_year(
+    get_pdf_text, factory, started_visit, medication, clock
+):
+    factory.create_administration(
+        started_visit,
+        medication,
+        superseded_administration_id=factory.create_administration(started_visit, medication).id,
+        recorded_at=clock.get_time().replace(year=2028),
+    )
+    assert "Grace Okafor 15 Jan 2028, 09:00" in await get_pdf_text()
+
+
 async def test_blank_chart_has_directions_and_no_entries(
     get_pdf_text, factory, started_visit, medication
 ):

@@ -7,8 +7,8 @@ from zoneinfo import ZoneInfo
 
 from homeround.administrations.rules import list_effective_administrations
 from homeround.administrations.schemas import AdministrationResponse
-from homeround.core.local_time import format_day_and_time
-from homeround.exports.labels import FLAG_CAUSE_LABELS, OUTCOME_LABELS
+from homeround.core.local_time import format_day_and_time, get_local_date
+from homeround.exports.labels import FLAG_CAUSE_LABELS, OUTCOME_LABELS, format_full_time
 from homeround.mar.schemas import MarCell, MarChart
 from homeround.medications.messages import format_medication_name
 from homeround.verifications.enums import VerificationStatus
@@ -49,12 +49,14 @@ class EntryList:
     def add_entries(self, medication_name: str, *entries: EntryValues) -> None:
         self.entries.extend((entry[0], medication_name, *entry[1:]) for entry in entries)
 
-    def format_rows(self, zone: ZoneInfo) -> Iterator[list[str]]:
+    def format_rows(self, zone: ZoneInfo, chart_year: int) -> Iterator[list[str]]:
+        def format_instant(instant: datetime) -> str:
+            if get_local_date(instant, zone).year == chart_year:
+                return format_day_and_time(instant, zone)
+            return format_full_time(instant, zone)
+
         for entry in sorted(self.entries, key=lambda values: values[0]):
-            yield [
-                value if isinstance(value, str) else format_day_and_time(value, zone)
-                for value in entry
-            ]
+            yield [value if isinstance(value, str) else format_instant(value) for value in entry]
 
 
 def build_entry_lists(chart: MarChart) -> list[EntryList]:

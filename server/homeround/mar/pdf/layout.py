@@ -69,10 +69,11 @@ def create_chart_content(chart: MarChart, zone: ZoneInfo, width: float) -> Itera
             for worker_id, code in initials.items()
         ]
         yield from _create_key("Key to initials", symbols, width)
+    year = chart.rows[0].cells[0].date.year
     for entry_list in build_entry_lists(chart):
         if entry_list.entries:
             yield from create_heading(entry_list.title)
-            yield create_text_table(entry_list.columns, entry_list.format_rows(zone), width)
+            yield create_text_table(entry_list.columns, entry_list.format_rows(zone, year), width)
 
 
 def create_blank_content(
