@@ -153,6 +153,14 @@ async def test_correction_in_a_later_year_states_the_year(
     assert "Grace Okafor 15 Jan 2028, 09:00" in await get_pdf_text()
 
 
+async def test_reason_written_by_the_office_names_the_office(
+    get_pdf_text, factory, administrator, started_visit, medication
+):
+    office_values = {"entered_by": administrator.id, "late_entry_reason": "Flat battery"}
+    factory.create_administration(started_visit, medication, reason="With milk", **office_values)
+    assert "Priya Shah (office), for Grace Okafor With milk" in await get_pdf_text()
+
+
 async def test_blank_chart_has_directions_and_no_entries(
     get_pdf_text, factory, started_visit, medication
 ):

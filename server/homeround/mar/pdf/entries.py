@@ -92,7 +92,7 @@ def _list_reasons(cell: MarCell) -> Iterator[EntryValues]:
     for row in effective:
         remarks = _describe_remarks(row)
         if remarks or len(effective) > 1:
-            yield due_at, _describe_outcome(row), row.occurred_at, row.recorded_by_name, remarks
+            yield due_at, _describe_outcome(row), row.occurred_at, _describe_author(row), remarks
     if report is not None:
         yield due_at, "Reported given", report.occurred_at, report.worker_name, REPORTED_GIVEN_NOTE
     if cell.is_derived:
@@ -105,7 +105,7 @@ def _list_prn_entries(cell: MarCell) -> Iterator[EntryValues]:
     for row in list_effective_administrations(cell.administrations):
         outcome = OUTCOME_LABELS[row.outcome]
         amount = f"{row.unit_count:g}" if row.unit_count else ""
-        yield row.occurred_at, outcome, amount, row.recorded_by_name, _describe_remarks(row)
+        yield row.occurred_at, outcome, amount, _describe_author(row), _describe_remarks(row)
     if report := cell.reported_given:
         yield report.occurred_at, "Reported given", "", report.worker_name, REPORTED_GIVEN_NOTE
 
