@@ -1,4 +1,4 @@
-from datetime import date, time
+from datetime import date, time, timedelta
 from io import BytesIO
 from uuid import uuid4
 
@@ -159,6 +159,15 @@ async def test_reason_written_by_the_office_names_the_office(
     office_values = {"entered_by": administrator.id, "late_entry_reason": "Flat battery"}
     factory.create_administration(started_visit, medication, reason="With milk", **office_values)
     assert "Priya Shah (office), for Grace Okafor With milk" in await get_pdf_text()
+
+
+@pytest.mark.parametrize(("hours", "expected"), [(7, "Given 7 h late."), (-3, "Given 3 h early.")])
+async def test_dose_given_far_from_its_due_time_is_listed(
+    get_pdf_text, factory, started_visit, medication, clock, hours, expected
+):
+    occurred_at = clock.get_time() + timedelta(hours=hours)
+    factory.create_administration(started_visit, medication, occurred_at=occurred_at)
+    assert expected in await get_pdf_text()
 
 
 async def test_blank_chart_has_directions_and_no_entries(

@@ -2,13 +2,19 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from homeround.administrations.enums import Outcome
 from homeround.administrations.rules import list_effective_administrations
 from homeround.administrations.schemas import AdministrationResponse
 from homeround.core.local_time import format_day_and_time, get_local_date
-from homeround.exports.labels import FLAG_CAUSE_LABELS, OUTCOME_LABELS, format_full_time
+from homeround.exports.labels import (
+    FLAG_CAUSE_LABELS,
+    OUTCOME_LABELS,
+    format_duration,
+    format_full_time,
+)
 from homeround.mar.schemas import MarCell, MarChart
 from homeround.medications.messages import format_medication_name
 from homeround.verifications.enums import VerificationStatus
@@ -38,6 +44,8 @@ LATE_ENTRY_COLUMNS = {
 }
 STOP_COLUMNS = {"From": 3, "Medicine": 5, "Reason": 19}
 REPORTED_GIVEN_NOTE = "Awaiting review by the office."
+# A box has no time of its own, so a Given further than this from `due_at` is listed.
+MAX_UNLISTED_DELAY = timedelta(hours=2)
 
 
 @dataclass
@@ -154,6 +162,10 @@ def _describe_author(row: AdministrationResponse) -> str:
 def _describe_remarks(row: AdministrationResponse) -> str:
     causes = "; ".join(FLAG_CAUSE_LABELS[cause] for cause in row.flag_causes)
     remarks = [row.reason] if row.reason else []
+    delay = row.occurred_at - (row.due_at or row.occurred_at)
+    if row.outcome == Outcome.GIVEN and abs(delay) > MAX_UNLISTED_DELAY:
+        duration = format_duration(abs(delay) // timedelta(minutes=1))
+        remarks.append(f"Given {duration} {'late' if delay > timedelta(0) else 'early'}.")
     if row.flagged:
         remarks.append(f"Flagged: {causes}." if causes else "Flagged for follow-up.")
     if row.verification_status == VerificationStatus.MISMATCH:
