@@ -106,17 +106,20 @@ def _build_unscheduled_row(
     for row in history.administrations:
         if row.medication_id == medication.id:
             administrations.setdefault(get_local_date(row.occurred_at, zone), []).append(row)
-    reports = {
-        get_local_date(given.occurred_at, zone): build_reported_given(given)
-        for given in history.pending_givens
+    reports = [
+        build_reported_given(given)
+        for given in sorted(history.pending_givens, key=lambda given: given.occurred_at)
         if given.medication_id == medication.id
-    }
-    cells = [
-        _build_cell(
-            day, None, administrations.get(day, []), reports.get(day), MarCellStatus.NOT_DUE
-        )
-        for day in dates
     ]
+    cells = []
+    for day in dates:
+        day_reports = [item for item in reports if get_local_date(item.occurred_at, zone) == day]
+        latest_report = day_reports[-1] if day_reports else None
+        cell = _build_cell(
+            day, None, administrations.get(day, []), latest_report, MarCellStatus.NOT_DUE
+        )
+        cell.reported_prn_givens = tuple(day_reports)
+        cells.append(cell)
     return _build_row(medication, None, cells)
 
 

@@ -38,6 +38,8 @@ class MarCell(ResponseModel):
     )
     has_conflict: bool = False
     reported_given: ReportedGiven | None = None
+    # A PRN cell can hold several doses. Screens show the latest, and the PDF lists each.
+    reported_prn_givens: tuple[ReportedGiven, ...] = Field(default=(), exclude=True)
     administrations: list[AdministrationResponse] = Field(
         default_factory=list, description="Oldest first, superseded and voided rows included."
     )

@@ -170,6 +170,16 @@ async def test_dose_given_far_from_its_due_time_is_listed(
     assert expected in await get_pdf_text()
 
 
+async def test_each_rejected_prn_dose_of_a_day_is_listed(
+    get_pdf_text, worker_client, factory, service_user, visit
+):
+    medication = factory.create_medication(service_user, name="Senna", frequency="prn", times=[])
+    for reason in ("Asked for it", "Asked again"):
+        fields = {"due_at": None, "unit_count": 1, "reason": reason}
+        await post_administration(worker_client, visit, medication, **fields)
+    assert (await get_pdf_text()).count("Senna Reported given") == 2
+
+
 async def test_blank_chart_has_directions_and_no_entries(
     get_pdf_text, factory, started_visit, medication
 ):

@@ -114,7 +114,7 @@ def _list_prn_entries(cell: MarCell) -> Iterator[EntryValues]:
         outcome = OUTCOME_LABELS[row.outcome]
         amount = f"{row.unit_count:g}" if row.unit_count else ""
         yield row.occurred_at, outcome, amount, _describe_author(row), _describe_remarks(row)
-    if report := cell.reported_given:
+    for report in cell.reported_prn_givens:
         yield report.occurred_at, "Reported given", "", report.worker_name, REPORTED_GIVEN_NOTE
 
 
