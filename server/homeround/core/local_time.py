@@ -35,9 +35,18 @@ def list_dates(first_date: date, last_date: date) -> list[date]:
     return [first_date + timedelta(days=offset) for offset in range(day_count)]
 
 
+def format_local_time(instant: datetime, zone: ZoneInfo, pattern: str) -> str:
+    """Apply the strftime `pattern`. A clock time that occurs twice gets the zone's abbreviation."""
+    local_time = instant.astimezone(zone)
+    is_repeated = (
+        local_time.fold or local_time.utcoffset() != local_time.replace(fold=1).utcoffset()
+    )
+    return local_time.strftime(f"{pattern} %Z" if is_repeated else pattern)
+
+
 def format_clock_time(instant: datetime, zone: ZoneInfo) -> str:
-    """Format `instant` for users, as "08:15"."""
-    return f"{instant.astimezone(zone):%H:%M}"
+    """Format `instant` for users, as "08:15" or "01:15 BST"."""
+    return format_local_time(instant, zone, "%H:%M")
 
 
 def format_day(local_date: date) -> str:

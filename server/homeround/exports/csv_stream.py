@@ -10,6 +10,7 @@ from zoneinfo import ZoneInfo
 
 from fastapi.responses import StreamingResponse
 
+from homeround.core.local_time import format_local_time
 from homeround.exports.responses import CSV_MEDIA_TYPE, build_attachment_headers
 
 # Some spreadsheets skip leading whitespace, and some accept the full-width forms of = + - @.
@@ -46,7 +47,7 @@ def _format_value(value: object, zone: ZoneInfo) -> object:
     if isinstance(value, str):
         return f"'{value}" if FORMULA_PATTERN.match(value) else value
     if isinstance(value, datetime):
-        return f"{value.astimezone(zone):%Y-%m-%d %H:%M:%S}"
+        return format_local_time(value, zone, "%Y-%m-%d %H:%M:%S")
     if isinstance(value, bool):
         return "Yes" if value else "No"
     return value

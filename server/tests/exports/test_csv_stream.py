@@ -32,3 +32,11 @@ def test_negative_number_stays_a_number():
 
 def test_instant_is_written_in_local_time():
     assert encode_and_parse(datetime(2027, 6, 30, 23, 30, tzinfo=UTC)) == "2027-07-01 00:30:00"
+
+
+@pytest.mark.parametrize(
+    ("utc_hour", "expected"), [(0, "01:30:00 BST"), (1, "01:30:00 GMT"), (2, "02:30:00")]
+)
+def test_only_a_repeated_clock_time_states_its_zone(utc_hour, expected):
+    instant = datetime(2027, 10, 31, utc_hour, 30, tzinfo=UTC)
+    assert encode_and_parse(instant) == f"2027-10-31 {expected}"
