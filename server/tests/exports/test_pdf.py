@@ -46,6 +46,10 @@ async def test_combining_accents_are_composed():
     assert (await render_in_five_positions("Zoe\u0308")).count("Zo\u00eb") == 5
 
 
+async def test_character_without_a_glyph_is_printed_as_its_code_point():
+    assert (await render_in_five_positions("Wei 王")).count("Wei [U+738B]") == 5
+
+
 async def test_long_table_keeps_every_row_in_order():
     values = [f"row-{index}" for index in range(200)]
     words = extract_pdf_text(await render_table([[value] for value in values])).split()

@@ -216,6 +216,7 @@ async def test_other_organisation_is_not_found(admin_client, other_factory):
     [
         (["Grace Okafor", "George Owen", "Tom A. Bright"], ["GO2", "GO1", "TB"]),
         (["łucja żak", "ნინო ბერიძე", "Cher", "123"], ["ŁŻ", "ნბ", "C", "?"]),
+        (["李娜", "王伟"], ["?1", "?2"]),
     ],
 )
 def test_initials_identify_one_worker(names, expected):

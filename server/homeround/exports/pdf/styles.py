@@ -12,8 +12,15 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT = "DejaVuSansCondensed"
 BOLD_FONT = "DejaVuSansCondensed-Bold"
 
-registerFont(TTFont(REGULAR_FONT, str(FONT_DIRECTORY / f"{REGULAR_FONT}.ttf")))
-registerFont(TTFont(BOLD_FONT, str(FONT_DIRECTORY / f"{BOLD_FONT}.ttf")))
+
+def _register_font(font_name: str) -> set[str]:
+    """Return the characters for which the font has a glyph."""
+    font = TTFont(font_name, str(FONT_DIRECTORY / f"{font_name}.ttf"))
+    registerFont(font)
+    return set(map(chr, font.face.charToGlyph))
+
+
+FONT_CHARACTERS = _register_font(REGULAR_FONT) & _register_font(BOLD_FONT)
 registerFontFamily(REGULAR_FONT, normal=REGULAR_FONT, bold=BOLD_FONT)
 
 FOREGROUND = HexColor("#212529")

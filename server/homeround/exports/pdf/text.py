@@ -10,7 +10,7 @@ from reportlab.lib.utils import simpleSplit
 from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import CondPageBreak, Flowable, Paragraph, Spacer
 
-from homeround.exports.pdf.styles import BODY_STYLE, HEADING_STYLE
+from homeround.exports.pdf.styles import BODY_STYLE, FONT_CHARACTERS, HEADING_STYLE
 
 MIN_HEIGHT_BELOW_HEADING = 110
 
@@ -21,8 +21,13 @@ class BoldText:
 
 
 def normalise_text(text: str) -> str:
-    """Compose letters with their accents, since ReportLab does not position combining marks."""
-    return unicodedata.normalize("NFC", text)
+    """Compose letters with their accents, since ReportLab does not position combining marks.
+
+    A character with no glyph becomes its code point, since all would print as the same box.
+    """
+    text = unicodedata.normalize("NFC", text)
+    missing_characters = (item for item in set(text) - FONT_CHARACTERS if not item.isspace())
+    return text.translate({code: f"[U+{code:04X}]" for code in map(ord, missing_characters)})
 
 
 def create_paragraph(*parts: str | BoldText, style: ParagraphStyle = BODY_STYLE) -> Paragraph:
