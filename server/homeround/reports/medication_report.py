@@ -63,7 +63,10 @@ WITH administrations AS (
     SELECT *, coalesce(due_at, occurred_at) AS at,
         row_number() OVER dose AS position,
         count(*) FILTER (WHERE priority = 1) OVER dose AS given_count,
-        bool_or(flagged) OVER dose AS is_flagged
+        bool_or(flagged) OVER dose AS is_flagged,
+        bool_or(priority = 3) OVER dose AS has_reported_given,
+        max(ARRAY[extract(epoch FROM occurred_at), sequence_number])
+            FILTER (WHERE priority = 2) OVER dose AS last_other_outcome_key
     FROM candidates
     WINDOW dose AS (
         PARTITION BY medication_id, due_at, prn_entry_id, service_user_id
@@ -73,9 +76,14 @@ WITH administrations AS (
 )
 SELECT at, category, visit_id, service_user_id, worker_id, medication_id, due_at, occurred_at,
     reason, unit_count, late_entry_reason, given_count, is_flagged, is_corrected,
-    is_flagged OR given_count > 1
-        OR category IN ('refused', 'missed', 'no_record', 'reported_given') AS is_exception
-FROM doses
+    has_conflict, has_reported_given,
+    is_flagged OR has_conflict OR has_reported_given
+        OR category IN ('refused', 'missed', 'no_record') AS is_exception
+FROM doses, LATERAL (
+    SELECT given_count > 1 OR given_count = 1 AND (
+        last_other_outcome_key > ARRAY[extract(epoch FROM occurred_at), sequence_number]
+    ) IS TRUE AS has_conflict
+) AS conflicts
 WHERE position = 1 AND at >= :range_start AND at < :range_end
     -- A dose is still due while an overlapping visit that shares it is open.
     AND (category <> 'no_record' OR NOT EXISTS (
@@ -107,6 +115,8 @@ COLUMN_NAMES = (
     "given_count",
     "is_flagged",
     "is_corrected",
+    "has_conflict",
+    "has_reported_given",
     "is_exception",
 )
 
@@ -140,7 +150,14 @@ def define_medication_outcomes_report() -> ReportDefinition:
         exception_detail=func.concat_ws(
             " · ",
             name,
-            case((dose.given_count > 1, func.concat("Given ", dose.given_count, " times"))),
+            case(
+                (dose.given_count > 1, func.concat("Given ", dose.given_count, " times")),
+                (dose.has_conflict, "Conflicting records"),
+            ),
+            case(
+                (dose.category == ReportCategory.REPORTED_GIVEN.value, None),
+                (dose.has_reported_given, "Also reported given, awaiting review"),
+            ),
             case((dose.is_flagged, "Flagged")),
             dose.reason,
         ),
@@ -155,6 +172,8 @@ def define_medication_outcomes_report() -> ReportDefinition:
             "Amount": dose.unit_count,
             "Reason": dose.reason,
             "Flagged": dose.is_flagged,
+            "Conflicting records": dose.has_conflict,
+            "Reported given, awaiting review": dose.has_reported_given,
             "Corrected": dose.is_corrected,
             "Why entered late": dose.late_entry_reason,
         },

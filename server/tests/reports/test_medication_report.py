@@ -58,6 +58,31 @@ async def test_double_dose_is_an_exception(admin_client, factory, started_visit,
     assert exception["detail"] == "Amlodipine 5 mg · Given 2 times"
 
 
+@pytest.mark.parametrize(
+    ("outcomes", "expected"),
+    [
+        (["given", "not_required"], ["Amlodipine 5 mg · Conflicting records"]),
+        (["not_required", "given"], []),
+    ],
+)
+async def test_another_outcome_is_an_exception_only_after_a_given(
+    admin_client, factory, started_visit, medication, outcomes, expected
+):
+    for outcome in outcomes:
+        factory.create_administration(started_visit, medication, outcome=outcome)
+    exceptions = (await get_report(admin_client, REPORT_TYPE))["exceptions"]
+    assert [exception["detail"] for exception in exceptions] == expected
+
+
+async def test_rejected_given_is_shown_beside_a_recorded_outcome(
+    admin_client, worker_client, factory, visit, medication
+):
+    factory.create_administration(visit, medication)
+    await post_administration(worker_client, visit, medication)
+    [exception] = (await get_report(admin_client, REPORT_TYPE))["exceptions"]
+    assert exception["detail"].endswith("Also reported given, awaiting review")
+
+
 async def test_correction_replaces_its_original(
     admin_client, worker_client, started_visit, medication
 ):
