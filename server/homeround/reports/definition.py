@@ -29,6 +29,8 @@ from homeround.workers.models import Worker
 RANGE_START = bindparam("range_start", type_=DateTime(timezone=True))
 RANGE_END = bindparam("range_end", type_=DateTime(timezone=True))
 
+OFFICE_ENTRY_HEADING = "Office entry or correction"
+
 
 @dataclass(frozen=True)
 class ReportDefinition:

@@ -11,6 +11,7 @@ from homeround.exports.expressions import (
 from homeround.exports.labels import OUTCOME_LABELS
 from homeround.medications.models import Medication
 from homeround.reports.definition import (
+    OFFICE_ENTRY_HEADING,
     RANGE_END,
     RANGE_START,
     ReportDefinition,
@@ -175,6 +176,6 @@ def define_medication_outcomes_report() -> ReportDefinition:
             "Conflicting records": dose.has_conflict,
             "Reported given, awaiting review": dose.has_reported_given,
             "Corrected": dose.is_corrected,
-            "Why entered late": dose.late_entry_reason,
+            OFFICE_ENTRY_HEADING: dose.late_entry_reason,
         },
     )

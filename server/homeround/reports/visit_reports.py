@@ -13,6 +13,7 @@ from homeround.follow_ups.enums import FollowUpCause
 from homeround.follow_ups.models import FollowUp
 from homeround.queued_actions.enums import TimeMark
 from homeround.reports.definition import (
+    OFFICE_ENTRY_HEADING,
     RANGE_END,
     RANGE_START,
     ReportDefinition,
@@ -30,6 +31,7 @@ VERY_LATE_THRESHOLD = timedelta(minutes=30)
 IS_MISSED = Visit.status == VisitStatus.MISSED
 IS_STARTED = Visit.status.in_([VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED])
 HAS_CHECK_IN = Visit.check_in_at.is_not(None)
+NO_CHECK_METHOD_LABEL = "Entered by the office"
 
 
 def define_planned_visits_report() -> ReportDefinition:
@@ -66,7 +68,7 @@ def define_planned_visits_report() -> ReportDefinition:
             "Actual minutes": round_minutes(actual_minutes),
             "Why missed": select_label(visit.missed_reason, MISSED_REASON_LABELS),
             "Why cancelled": visit.cancel_reason,
-            "Why entered late": visit.late_entry_reason,
+            OFFICE_ENTRY_HEADING: visit.late_entry_reason,
         },
     )
 
@@ -105,7 +107,10 @@ def define_punctuality_report() -> ReportDefinition:
             "Minutes after planned start": round_minutes(delay_minutes),
             "Arrival": select_label(visit.category, labels),
             "Time not verified": is_unverified,
-            "Entered by the office": visit.check_in_method.is_(None),
+            "Check-in method": func.coalesce(
+                select_label(visit.check_in_method, CHECK_METHOD_LABELS), NO_CHECK_METHOD_LABEL
+            ),
+            OFFICE_ENTRY_HEADING: visit.late_entry_reason,
         },
     )
 
@@ -151,7 +156,7 @@ def define_missed_visits_report() -> ReportDefinition:
 
 def define_manual_check_ins_report() -> ReportDefinition:
     labels = {ReportCategory(method): label for method, label in CHECK_METHOD_LABELS.items()}
-    labels[ReportCategory.LATE_ENTRY] = "Entered by the office"
+    labels[ReportCategory.LATE_ENTRY] = NO_CHECK_METHOD_LABEL
     category = func.coalesce(cast(Visit.check_in_method, Text), ReportCategory.LATE_ENTRY.value)
     is_manual = or_(
         Visit.check_in_method == CheckMethod.MANUAL, Visit.check_out_method == CheckMethod.MANUAL
@@ -176,6 +181,7 @@ def define_manual_check_ins_report() -> ReportDefinition:
             "Check-out method": select_label(visit.check_out_method, CHECK_METHOD_LABELS),
             "Check-out reason": visit.check_out_reason,
             "Check-out metres from home": visit.check_out_distance_m,
+            OFFICE_ENTRY_HEADING: visit.late_entry_reason,
         },
         exports_only_exceptions=True,
     )

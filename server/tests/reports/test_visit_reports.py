@@ -86,6 +86,17 @@ async def test_unverified_arrival_time_is_marked(admin_client, complete_visit):
     )
 
 
+@pytest.mark.parametrize("report_type", ["planned-visits", "punctuality", "manual-check-ins"])
+async def test_csv_states_that_the_office_corrected_an_arrival(
+    admin_client, complete_visit, report_type
+):
+    visit = complete_visit(check_in_at=add_minutes(-5), check_in_method="manual", check_out_at=None)
+    body = {"visit_id": visit.id, "check_in_at": add_minutes(-20), "reason": "Forgot to check in"}
+    (await admin_client.post("/admin/late-entries/time-corrections", json=body)).raise_for_status()
+    [row] = await list_csv_rows(admin_client, report_type)
+    assert row["Office entry or correction"].startswith("Arrival corrected from Fri 15 Jan 08:55")
+
+
 async def test_missed_visits_are_counted_by_cause(
     admin_client, factory, service_user, worker, visit, complete_visit
 ):
