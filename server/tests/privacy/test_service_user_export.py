@@ -12,7 +12,7 @@ from homeround.privacy.export.plan import plan_service_user_export
 from homeround.privacy.export.reader import ExportReader
 from homeround.verifications.models import PillVerification
 from tests.privacy.support import export_service_user, reassign_visits_together
-from tests.visits.support import post_check_in
+from tests.visits.support import post_check_in, post_task
 
 RECORDED_WORDS = ["needs", "tablets", "task", "declined", "nausea", "bruise", "rejected", "flu"]
 
@@ -83,6 +83,16 @@ async def test_name_of_another_service_user_is_redacted(
     factory.create_note(visit, body="Margaret Ellis had tea with Harold Price.")
     export = await export_service_user(admin_client, service_user)
     assert export.tables["note"][0]["body"] == "Margaret Ellis had tea with [another person]."
+
+
+async def test_name_in_a_task_title_is_redacted_in_the_audit_trail(
+    admin_client, worker_client, factory, visit, service_user, other_service_user
+):
+    task = factory.create_task(visit, title="Take the post to Harold Price")
+    await post_check_in(worker_client, visit)
+    await post_task(worker_client, task, "done")
+    pdf_text = (await export_service_user(admin_client, service_user)).pdf_text
+    assert "Recorded a task: Take the post to [another person]" in pdf_text
 
 
 async def test_pdf_marks_a_corrected_dose(admin_client, factory, visit, service_user):

@@ -72,7 +72,7 @@ async def render_pdf_files(reader: ExportReader) -> AsyncIterator[tuple[str, byt
 async def _read_table_rows(
     reader: ExportReader, section: Section, row_ids: Sequence[UUID]
 ) -> list[TableRow]:
-    pages = reader.read_pages(section, row_ids, partial(build_table_rows, section))
+    pages = reader.read_pages(section, row_ids, partial(build_table_rows, reader.plan, section))
     return [row async for rows in pages for row in rows]
 
 

@@ -20,6 +20,7 @@ from homeround.privacy.export.fields import (
     list_labelled_values,
 )
 from homeround.privacy.export.photos import map_photo_references
+from homeround.privacy.export.plan import ExportPlan
 from homeround.privacy.export.section import Record, Section
 from homeround.privacy.name_index import NAME_PLACEHOLDER
 from homeround.service_users.models import ServiceUser
@@ -41,14 +42,14 @@ def get_table_columns(section: Section) -> dict[str, float]:
 
 
 async def build_table_rows(
-    section: Section, context: RequestContext, records: list[Record]
+    plan: ExportPlan, section: Section, context: RequestContext, records: list[Record]
 ) -> Sequence[TableRow]:
     row_ids = {UUID(record[key]) for record in records for key in NAMED_KEYS if record.get(key)}
     format_context = FormatContext(context.zone, await load_names(context.session, row_ids))
     if section.model in (ServiceUser, Worker):
         return [row for record in records for row in list_labelled_values(record, format_context)]
     if section.model is AuditEvent:
-        return await _build_audit_rows(context, records, format_context)
+        return await _build_audit_rows(plan, context, records, format_context)
     if section.model is Administration:
         await _mark_superseded_records(context, records)
     return [_build_entry_row(record, section.time_key, format_context) for record in records]
@@ -73,7 +74,7 @@ def _build_entry_row(record: Record, time_key: str | None, context: FormatContex
 
 
 async def _build_audit_rows(
-    context: RequestContext, records: list[Record], format_context: FormatContext
+    plan: ExportPlan, context: RequestContext, records: list[Record], format_context: FormatContext
 ) -> list[TableRow]:
     # A withheld target is replaced by the event's own id, which has no name.
     events = [
@@ -84,6 +85,8 @@ async def _build_audit_rows(
     rows: list[TableRow] = []
     for record, event, description in zip(records, events, descriptions, strict=True):
         summary = description.summary if record["entity_id"] else _summarise_without_target(event)
+        # A summary can quote the title of a task or schedule, which is not among `records`.
+        summary = plan.names.redact_names(summary, kept_id=plan.person.id)
         time_marks = PDF_FIELDS["time_marks"].format_value(record["time_marks"], format_context)
         details = filter(None, [*map(format_change, description.changes), time_marks])
         actor_id = record["actor_id"]
