@@ -71,7 +71,7 @@ REJECTED_CASES = [
     (parse_birth_date, "a number, not a date", ["15047"]),
     (parse_birth_date, "in the calendar", ["31/02/1941", "00/01/1900"]),
     (parse_birth_date, None, ["March 1941", "12/03", "12031941"]),
-    (parse_time, "morning or evening", ["8"]),
+    (parse_time, "morning or evening", ["8", "4.30", "1:00"]),
     (parse_time, "decimal", ["8.5", "0.333333", "0.25"]),
     (parse_time, None, ["24:00", "8:60", "14am", "lunch", "08:00-08:30"]),
     (parse_times, "morning or evening", ["8.00, 12.00, 6.00", "08:00, 08:00"]),

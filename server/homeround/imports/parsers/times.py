@@ -12,6 +12,8 @@ CLOCK_TIME = re.compile(r"(?P<hour>\d{1,2})(?:[:.]?(?P<minute>\d\d)(?::00)?)?(?P
 PERIOD = re.compile(r"\s*(?<![a-z])([ap])\.?m\b\.?")
 DECIMAL_NUMBER = re.compile(r"\d{1,2}\.(?:\d|\d{3,})|0\.(?!00)\d\d")
 SINGLE_DIGIT_HOUR = re.compile(r"[1-9][:.]?\d\d(?::00)?")
+# With no leading zero, "4.30" is more often 16:30 than 04:30.
+LIKELY_AFTERNOON_TIME = re.compile(r"[1-5][:.]?\d\d(?::00)?")
 LIST_SEPARATOR = re.compile(r"""(?:[\s,;|/&+\[\]"']|\band\b)+""")
 
 
@@ -24,7 +26,7 @@ def parse_time(text: str) -> time:
     match = CLOCK_TIME.fullmatch(text)
     if match is None:
         raise ParseError
-    if not match["minute"] and not match["period"]:
+    if not match["period"] and (not match["minute"] or LIKELY_AFTERNOON_TIME.fullmatch(text)):
         raise ParseError("could be morning or evening. Write it like 08:00 or 8pm.")
 
     hour, minute = int(match["hour"]), int(match["minute"] or 0)
