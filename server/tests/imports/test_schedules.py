@@ -55,9 +55,12 @@ async def test_end_time_gives_the_duration(imports, start, end, expected_minutes
     assert list_preview_cells(report, "Length in minutes") == [expected_minutes]
 
 
-@pytest.mark.parametrize(("end", "minutes"), [("1:00", ""), ("13:00", "30")])
-async def test_ambiguous_or_contradictory_end_time_is_an_error(imports, end, minutes):
-    row = SCHEDULE_ROW | {"End time": end, "Minutes": minutes}
+@pytest.mark.parametrize(
+    ("start", "end", "minutes"),
+    [("12:00", "01:00", ""), ("6pm", "6.30", ""), ("12:00", "13:00", "30")],
+)
+async def test_ambiguous_or_contradictory_end_time_is_an_error(imports, start, end, minutes):
+    row = SCHEDULE_ROW | {"Start time": start, "End time": end, "Minutes": minutes}
 
     assert (await imports.get_only_error("schedules", [row]))["column"] == "End time"
 

@@ -20,8 +20,8 @@ from homeround.schedules.models import CareSchedule
 from homeround.schedules.schemas import ScheduleCreate
 
 MINUTES_PER_DAY = 24 * 60
-# From an earlier start, as in "12:30 to 1:00", an end before the start may be a 12-hour time.
-EARLIEST_OVERNIGHT_START = time(17)
+# If an overnight visit is longer, as in "6pm to 6.30", its end may be a 12-hour time.
+MAX_DERIVED_OVERNIGHT_MINUTES = 12 * 60
 
 
 def _count_minutes(value: time) -> int:
@@ -35,7 +35,7 @@ def _derive_duration(values: Values) -> None:
         raise RowError("start_time", "This visit has an end time but no start time. Add it.")
     start, end = values["start_time"], values["end_time"]
     minutes = (_count_minutes(end) - _count_minutes(start)) % MINUTES_PER_DAY or MINUTES_PER_DAY
-    if "duration_min" not in values and end <= start < EARLIEST_OVERNIGHT_START:
+    if "duration_min" not in values and end <= start and minutes > MAX_DERIVED_OVERNIGHT_MINUTES:
         raise RowError(
             "end_time",
             f"{end:%H:%M} isn't after the start, {start:%H:%M}. Use the 24-hour clock. If the"
