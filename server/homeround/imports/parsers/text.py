@@ -12,6 +12,7 @@ from homeround.service_users.rules import normalise_search_text
 ValueT = TypeVar("ValueT")
 
 LETTER = re.compile(r"[^\W\d_]")
+LOST_LETTER_SYMBOL = re.compile("[?£¢¥©¯¹³¿ƒ‰\N{SINGLE LOW-9 QUOTATION MARK}]")
 NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 LIST_SEPARATOR = re.compile(r"[\n;|]")
 LIST_BULLET = re.compile(r"^[-*•]\s+")
@@ -46,9 +47,9 @@ def parse_address(text: str) -> str:
 
 
 def parse_name(text: str) -> str:
-    if "?" in text:
+    if symbol := LOST_LETTER_SYMBOL.search(text):
         raise ParseError(
-            "has a question mark, which can mean that a letter was lost when the file was saved."
+            f"has “{symbol[0]}”, which can mean that a letter was lost when the file was saved."
             " Correct it, and save as an Excel workbook or CSV UTF-8."
         )
     if not LETTER.search(text):
