@@ -18,6 +18,7 @@ from tests.imports.support import (
         ("Edith Cole,1 High Street\n", "Full name, Address"),
         ('Name,Address\nA,"1 High Street\nB,2 Low Street\n', "row 2"),
         (b"\x89PNG\r\n\x1a\n\x81\x8d", "this kind of file"),
+        ('"Name","Address"\n"A","B"\n'.encode("utf-16-le"), "encoding"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "old Excel format"),
         (b"PK\x03\x04 truncated", "damaged"),
     ],

@@ -51,6 +51,11 @@ def read_csv(content: bytes, count_headings: HeadingCounter) -> Sheet:
     text = decode_text(content)
     if not text.strip(DELIMITERS + whitespace):
         return Sheet("", [])
+    if "\x00" in text[:2]:
+        raise UnreadableFileError(
+            "file is binary, or UTF-16 with no byte-order mark",
+            "We can't tell this file's encoding. Save it as an Excel workbook or CSV UTF-8.",
+        )
     header_candidates = [
         (count_headings(_build_row(number, record)), delimiter, len(record))
         for delimiter in DELIMITERS
