@@ -86,8 +86,8 @@ REJECTED_CASES = [
     (parse_phone_number, "shortened", ["4.47701E+11"]),
     (parse_phone_number, "full phone number", ["900123", "501234567"]),
     (parse_name, "letter was lost", ["?ukasz Nowak", "£ucja Nowak", "Si‰n Price", "SiÃ¢n Price"]),
-    (parse_amount, "no unit", ["5", "0.5"]),
-    (parse_amount, "is a date", ["01-Feb", "2027-02-01"]),
+    (parse_amount, "no unit", ["5", "0.5", "5E-01"]),
+    (parse_amount, "is a date", ["01-Feb", "2027-02-01", "01/02/27"]),
     (parse_amount, "definite", ["TBC", "50 ?g"]),
     (
         parse_frequency,

@@ -48,9 +48,10 @@ INTERVAL = re.compile(rf"every {_COUNT} (?P<unit>days|weeks)")
 _MONTH = "(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)"
 # Spreadsheets turn "1/2" and "1-2" into dates.
 CONVERTED_DATE = re.compile(
-    rf"\d{{4}}-\d\d-\d\d.*|\d\d?/\d\d?/\d{{4}}|\d\d?[ -]{_MONTH}(?:[ -]\d+)?|{_MONTH}-\d+"
+    rf"\d{{4}}-\d\d-\d\d.*|\d\d?/\d\d?/\d{{4}}|0\d/\d\d/\d\d"
+    rf"|\d\d?[ -]{_MONTH}(?:[ -]\d+)?|{_MONTH}-\d+"
 )
-UNITLESS_NUMBER = re.compile(r"[\d.,]+")
+UNITLESS_NUMBER = re.compile(r"[+-]?[\d.,]+(?:[eE][+-]?\d+)?")
 UNKNOWN_AMOUNT_KEYS = {"", "tbc", "tba", "unknown", "notknown", "none", "null", "nan"}
 
 
