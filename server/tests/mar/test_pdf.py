@@ -81,6 +81,11 @@ async def test_longest_valid_fields_fit(get_pdf_text, database, factory, service
     assert (await get_pdf_text(blank=blank)).count("23:00") >= 2
 
 
+async def test_long_directions_without_glyphs_fit(get_pdf_text, factory, service_user):
+    factory.create_medication(service_user, instructions="药" * 1995 + " last")
+    assert " last" in await get_pdf_text()
+
+
 async def test_refusal_has_a_code_initials_and_a_reason(
     get_pdf_text, factory, started_visit, medication
 ):

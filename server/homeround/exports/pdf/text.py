@@ -1,5 +1,6 @@
 """Lays out text. Every string argument is plain text, never ReportLab markup."""
 
+import re
 import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -13,6 +14,9 @@ from reportlab.platypus import CondPageBreak, Flowable, Paragraph, Spacer
 from homeround.exports.pdf.styles import BODY_STYLE, FONT_CHARACTERS, HEADING_STYLE
 
 MIN_HEIGHT_BELOW_HEADING = 110
+MISSING_GLYPH = re.compile(rf"[^\s{re.escape(''.join(sorted(FONT_CHARACTERS)))}]")
+# Enough for a name. Without a limit, a heading could become taller than a page.
+MAX_CODE_POINT_COUNT = 30
 
 
 @dataclass(frozen=True)
@@ -26,8 +30,7 @@ def normalise_text(text: str) -> str:
     A character with no glyph becomes its code point, since all would print as the same box.
     """
     text = unicodedata.normalize("NFC", text)
-    missing_characters = (item for item in set(text) - FONT_CHARACTERS if not item.isspace())
-    return text.translate({code: f"[U+{code:04X}]" for code in map(ord, missing_characters)})
+    return MISSING_GLYPH.sub(lambda match: f"[U+{ord(match[0]):04X}]", text, MAX_CODE_POINT_COUNT)
 
 
 def create_paragraph(*parts: str | BoldText, style: ParagraphStyle = BODY_STYLE) -> Paragraph:
