@@ -7,7 +7,6 @@ from zoneinfo import ZoneInfo
 
 from reportlab.platypus import Flowable, PageBreak, Spacer, Table
 
-from homeround.core.local_time import get_local_date
 from homeround.exports.labels import format_full_date
 from homeround.exports.pdf import styles
 from homeround.exports.pdf.tables import PagedTable, create_text_table
@@ -22,7 +21,7 @@ from homeround.mar.pdf.medication_block import (
 )
 from homeround.mar.pdf.symbols import BLANK_CHART_KEY, CHART_KEY, Symbol, assign_initials
 from homeround.mar.schemas import MarChart, MarRow, MarServiceUser
-from homeround.medications.schemas import MedicationResponse
+from homeround.medications.rules import has_ended
 
 MAX_REPEATED_ALLERGIES_LENGTH = 250
 KEY_COLUMN_COUNT = 5
@@ -79,7 +78,7 @@ def create_chart_content(chart: MarChart, zone: ZoneInfo, width: float) -> Itera
 def create_blank_content(
     chart: MarChart, now: datetime, zone: ZoneInfo, width: float
 ) -> Iterator[Flowable]:
-    current_rows = [row for row in chart.rows if not _has_ended(row.medication, now, zone)]
+    current_rows = [row for row in chart.rows if not has_ended(row.medication, now, zone)]
     blocks = [
         create_blank_medication_block(rows, zone, width)
         for rows in _group_by_medication(current_rows)
@@ -94,12 +93,6 @@ def create_blank_content(
     yield _create_handwriting_table(HANDWRITING_COLUMNS, 10, width)
     yield from create_heading("Key to initials")
     yield _create_handwriting_table(SIGNATURE_COLUMNS, 5, width)
-
-
-def _has_ended(medication: MedicationResponse, now: datetime, zone: ZoneInfo) -> bool:
-    if medication.stopped_at is not None and medication.stopped_at <= now:
-        return True
-    return medication.end_date is not None and medication.end_date < get_local_date(now, zone)
 
 
 def _group_by_medication(rows: Iterable[MarRow]) -> list[list[MarRow]]:
