@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, Text
+from sqlalchemy import BigInteger, Identity, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -18,6 +18,12 @@ class AuditEvent(OrganisationEntity):
         Index(None, "org_id", "at", "sequence_number"),
         Index(None, "service_user_id", "at"),
         Index(None, "actor_id", "at"),
+        # Finds the edits of a person without reading their far more numerous access events.
+        Index(
+            "ix_audit_event_person_update",
+            "org_id",
+            postgresql_where=text("action = 'update' AND entity IN ('service_user', 'worker')"),
+        ),
     )
 
     # Orders the events of one transaction, which share `at`.

@@ -143,3 +143,23 @@ async def test_dry_run_finds_an_email_address_of_another_organisation(imports, o
     error = await imports.get_only_error("workers", [WORKER_ROW])
 
     assert error["message"] == "Another account already uses this email address."
+
+
+async def test_row_with_a_former_name_does_not_create_a_second_person(
+    imports, admin_client, service_user
+):
+    path = f"/admin/service-users/{service_user.id}"
+    (await admin_client.patch(path, json={"full_name": "Margaret Ellison"})).raise_for_status()
+    row = {"Full name": "Margaret Ellis", "Address": service_user.address}
+
+    assert "Margaret Ellison" in (await imports.get_only_error("service-users", [row]))["message"]
+
+
+async def test_row_with_a_former_email_does_not_create_a_second_account(
+    imports, admin_client, worker
+):
+    row = WORKER_ROW | {"Full name": worker.full_name, "Email": worker.email}
+    path = f"/admin/workers/{worker.id}"
+    (await admin_client.patch(path, json={"email": "new@example.com"})).raise_for_status()
+
+    assert "new@example.com" in (await imports.get_only_error("workers", [row]))["message"]

@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlalchemy import select
 
+from homeround.audit.models import AuditEvent
 from homeround.core.context import RequestContext
 from homeround.database.base import OrganisationEntity
 from homeround.database.bulk import BATCH_SIZE
@@ -92,3 +93,16 @@ class Importer(ABC, Generic[RequestT]):
 
 
 AnyImporter = Importer[Any]
+
+
+async def add_former_values(
+    context: RequestContext, model: type[OrganisationEntity], records: list[Values], field: str
+) -> None:
+    """List the earlier values of `field` in each of `records`, under "former_values"."""
+    records_by_id = {record["id"]: record for record in records}
+    statement = select(AuditEvent.entity_id, AuditEvent.old_values).filter_by(
+        entity=model.__tablename__, action="update"
+    )
+    for entity_id, old_values in await context.session.execute(statement):
+        if old_values and field in old_values and entity_id in records_by_id:
+            records_by_id[entity_id].setdefault("former_values", []).append(old_values[field])

@@ -4,7 +4,7 @@ from homeround.core.context import RequestContext
 from homeround.core.errors import InvalidFieldError
 from homeround.imports.columns import ColumnSet
 from homeround.imports.errors import RowError
-from homeround.imports.importers.base import CellTextLister, Importer, Resolver
+from homeround.imports.importers.base import CellTextLister, Importer, Resolver, add_former_values
 from homeround.imports.importers.common_columns import join_name_parts
 from homeround.imports.importers.service_user_columns import (
     ADDRESS_PART_COLUMNS,
@@ -48,9 +48,15 @@ def _check_resuscitation_status(values: Values) -> None:
         )
 
 
+def _list_name_keys(values: Values) -> list[Hashable]:
+    return [
+        normalise_name(name) for name in (values["full_name"], *values.get("former_values", ()))
+    ]
+
+
 def _list_identity_keys(values: Values) -> list[Hashable]:
-    name = normalise_name(values["full_name"])
-    return [(name, normalise_key(values["address"])), (name, values.get("date_of_birth"))]
+    details = normalise_key(values["address"]), values.get("date_of_birth")
+    return [(name, detail) for name in _list_name_keys(values) for detail in details]
 
 
 def _is_either_birth_date_missing(row: Values, record: Values) -> bool:
@@ -65,7 +71,7 @@ class ServiceUserImporter(Importer[CreateServiceUserRequest]):
         hint="Two people with one name each need their own date of birth and address.",
     )
     revision_rule = MatchRule(
-        lambda values: [normalise_name(values["full_name"])],
+        _list_name_keys,
         _is_either_birth_date_missing,
         hint="If they are two people, each needs a date of birth.",
     )
@@ -86,7 +92,9 @@ class ServiceUserImporter(Importer[CreateServiceUserRequest]):
     async def load_records(
         self, context: RequestContext, list_cell_texts: CellTextLister
     ) -> list[Values]:
-        return await self.select_values(context, ServiceUser)
+        records = await self.select_values(context, ServiceUser, "id")
+        await add_former_values(context, ServiceUser, records, "full_name")
+        return records
 
     def validate_request(self, request: CreateServiceUserRequest) -> None:
         try:

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from homeround.core.context import RequestContext
 from homeround.imports.columns import Column, ColumnSet
 from homeround.imports.errors import RowError
-from homeround.imports.importers.base import CellTextLister, Importer, Resolver
+from homeround.imports.importers.base import CellTextLister, Importer, Resolver, add_former_values
 from homeround.imports.importers.common_columns import (
     STATUS_COLUMN,
     build_name_part_columns,
@@ -75,7 +75,8 @@ class WorkerImporter(Importer[WorkerCreate]):
     request_model = WorkerCreate
     sheet_pattern = "worker|staff|carer|employee"
     duplicate_rule = MatchRule(
-        lambda values: [values["email"]], hint="Each worker needs their own email address."
+        lambda values: [values["email"], *values.get("former_values", ())],
+        hint="Each worker needs their own email address.",
     )
     record_noun = "email address"
     inactive_message = "This account is disabled in Homeround. Importing doesn't enable it."
@@ -92,7 +93,8 @@ class WorkerImporter(Importer[WorkerCreate]):
         self, context: RequestContext, list_cell_texts: CellTextLister
     ) -> list[Values]:
         self.labels.update(ROLE_LABELS.items())
-        records = await self.select_values(context, Worker)
+        records = await self.select_values(context, Worker, "id")
+        await add_former_values(context, Worker, records, "email")
         emails = {text.lower() for text in list_cell_texts("email") if text.isprintable()}
         new_emails = emails - {record["email"] for record in records}
         self._emails_in_other_organisations = await filter_emails_in_use(context, new_emails)
