@@ -72,6 +72,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_audit_event_person_update",
+        "audit_event",
+        ["org_id"],
+        unique=False,
+        postgresql_where=sa.text("action = 'update' AND entity IN ('service_user', 'worker')"),
+    )
+    op.create_index(
         op.f("ix_audit_event_service_user_id_at"),
         "audit_event",
         ["service_user_id", "at"],
