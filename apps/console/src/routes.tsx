@@ -16,7 +16,7 @@ function AdministratorOutlet() {
   );
 }
 
-const officeRoutes: RouteObject[] = [
+const coordinatorRoutes: RouteObject[] = [
   { index: true, Component: lazy(() => import("@/features/daily-schedule/DailySchedulePage")) },
   { path: "needs-attention", Component: lazy(() => import("@/features/follow-ups/FollowUpsPage")) },
   {
@@ -58,7 +58,7 @@ export const routes: RouteObject[] = [
       {
         ErrorBoundary: RouteError,
         children: [
-          ...officeRoutes,
+          ...coordinatorRoutes,
           { Component: AdministratorOutlet, children: administratorRoutes },
           {
             path: "*",

@@ -27,9 +27,5 @@ async def set_password(client, token, password=NEW_PASSWORD):
     return await client.post("/auth/set-password", json={"token": token, "password": password})
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def extract_link_token(text):
     return re.search(r"https://homeround\.test/set-password/#token=(\S+)", text)[1]

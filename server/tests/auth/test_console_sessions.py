@@ -1,6 +1,7 @@
 import pytest
 
-from tests.auth.support import PASSWORD, PASSWORD_HASH, get_error
+from tests.auth.support import PASSWORD, PASSWORD_HASH
+from tests.visits.support import get_error
 
 
 @pytest.fixture

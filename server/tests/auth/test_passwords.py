@@ -10,11 +10,11 @@ from tests.auth.support import (
     NEW_PASSWORD,
     PASSWORD,
     extract_link_token,
-    get_error,
     get_profile,
     set_password,
     sign_in,
 )
+from tests.visits.support import get_error
 
 INVALID_TOKEN = (400, "invalid_password_token")
 

@@ -7,7 +7,8 @@ from homeround.auth.jobs import purge_expired_credentials
 from homeround.auth.models import AuthSession, PasswordToken, RateLimit
 from homeround.auth.sessions import open_disabled_worker_context
 from homeround.core.errors import ForbiddenError, InvalidTokenError
-from tests.auth.support import get_error, get_profile, refresh_tokens, sign_in
+from tests.auth.support import get_profile, refresh_tokens, sign_in
+from tests.visits.support import get_error
 
 
 async def test_access_token_expires_after_15_minutes(client, clock, tokens):

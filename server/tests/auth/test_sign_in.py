@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from homeround.audit.models import AuditEvent
-from tests.auth.support import get_error, get_profile, sign_in
+from tests.auth.support import get_profile, sign_in
+from tests.visits.support import get_error
 
 
 async def test_access_token_identifies_the_worker(client, worker, tokens):

@@ -1,14 +1,12 @@
 import asyncio
-import os
 import subprocess
-import sys
 from datetime import UTC, datetime, timedelta
-from pathlib import Path
 
 import pytest
 from sqlalchemy import select, text
 
 from dev.analyzers import OfflineAnalyzer
+from dev.api_process import EXECUTABLE, build_environment
 from homeround.audit.models import AuditEvent
 from homeround.jobs.context import process_rows
 from homeround.jobs.models import PeriodicJobRun
@@ -20,14 +18,8 @@ APPLICATION_NAME = "job-runner-under-test"
 
 @pytest.fixture
 def start_job_process(settings, database):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "HOMEROUND_SECRET_KEY": settings.secret_key.get_secret_value(),
-        "HOMEROUND_ENCRYPTION_KEY": settings.encryption_key.get_secret_value(),
-        "HOMEROUND_MEDIA_DIRECTORY": str(settings.media_directory),
-        "PGAPPNAME": APPLICATION_NAME,
-    }
-    command = [Path(sys.executable).with_name("homeround"), "run-jobs"]
+    environment = build_environment(settings) | {"PGAPPNAME": APPLICATION_NAME}
+    command = [EXECUTABLE, "run-jobs"]
     processes = []
 
     def start_process():

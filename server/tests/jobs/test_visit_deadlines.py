@@ -7,6 +7,7 @@ from homeround.alerts.models import Alert
 from homeround.audit.models import AuditEvent
 from homeround.follow_ups.models import FollowUp
 from homeround.jobs.visit_deadlines import handle_visit_deadlines
+from tests.visits.support import list_open_causes
 
 
 @pytest.fixture
@@ -16,10 +17,6 @@ def run_job_at(job_resources, clock):
         await handle_visit_deadlines(job_resources)
 
     return run_job
-
-
-def list_open_causes(database):
-    return [follow_up.cause for follow_up in database.list_rows(FollowUp, resolved_at=None)]
 
 
 @pytest.mark.parametrize(("minute", "expected_count"), [(44, 0), (45, 1)])

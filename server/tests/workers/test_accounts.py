@@ -10,10 +10,10 @@ from tests.auth.support import (
     NEW_PASSWORD,
     PASSWORD_HASH,
     extract_link_token,
-    get_error,
     set_password,
     sign_in,
 )
+from tests.visits.support import get_error
 
 REMOVALS = [{"active": False}, {"role": "care_worker"}]
 
