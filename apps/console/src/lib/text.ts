@@ -15,21 +15,6 @@ export function formatBadgeCount(count: number): string {
   return count > 99 ? "99+" : String(count);
 }
 
-function normaliseText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\p{Mark}'’]/gu, "")
-    .toLowerCase();
-}
-
-/** Whether `text` contains every word of `search`, ignoring case, accents and apostrophes. */
-export function matchesSearch(text: string, search: string): boolean {
-  const normalisedText = normaliseText(text);
-  return normaliseText(search)
-    .split(/\s+/)
-    .every((word) => normalisedText.includes(word));
-}
-
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");

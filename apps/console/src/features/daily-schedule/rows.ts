@@ -1,6 +1,7 @@
+import { matchesSearch } from "@homeround/formatting";
+
 import { groupBy } from "@/lib/group-by";
 import { memoiseResults } from "@/lib/memoise";
-import { matchesSearch } from "@/lib/text";
 
 import type { DailySchedule, ScheduleVisit, ScheduleWorker } from "./queries";
 import { isInGroup, type StatusGroup } from "./status-groups";

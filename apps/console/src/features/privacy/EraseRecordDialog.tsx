@@ -1,8 +1,8 @@
+import { matchesSearch } from "@homeround/formatting";
 import { z } from "zod";
 
 import { FormDialog, TextField, useZodForm } from "@/components/form";
 import { DescriptionList, Notice } from "@/components/ui";
-import { matchesSearch } from "@/lib/text";
 
 import { CareEndDate, formatDateOfBirth } from "./ExpiredRecordTable";
 import { eraseServiceUser, type ExpiredRecord } from "./queries";

@@ -1,3 +1,4 @@
+import { matchesSearch } from "@homeround/formatting";
 import type { ColumnDef } from "@tanstack/react-table";
 import { useMemo, useState } from "react";
 import { Check, Mail, Search, Slash } from "react-feather";
@@ -5,7 +6,7 @@ import { Check, Mail, Search, Slash } from "react-feather";
 import { EmptyState } from "@/components/page";
 import { Avatar, Chip, type ChipProps, DataTable, SearchInput } from "@/components/ui";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { formatCount, matchesSearch } from "@/lib/text";
+import { formatCount } from "@/lib/text";
 
 import type { WorkerAccount } from "./queries";
 import { ROLE_LABELS } from "./roles";

@@ -1,4 +1,5 @@
 import type { Schemas } from "@homeround/api-client";
+import { matchesSearch } from "@homeround/formatting";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -16,7 +17,6 @@ import {
   useRefreshControl,
 } from "@/components/ui";
 import { useServiceUsers } from "@/hooks/useServiceUsers";
-import { matchesName } from "@/lib/name-search";
 
 function DirectoryCard({ serviceUser }: { serviceUser: Schemas["DirectoryEntry"] }) {
   return (
@@ -68,7 +68,7 @@ export function DirectoryScreen() {
       }
     >
       <FlashList
-        data={serviceUsers.filter(({ full_name }) => matchesName(full_name, searchText))}
+        data={serviceUsers.filter(({ full_name }) => matchesSearch(full_name, searchText))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DirectoryCard serviceUser={item} />}
         ListEmptyComponent={

@@ -12,7 +12,7 @@ const BASE_LETTERS: Record<string, string> = {
   þ: "th",
 };
 
-function normaliseName(text: string): string {
+function normaliseText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")
@@ -20,10 +20,10 @@ function normaliseName(text: string): string {
     .replace(/[^a-z]/g, (character) => BASE_LETTERS[character] ?? character);
 }
 
-/** Whether `name` contains every word of `searchText`, ignoring case, accents and apostrophes. */
-export function matchesName(name: string, searchText: string): boolean {
-  const normalisedName = normaliseName(name);
-  return normaliseName(searchText)
+/** Whether `text` contains every word of `searchText`, ignoring case, accents and apostrophes. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  const normalisedText = normaliseText(text);
+  return normaliseText(searchText)
     .split(/[\s,.-]+/)
-    .every((word) => normalisedName.includes(word));
+    .every((word) => normalisedText.includes(word));
 }

@@ -1,4 +1,6 @@
-import { matchesName } from "@/lib/name-search";
+import { expect, test } from "vitest";
+
+import { matchesSearch } from "./search";
 
 test.each([
   ["Margaret Ellis", ""],
@@ -11,12 +13,12 @@ test.each([
   ["İsmail Yıldız", "ismail yildiz"],
   ["Anne Marie Firth", "anne-marie"],
 ])("%s matches the search text %j", (name, searchText) => {
-  expect(matchesName(name, searchText)).toBe(true);
+  expect(matchesSearch(name, searchText)).toBe(true);
 });
 
 test.each(["arthur", "margaret smith", "*", "李"])(
   "Margaret Ellis does not match %j",
   (searchText) => {
-    expect(matchesName("Margaret Ellis", searchText)).toBe(false);
+    expect(matchesSearch("Margaret Ellis", searchText)).toBe(false);
   },
 );
