@@ -76,6 +76,12 @@ async def test_search_ignores_case_accents_and_apostrophes(
     assert await list_names(admin_client, search=search) == [full_name]
 
 
+async def test_search_matches_letters_that_do_not_decompose(admin_client, factory, service_user):
+    factory.create_service_user(full_name="Michał Sæther")
+
+    assert await list_names(admin_client, search="michal saether") == ["Michał Sæther"]
+
+
 async def test_list_filters_by_status(admin_client, factory, service_user):
     factory.create_service_user(full_name="Arthur Penhale", active=False)
 
