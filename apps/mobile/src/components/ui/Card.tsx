@@ -9,7 +9,7 @@ const VARIANT_CLASSES = {
   solid: "rounded-sheet bg-solid p-gutter",
 };
 
-const SHADOW_STYLE = { boxShadow: "0 2px 6px rgba(0, 0, 0, 0.04)" };
+const CARD_SHADOW = { boxShadow: "0 2px 6px rgba(0, 0, 0, 0.04)" };
 
 type CardProps = {
   children: ReactNode;
@@ -30,7 +30,7 @@ export function Card({
   const cardClass = clsx(VARIANT_CLASSES[variant], className);
   if (!onPress) {
     return (
-      <View className={cardClass} style={SHADOW_STYLE}>
+      <View className={cardClass} style={CARD_SHADOW}>
         {children}
       </View>
     );
@@ -41,7 +41,7 @@ export function Card({
       aria-label={accessibilityLabel}
       onPress={onPress}
       className={clsx(cardClass, "active:opacity-80")}
-      style={SHADOW_STYLE}
+      style={CARD_SHADOW}
     >
       {children}
     </Pressable>
