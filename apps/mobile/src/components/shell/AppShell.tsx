@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { SyncDialogs } from "@/components/sync/SyncDialogs";
-import { fontAssets, OverlayProvider, usePalette } from "@/components/ui";
+import { fontAssets, OverlayProvider, TapGuardArea, usePalette } from "@/components/ui";
 import { useAdapters } from "@/contexts/AdaptersContext";
 import { useSession } from "@/hooks/useSession";
 import { logFailure } from "@/services/log-failure";
@@ -42,7 +42,9 @@ export function AppShell({ children }: { children: ReactNode }) {
       <OverlayProvider subscribeToBackPress={systemUi.subscribeToBackPress}>
         <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
           <SyncBanner />
-          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+          <TapGuardArea>
+            <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+          </TapGuardArea>
         </View>
         <SyncDialogs />
       </OverlayProvider>

@@ -34,7 +34,7 @@ export {
 } from "./StateMessage";
 export { StatusChip } from "./StatusChip";
 export { SwitchRow } from "./SwitchRow";
-export { TAP_GUARD_DURATION_MS, TapGuard } from "./TapGuard";
+export { TAP_GUARD_DURATION_MS, TapGuard, TapGuardArea } from "./TapGuard";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
 export { usePalette, type Tone } from "./theme";
