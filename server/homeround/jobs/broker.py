@@ -13,7 +13,7 @@ logger = logging.getLogger(__name__)
 class ReconnectingTransport(Transport):
     # Kombu does not roll back after a lost connection, so its next statement raises
     # PendingRollbackError. Unless that reconnects too, a database restart stops the jobs.
-    connection_errors = (OperationalError, PendingRollbackError)
+    connection_errors = (OperationalError, PendingRollbackError)  # type: ignore[assignment]
 
 
 class ReconnectingScheduler(Scheduler):

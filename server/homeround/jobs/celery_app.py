@@ -75,5 +75,6 @@ def run_worker_and_beat(app: Celery) -> None:
     for entry in app.conf.beat_schedule.values():
         app.send_task(entry["task"], entry["args"])
     # A thread, unlike the process that `--beat` forks, cannot outlive a killed worker.
-    EmbeddedService(app, thread=True, scheduler_cls=ReconnectingScheduler).start()
+    beat = EmbeddedService(app, thread=True, scheduler_cls=ReconnectingScheduler)
+    beat.start()  # type: ignore[union-attr]
     app.Worker(quiet=True, loglevel="WARNING").start()
