@@ -5,7 +5,7 @@ import { test } from "../offline/device-fixtures";
 import { listRejectedActions } from "../offline/admin-requests";
 import { countDiscrepancies } from "./discrepancies";
 import { createRandomGenerator } from "./random";
-import { createRota } from "./rota";
+import { createSchedule } from "./schedule";
 import { Simulation } from "./simulation";
 
 const ACTION_COUNT = Number(process.env.SIMULATION_ACTION_COUNT ?? 200);
@@ -20,7 +20,7 @@ test("no action is lost, duplicated, misattributed or reordered under random fau
   server,
 }) => {
   test.setTimeout(test.info().timeout + ACTION_COUNT * TIMEOUT_PER_ACTION_MS);
-  const rota = await createRota(admin, createRandomGenerator(`${SEED}:rota`));
+  const rota = await createSchedule(admin, createRandomGenerator(`${SEED}:rota`));
   const simulation = new Simulation({ seed: SEED, server, device, setTime: clock.setTime });
 
   for (let date = FIRST_DATE; simulation.actionCount < ACTION_COUNT; date = addDays(date, 1)) {

@@ -9,7 +9,7 @@ import type { TestServer } from "../support/test-server";
 import type { SavedAction } from "./discrepancies";
 import { createFaultInterceptor } from "./network-faults";
 import { createRandomGenerator } from "./random";
-import type { PlannedVisit } from "./rota";
+import type { PlannedVisit } from "./schedule";
 
 const ACTION_INTERVAL_MS = 2 * 60_000;
 /** The probabilities of events after each tap. */

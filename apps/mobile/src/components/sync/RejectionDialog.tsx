@@ -26,14 +26,14 @@ export function RejectionDialog({ rejection, onAcknowledge }: RejectionDialogPro
   const code = actions[0]?.rejectionCode;
   const cause = t(`sync.rejection.causes.${hasExplanation(code) ? code : "unknown"}`);
   // The server only audits a check-in or check-out that it rejects straight after the tap.
-  const isHeldByOffice = actions.some(({ type }) => type !== "check_in" && type !== "check_out");
+  const isHeldForReview = actions.some(({ type }) => type !== "check_in" && type !== "check_out");
 
   return (
     <Dialog
       icon="alert-triangle"
       tone="danger"
       title={t("sync.rejection.title", { name: serviceUserName })}
-      message={`${cause} ${t(`sync.rejection.${isHeldByOffice ? "heldByOffice" : "nextStep"}`)}`}
+      message={`${cause} ${t(`sync.rejection.${isHeldForReview ? "heldForReview" : "nextStep"}`)}`}
       actions={[{ label: t("sync.acknowledge"), onPress: onAcknowledge }]}
     >
       <View>

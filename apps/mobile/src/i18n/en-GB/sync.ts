@@ -47,7 +47,7 @@ export const sync = {
   },
   rejection: {
     title: "Not added to {{name}}'s visit",
-    heldByOffice: "Your coordinator has a copy of your entries, so don't repeat them.",
+    heldForReview: "Your coordinator has a copy of your entries, so don't repeat them.",
     nextStep: "Check the visit and try again, or call the office.",
     causes: {
       visit_cancelled: "The office cancelled this visit.",

@@ -19,7 +19,7 @@ export interface PlannedVisit {
 }
 
 /** Two workers who share one phone, and four service users who are visited three times a day. */
-export async function createRota(admin: AdminApi, drawRandom: () => number) {
+export async function createSchedule(admin: AdminApi, drawRandom: () => number) {
   let worker = await admin.createWorker();
   let otherWorker = await admin.createWorker({ full_name: "Tom Reid" });
   const slots: { time: string; service_user_id: string }[] = [];
