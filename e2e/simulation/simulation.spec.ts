@@ -20,16 +20,16 @@ test("no action is lost, duplicated, misattributed or reordered under random fau
   server,
 }) => {
   test.setTimeout(test.info().timeout + ACTION_COUNT * TIMEOUT_PER_ACTION_MS);
-  const rota = await createSchedule(admin, createRandomGenerator(`${SEED}:rota`));
+  const schedule = await createSchedule(admin, createRandomGenerator(`${SEED}:rota`));
   const simulation = new Simulation({ seed: SEED, server, device, setTime: clock.setTime });
 
   for (let date = FIRST_DATE; simulation.actionCount < ACTION_COUNT; date = addDays(date, 1)) {
-    for (const visit of await rota.planDay(date)) {
+    for (const visit of await schedule.planDay(date)) {
       await simulation.performVisit(visit);
       await server.runPeriodicJobs();
     }
   }
-  for (const worker of rota.workers) await simulation.drainQueue(worker);
+  for (const worker of schedule.workers) await simulation.drainQueue(worker);
 
   const { actionCount, actionsByVisitId, displayErrorCount, faultCounts } = simulation;
   const errorCounts = {
