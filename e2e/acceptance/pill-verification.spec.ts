@@ -3,7 +3,7 @@ import { expect, test } from "../support/phone";
 
 test.beforeEach(({ server }) => server.setAnalyzer("real"));
 
-test("check 7: an offline analyzer gives Unable to check and the dose stays saved", async ({
+test("an offline analyzer gives Unable to check and the dose stays saved", async ({
   admin,
   phone,
   server,

@@ -13,6 +13,8 @@ from homeround.verifications.summaries import (
 
 ANALYSIS_TIMEOUT = timedelta(seconds=30)
 MIN_CONFIDENCE = 0.8
+# An emptied pocket is missed more often than one is imagined, so too few needs stronger evidence.
+MIN_SHORTFALL_CONFIDENCE = 0.95
 
 
 @dataclass(frozen=True)
@@ -43,7 +45,7 @@ def is_refilled(match: PocketMatch) -> bool:
     return match.before.state is PocketState.EMPTY and match.after.state is PocketState.FULL
 
 
-def find_unable_cause(observations: PackObservations) -> UnableCause | None:
+def find_unable_cause(observations: PackObservations, min_confidence: float) -> UnableCause | None:
     """Return why the emptied pockets cannot be counted, or None if they can."""
     matches = observations.matches
     if not matches and not observations.unmatched_before:
@@ -52,9 +54,9 @@ def find_unable_cause(observations: PackObservations) -> UnableCause | None:
         return UnableCause.NO_PACK_AFTER
     if observations.unmatched_before or observations.unmatched_after:
         return UnableCause.UNMATCHED_POCKETS
-    if not all(match.before.confidence >= MIN_CONFIDENCE for match in matches):
+    if not all(match.before.confidence >= min_confidence for match in matches):
         return UnableCause.UNCLEAR_BEFORE
-    if not all(match.after.confidence >= MIN_CONFIDENCE for match in matches):
+    if not all(match.after.confidence >= min_confidence for match in matches):
         return UnableCause.UNCLEAR_AFTER
     if any(is_refilled(match) for match in matches):
         return UnableCause.REFILLED_POCKETS
@@ -62,9 +64,11 @@ def find_unable_cause(observations: PackObservations) -> UnableCause | None:
 
 
 def decide_verification(observations: PackObservations, dose: RecordedDose) -> Decision:
-    if cause := find_unable_cause(observations):
-        return build_unable_decision(cause)
     emptied = tuple(match for match in observations.matches if is_emptied(match))
+    is_shortfall = dose.is_given and len(emptied) < (dose.pocket_count or 0)
+    min_confidence = MIN_SHORTFALL_CONFIDENCE if is_shortfall else MIN_CONFIDENCE
+    if cause := find_unable_cause(observations, min_confidence):
+        return build_unable_decision(cause)
     if not dose.is_given or not dose.pocket_count or dose.pocket_count % 1:
         cause = UnableCause.NO_EXPECTED_COUNT if dose.is_given else UnableCause.NOT_GIVEN
         summary = f"{describe_emptied_pockets(len(emptied))} {UNABLE_SUMMARIES[cause]}"

@@ -69,6 +69,15 @@ def test_dose_without_expected_count_reports_the_observation(dose):
     assert decision.summary.startswith("One pocket was emptied")
 
 
+@pytest.mark.parametrize(("pocket_count", "expected_status"), [(1, "mismatch"), (3, "unable")])
+def test_shortfall_needs_higher_confidence_than_excess(pocket_count, expected_status):
+    emptied = PocketMatch(FULL_POCKET, replace(EMPTY_POCKET, confidence=MIN_CONFIDENCE))
+    decision = decide_verification(
+        PackObservations((emptied, emptied)), RecordedDose(True, pocket_count)
+    )
+    assert decision.status == expected_status
+
+
 def test_mismatch_summary_states_both_counts():
     decision = decide_verification(build_observations("FFF", "EEF"), ONE_POCKET_DOSE)
     assert decision.summary == (

@@ -146,7 +146,7 @@ def shade_transparent_pack(
     reflectance = np.minimum(film.tilt ** rng.uniform(1, 2.5) * rng.uniform(0.3, 1.2) + haze, 0.9)
     # Light trapped in the film leaves at steep walls, so they also reflect the opposite side.
     reflection_map = (lighting.metal_map + lighting.metal_map[::-1, ::-1] * rng.random()) * 0.4
-    reflection = film.sample_map(reflection_map + rng.uniform(0, 0.45))
+    reflection = film.sample_map(to_float_array(reflection_map + rng.uniform(0, 0.45)))
     # Walls mirror the knurling and the tablet, which breaks their reflection into fragments.
     fragments = sample_noise(rng, shade.shape, int(len(shade) / scale * rng.uniform(3, 9)))
     reflection *= np.exp(fragments * film.tilt * rng.uniform(0, 1))[..., None]

@@ -47,7 +47,8 @@ def build_dome(shape: PocketShape, inset: FloatArray) -> FloatArray:
     inner_inset = (inset - shape.rim_width) / (1 - shape.rim_width)
     wall = compute_profile(inner_inset, shape.wall_width, shape.wall_exponent)
     rim = compute_profile(inset, 0.1, 1) * shape.rim_width * 0.4
-    return shape.dome_height * (0.88 * wall + 0.12 * compute_profile(inner_inset, 1, 1)) + rim
+    crown = compute_profile(inner_inset, 1, 1)
+    return to_float_array(shape.dome_height * (0.88 * wall + 0.12 * crown) + rim)
 
 
 def sample_creases(rng: Generator, grid: PocketGrid, crease_count: int) -> FloatArray:
@@ -102,7 +103,7 @@ def crush_dome(
             - rng.uniform(-1, 1) * max_offset * shape.half_length
             + warp * sample_noise(rng, dome.shape, 5)
         )
-        dent_grid = replace(grid, x=x, y=y / length)
+        dent_grid = replace(grid, x=x, y=to_float_array(y / length))
         distance = sample_dent_distance(rng, dent_grid)
         depth = rng.uniform(*depth_range)
         dent = peak * (1 - depth + depth * distance * rng.uniform(0.6, 1.4))

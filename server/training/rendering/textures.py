@@ -55,4 +55,4 @@ def sample_text_mask(rng: Generator, shape: tuple[int, ...], line_height: float)
     for baseline in range(int(step * 0.8), shape[0] + step, step):
         text = "".join(rng.choice(alphabet, 3 * shape[1] // step + 1))
         cv2.putText(mask, text, (0, baseline), font, step / 36, (255,), 1 + step // 22, cv2.LINE_AA)
-    return to_float_array(mask) / 255
+    return to_float_array(mask / 255)

@@ -40,4 +40,4 @@ def crop_pocket(image: RgbImage, box: FloatArray, size: int = CROP_SIZE) -> RgbI
 
 def build_batch(images: Sequence[RgbImage]) -> FloatArray:
     """Return an NCHW array with values from 0 to 1."""
-    return np.stack(images).astype(np.float32).transpose(0, 3, 1, 2) / 255
+    return np.asarray(np.stack(images) / np.float32(255), np.float32).transpose(0, 3, 1, 2)

@@ -90,7 +90,7 @@ class PocketDetector:
 
     def _classify_box(self, image: RgbImage, box: FloatArray) -> FloatArray:
         """Return the probability of each `CropClass`, from the mean logits of several views."""
-        crops = [crop_pocket(image, box * [1, 1, scale, scale]) for scale in CROP_SCALES]
+        crops = [crop_pocket(image, np.append(box[:2], box[2:] * scale)) for scale in CROP_SCALES]
         rotations = [np.rot90(crop, turn_count) for crop in crops for turn_count in range(4)]
         batch = build_batch([*rotations, *(crop[::-1] for crop in rotations)])
         weights = np.exp(self._classifier.run(None, {"images": batch})[0].mean(axis=0))

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Notice } from "@/components/ui";
+import { StatusChip, Text } from "@/components/ui";
 import { usePhotoSets } from "@/hooks/usePackPhotos";
 import { useVerification } from "@/hooks/useVerification";
 import type { Administration } from "@/lib/administrations";
@@ -10,16 +10,19 @@ import { findVerificationReference, getKnownStatus } from "@/lib/pack-check";
 import { PhotoPair } from "./PhotoPair";
 import { type ResultStatus, STATUS_STYLES } from "./status-styles";
 
-function ResultNotice({ status, summary }: { status: ResultStatus; summary?: string }) {
+function ResultSummary({ status, summary }: { status: ResultStatus; summary?: string }) {
   const { t } = useTranslation();
   const title = t("verification.resultLink", { status: t(`verification.status.${status}`) });
-  const limitation = status === "verified" ? t("verification.advice.verified") : undefined;
   return (
-    <Notice
-      {...STATUS_STYLES[status]}
-      title={`${title}.`}
-      message={[summary, limitation].join(" ").trim()}
-    />
+    <View className="items-start gap-1.5 pt-1.5">
+      <StatusChip {...STATUS_STYLES[status]} label={title} />
+      {!!summary && <Text variant="caption">{summary}</Text>}
+      {status === "verified" && (
+        <Text variant="caption" color="muted">
+          {t("verification.advice.verified")}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -28,7 +31,7 @@ function UploadedResult({ administration, id }: { administration: Administration
   const verification = query.status === "content" ? query.data : undefined;
   return (
     <View className="gap-2.5">
-      <ResultNotice
+      <ResultSummary
         status={getKnownStatus(administration, id, verification)}
         summary={verification?.ai_summary}
       />
@@ -46,5 +49,5 @@ export function VerificationResult({ administration }: { administration: Adminis
   if (!reference) return null;
   const { id, status } = reference;
   if (status === "uploaded") return <UploadedResult administration={administration} id={id} />;
-  return <ResultNotice status={status} summary={t(`verification.summary.${status}`)} />;
+  return <ResultSummary status={status} summary={t(`verification.summary.${status}`)} />;
 }

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Button, Icon, StatusChip } from "@/components/ui";
 import { useCurrentWorker } from "@/hooks/useCurrentWorker";
@@ -34,9 +34,11 @@ function ResultLink({
       role="button"
       aria-label={t("verification.resultLinkFor", values)}
       onPress={onPress}
-      className="min-h-touch max-w-full flex-row flex-wrap content-center items-center gap-1 active:opacity-70"
+      className="min-h-touch max-w-full flex-row items-center gap-1 py-1 active:opacity-70"
     >
-      <StatusChip {...STATUS_STYLES[status]} label={t("verification.resultLink", values)} />
+      <View className="shrink">
+        <StatusChip {...STATUS_STYLES[status]} label={t("verification.resultLink", values)} />
+      </View>
       <Icon name="chevron-right" size={17} color="muted" />
     </Pressable>
   );
