@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Button, Icon, StatusChip } from "@/components/ui";
 import { useCurrentWorker } from "@/hooks/useCurrentWorker";
@@ -17,6 +17,8 @@ import { findDraft } from "@/lib/pack-photos";
 
 import { type ResultStatus, STATUS_STYLES } from "./status-styles";
 
+const MIN_CHEVRON_WINDOW_WIDTH = 360;
+
 interface ResultLinkProps {
   medicationName: string;
   onPress: () => void;
@@ -28,6 +30,7 @@ function ResultLink({
   onPress,
 }: ResultLinkProps & { status: ResultStatus }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const values = { status: t(`verification.status.${status}`), medication: medicationName };
   return (
     <Pressable
@@ -39,7 +42,7 @@ function ResultLink({
       <View className="shrink">
         <StatusChip {...STATUS_STYLES[status]} label={t("verification.resultLink", values)} />
       </View>
-      <Icon name="chevron-right" size={17} color="muted" />
+      {width >= MIN_CHEVRON_WINDOW_WIDTH && <Icon name="chevron-right" size={17} color="muted" />}
     </Pressable>
   );
 }
