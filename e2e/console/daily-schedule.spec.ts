@@ -1,7 +1,7 @@
 import { expectNoSeriousViolations } from "../support/accessibility";
 import { expect, test } from "../support/console";
 import { createAssignedVisit } from "../support/visits";
-import { buildInstant } from "./worker-api";
+import { buildInstant } from "../support/worker-api";
 
 test("a visit is added by keyboard", async ({ admin, adminConsole }) => {
   const { page } = adminConsole;

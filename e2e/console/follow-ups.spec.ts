@@ -2,7 +2,7 @@ import { expectNoSeriousViolations } from "../support/accessibility";
 import type { AdminApi } from "../support/admin-api";
 import { expect, test } from "../support/console";
 import { createAssignedVisit } from "../support/visits";
-import { buildInstant, createVisitActions } from "./worker-api";
+import { buildInstant, createVisitActions } from "../support/worker-api";
 
 /** The office cancels a visit while its worker, with no signal, checks in and gives a dose. */
 async function createRejectedActions(admin: AdminApi) {

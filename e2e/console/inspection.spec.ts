@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { expectNoSeriousViolations } from "../support/accessibility";
 import { type AdminConsole, expect, test } from "../support/console";
-import { buildInstant, createVisitActions } from "./worker-api";
+import { buildInstant, createVisitActions } from "../support/worker-api";
 
 async function downloadFile(adminConsole: AdminConsole, buttonName: string) {
   const downloadEvent = adminConsole.page.waitForEvent("download");

@@ -1,7 +1,7 @@
 import { expectNoSeriousViolations } from "../support/accessibility";
 import { expect, test } from "../support/console";
 import { createAssignedVisit } from "../support/visits";
-import { buildInstant, createVisitActions } from "./worker-api";
+import { buildInstant, createVisitActions } from "../support/worker-api";
 
 test("a paper visit is entered with who did it, who entered it and why", async ({
   admin,

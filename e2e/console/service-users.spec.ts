@@ -1,7 +1,7 @@
 import { expectNoSeriousViolations } from "../support/accessibility";
 import { expect, test } from "../support/console";
 import { createAssignedVisit } from "../support/visits";
-import { buildInstant, createVisitActions } from "./worker-api";
+import { buildInstant, createVisitActions } from "../support/worker-api";
 
 test("the office sets up a service user whose dose is then due at a visit", async ({
   admin,

@@ -14,13 +14,13 @@ import { createPendingPromise } from "../../apps/mobile/dev/simulated-device";
 import { findTextViolation } from "../../apps/mobile/src/lib/field-limits";
 import type { Visit } from "../../apps/mobile/src/lib/records";
 import type { TestWorker } from "../support/admin-api";
-import { reconnectDevice, signIn, test as base } from "./device-fixtures";
+import { reconnectDevice, signIn, test as base } from "../support/device-fixtures";
 import {
   disableWorker,
   getVisitRecord,
   listActionEvents,
   listRejectedActions,
-} from "./admin-requests";
+} from "../support/admin-requests";
 
 const HOUR_MS = 3_600_000;
 

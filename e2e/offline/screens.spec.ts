@@ -3,7 +3,7 @@ import { unwrapResponse } from "@homeround/api-client";
 import type { AdminApi } from "../support/admin-api";
 import { expect, test } from "../support/phone";
 import { createAssignedVisit } from "../support/visits";
-import { cancelVisit, listRejectedActions } from "./admin-requests";
+import { cancelVisit, listRejectedActions } from "../support/admin-requests";
 
 async function createVisitWithDose(admin: AdminApi) {
   const scenario = await createAssignedVisit(admin);

@@ -1,6 +1,6 @@
 import { unwrapResponse } from "@homeround/api-client";
 
-import { buildInstant, createVisitActions } from "../console/worker-api";
+import { buildInstant, createVisitActions } from "../support/worker-api";
 import type { AdminApi, TestWorker } from "../support/admin-api";
 
 type VisitPlan = [

@@ -1,4 +1,4 @@
-import { cancelVisit, disableWorker } from "../offline/admin-requests";
+import { cancelVisit, disableWorker } from "../support/admin-requests";
 import type { AdminApi } from "../support/admin-api";
 import { expect, type Phone, test } from "../support/phone";
 import { capturePhoneScreen } from "../support/screenshots";

@@ -1,4 +1,4 @@
-import { getVisitRecord, listActionEvents } from "../offline/admin-requests";
+import { getVisitRecord, listActionEvents } from "../support/admin-requests";
 import type { AdminApi } from "../support/admin-api";
 
 /** An action that the app reported as saved. No two have the same `deviceAt`. */

@@ -1,8 +1,8 @@
 import { addDays } from "@homeround/formatting";
 import { expect } from "@playwright/test";
 
-import { test } from "../offline/device-fixtures";
-import { listRejectedActions } from "../offline/admin-requests";
+import { test } from "../support/device-fixtures";
+import { listRejectedActions } from "../support/admin-requests";
 import { countDiscrepancies } from "./discrepancies";
 import { createRandomGenerator } from "./random";
 import { createSchedule } from "./schedule";

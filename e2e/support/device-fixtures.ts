@@ -1,6 +1,6 @@
 import { SimulatedDevice } from "../../apps/mobile/dev/simulated-device";
-import type { Credentials } from "../support/admin-api";
-import { INITIAL_TIME, test as base } from "../support/fixtures";
+import type { Credentials } from "./admin-api";
+import { INITIAL_TIME, test as base } from "./fixtures";
 
 /** Runs the app's data layer in this process against the real server, with no browser. */
 export const test = base.extend<{ device: SimulatedDevice }>({

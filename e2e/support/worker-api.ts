@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { type Schemas, unwrapResponse } from "@homeround/api-client";
 
-import type { TestWorker } from "../support/admin-api";
-import { INITIAL_TIME } from "../support/fixtures";
+import type { TestWorker } from "./admin-api";
+import { INITIAL_TIME } from "./fixtures";
 
 const GPS_EVIDENCE = { method: "gps", lat: 53.9052, lng: -1.693, accuracy_m: 12 } as const;
 

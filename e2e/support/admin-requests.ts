@@ -1,6 +1,6 @@
 import { unwrapResponse } from "@homeround/api-client";
 
-import type { AdminApi } from "../support/admin-api";
+import type { AdminApi } from "./admin-api";
 
 export function getVisitRecord(admin: AdminApi, visitId: string) {
   const params = { path: { visit_id: visitId } };
