@@ -4,7 +4,7 @@ import { dateSchema, timeSchema } from "@/components/form";
 import type { VisitRecord } from "@/features/visits/queries";
 import type { TimeFormat } from "@/lib/time-format";
 
-const MAX_VISIT_DISTANCE_MS = 24 * 3_600_000;
+const MAX_VISIT_DISTANCE_MS = 25 * 3_600_000;
 
 export const localTimeSchema = z.object({ date: z.string(), time: z.string() });
 
