@@ -27,3 +27,8 @@ export function abbreviateName(fullName: string): string {
   const lastName = otherNames.pop();
   return lastName ? `${getInitial(firstName)}. ${lastName}` : firstName;
 }
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

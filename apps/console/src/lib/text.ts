@@ -14,8 +14,3 @@ export function describeDates([firstDate = "", ...otherDates]: string[]): string
 export function formatBadgeCount(count: number): string {
   return count > 99 ? "99+" : String(count);
 }
-
-/** Joins the non-empty parts with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}

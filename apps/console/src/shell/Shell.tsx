@@ -1,3 +1,4 @@
+import { joinDetails } from "@homeround/formatting";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { lazy, Suspense } from "react";
 import { WifiOff } from "react-feather";
@@ -6,7 +7,7 @@ import { Outlet, useLocation } from "react-router";
 import { ListSkeleton } from "@/components/page";
 import { openFollowUpCountQuery } from "@/features/follow-ups/queries";
 import { useSearchParam } from "@/hooks/useSearchParam";
-import { formatBadgeCount, joinDetails } from "@/lib/text";
+import { formatBadgeCount } from "@/lib/text";
 
 import { NAVIGATION_ITEMS } from "./navigation";
 import { Sidebar } from "./Sidebar";

@@ -1,10 +1,9 @@
-import { formatFullDate } from "@homeround/formatting";
+import { formatFullDate, joinDetails } from "@homeround/formatting";
 import { clsx } from "clsx";
 import type { ComponentProps } from "react";
 import type { FieldValues } from "react-hook-form";
 
 import { INPUT_CLASSES, Select, type SelectProps } from "@/components/ui";
-import { joinDetails } from "@/lib/text";
 
 import { Field, type FieldProps, useField } from "./Field";
 import { dateSchema } from "./schemas";

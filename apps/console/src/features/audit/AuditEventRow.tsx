@@ -1,8 +1,8 @@
+import { joinDetails } from "@homeround/formatting";
 import { Link } from "react-router";
 
 import { Chip, IconTile } from "@/components/ui";
 import { useVisitLink } from "@/features/visits/useVisitLink";
-import { joinDetails } from "@/lib/text";
 import type { TimeFormat } from "@/lib/time-format";
 
 import { getEventAppearance } from "./appearance";

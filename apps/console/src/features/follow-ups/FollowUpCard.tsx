@@ -1,3 +1,4 @@
+import { joinDetails } from "@homeround/formatting";
 import { clsx } from "clsx";
 import { AlertTriangle, Smartphone } from "react-feather";
 
@@ -6,7 +7,6 @@ import { useVisitLink } from "@/features/visits/useVisitLink";
 import { CallLink } from "@/features/workers/CallLink";
 import { useSearchParam } from "@/hooks/useSearchParam";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 import { CAUSE_APPEARANCES } from "./causes";
 import type { FollowUp } from "./queries";

@@ -1,9 +1,9 @@
 import { unwrapResponse } from "@homeround/api-client";
+import { joinDetails } from "@homeround/formatting";
 
 import { api } from "@/api/client";
 import { ReasonDialog } from "@/components/form";
 import { Notice } from "@/components/ui";
-import { joinDetails } from "@/lib/text";
 
 import { CAUSE_APPEARANCES } from "./causes";
 import type { FollowUp } from "./queries";

@@ -1,5 +1,5 @@
 import type { Schemas } from "@homeround/api-client";
-import { formatMedicationName } from "@homeround/formatting";
+import { formatMedicationName, joinDetails } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { AlertCircle, Check, Inbox, Plus } from "react-feather";
@@ -10,7 +10,7 @@ import { rejectedActionGroupsQuery } from "@/features/rejected-actions/queries";
 import { AddVisitDialog } from "@/features/visits/AddVisitDialog";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { type Group, groupBy } from "@/lib/group-by";
-import { formatCount, joinDetails } from "@/lib/text";
+import { formatCount } from "@/lib/text";
 
 import { createUnallocatedDosesQuery } from "./queries";
 

@@ -1,4 +1,4 @@
-import { matchesSearch } from "@homeround/formatting";
+import { matchesSearch, joinDetails } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { ChevronRight, Plus, Search } from "react-feather";
@@ -20,7 +20,6 @@ import {
 } from "@/features/daily-schedule/queries";
 import { getVisitChip } from "@/features/visits/status";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 const MAX_RESULT_COUNT = 50;
 

@@ -1,3 +1,4 @@
+import { joinDetails } from "@homeround/formatting";
 import type { ReactNode } from "react";
 import { type Control, useWatch } from "react-hook-form";
 
@@ -7,7 +8,6 @@ import { describeMedication } from "@/features/visit-record/dose-groups";
 import { DoseNotices } from "@/features/visit-record/MedicationsSection";
 import type { VisitRecord } from "@/features/visits/queries";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 import { isFlaggable, type LateEntryValues, listOpenDoses } from "./late-entry-form";
 

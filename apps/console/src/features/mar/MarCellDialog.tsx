@@ -1,11 +1,10 @@
-import { formatLongDate, formatMedicationName } from "@homeround/formatting";
+import { formatLongDate, formatMedicationName, joinDetails } from "@homeround/formatting";
 import { Link } from "react-router";
 
 import { Dialog, DialogBody, Notice } from "@/components/ui";
 import { AdministrationEntry } from "@/features/administrations/AdministrationEntry";
 import { useVisitLink } from "@/features/visits/useVisitLink";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 import { getCellAppearance } from "./cell-appearance";
 import type { MarCell, MarRow } from "./queries";

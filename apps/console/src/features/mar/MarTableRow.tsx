@@ -1,8 +1,7 @@
-import { formatLongDate, formatMedicationName } from "@homeround/formatting";
+import { formatLongDate, formatMedicationName, joinDetails } from "@homeround/formatting";
 import type { KeyboardEvent } from "react";
 
 import { describeFrequency, SUPPORT_LEVEL_LABELS } from "@/features/medications/descriptions";
-import { joinDetails } from "@/lib/text";
 
 import { getCellAppearance, listCellMarks } from "./cell-appearance";
 import { CellSymbol } from "./CellSymbol";

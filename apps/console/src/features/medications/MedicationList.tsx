@@ -1,10 +1,9 @@
-import { formatMedicationName, formatMediumDate } from "@homeround/formatting";
+import { formatMedicationName, formatMediumDate, joinDetails } from "@homeround/formatting";
 import type { ReactNode } from "react";
 import { Package } from "react-feather";
 
 import { Card, Chip, IconTile } from "@/components/ui";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 import { describeDirections, describeLimits, SUPPORT_LEVEL_LABELS } from "./descriptions";
 import type { Medication } from "./queries";

@@ -1,6 +1,6 @@
-import { formatDuration, formatWeekdays } from "@homeround/formatting";
+import { formatDuration, formatWeekdays, joinDetails } from "@homeround/formatting";
 
-import { formatCount, joinDetails } from "@/lib/text";
+import { formatCount } from "@/lib/text";
 
 import type { Medication } from "./queries";
 

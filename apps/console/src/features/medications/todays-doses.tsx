@@ -1,4 +1,4 @@
-import { formatMedicationName } from "@homeround/formatting";
+import { formatMedicationName, joinDetails } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 
 import { QueryContent, Skeleton } from "@/components/page";
@@ -6,7 +6,6 @@ import { Notice } from "@/components/ui";
 import { getCellAppearance } from "@/features/mar/cell-appearance";
 import { createMarChartQuery, type MarCell, type MarRow } from "@/features/mar/queries";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 import type { TimeFormat } from "@/lib/time-format";
 
 import type { Medication } from "./queries";

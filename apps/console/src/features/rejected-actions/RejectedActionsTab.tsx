@@ -1,3 +1,4 @@
+import { joinDetails } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { Check } from "react-feather";
@@ -6,7 +7,6 @@ import { EmptyState, QueryContent } from "@/components/page";
 import { Button, ButtonLink, Notice, Section } from "@/components/ui";
 import { useVisitLink } from "@/features/visits/useVisitLink";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 import { ActionList } from "./ActionList";
 import { AcceptActionsDialog, DismissActionsDialog } from "./decision-dialogs";

@@ -1,7 +1,7 @@
 import type { ErrorCode } from "@homeround/api-client";
+import { joinDetails } from "@homeround/formatting";
 
 import { OUTCOME_CHIPS } from "@/features/administrations/outcomes";
-import { joinDetails } from "@/lib/text";
 import type { TimeFormat } from "@/lib/time-format";
 
 import type { RejectedAction } from "./queries";

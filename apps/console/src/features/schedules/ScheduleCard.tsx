@@ -1,11 +1,10 @@
-import { formatDuration, formatWeekdays } from "@homeround/formatting";
+import { formatDuration, formatWeekdays, joinDetails } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { CheckSquare, Package, Slash, User, UserX } from "react-feather";
 
 import { Chip, Section } from "@/components/ui";
 import { workersQuery } from "@/features/workers/queries";
-import { joinDetails } from "@/lib/text";
 
 import type { Schedule } from "./queries";
 

@@ -1,4 +1,5 @@
 import { unwrapResponse } from "@homeround/api-client";
+import { joinDetails } from "@homeround/formatting";
 import { useQuery } from "@tanstack/react-query";
 import { z } from "zod";
 
@@ -7,7 +8,6 @@ import { FormDialog, RadioGroupField, useZodForm } from "@/components/form";
 import { ListSkeleton, QueryContent } from "@/components/page";
 import { Notice } from "@/components/ui";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 import { formatCoordinates } from "./coordinates";
 import {

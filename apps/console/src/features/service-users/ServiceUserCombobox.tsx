@@ -1,4 +1,5 @@
 import { unwrapResponse } from "@homeround/api-client";
+import { joinDetails } from "@homeround/formatting";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { clsx } from "clsx";
 import { useCombobox, type UseComboboxProps } from "downshift";
@@ -8,7 +9,6 @@ import { api } from "@/api/client";
 import { MAX_SHORT_TEXT_LENGTH } from "@/components/form";
 import { INPUT_CLASSES } from "@/components/ui";
 import { describeError } from "@/lib/error-messages";
-import { joinDetails } from "@/lib/text";
 
 const MAX_RESULT_COUNT = 20;
 

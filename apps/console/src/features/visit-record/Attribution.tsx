@@ -1,5 +1,6 @@
+import { joinDetails } from "@homeround/formatting";
+
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 interface AttributionProps {
   authorName?: string;

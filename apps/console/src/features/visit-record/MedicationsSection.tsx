@@ -1,11 +1,11 @@
 import type { Schemas } from "@homeround/api-client";
+import { joinDetails } from "@homeround/formatting";
 import { AlertCircle, Circle } from "react-feather";
 
 import { Chip, Notice, Section } from "@/components/ui";
 import { AdministrationEntry } from "@/features/administrations/AdministrationEntry";
 import type { VisitRecord } from "@/features/visits/queries";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 import { describeMedication, type DoseGroup, listDoseGroups } from "./dose-groups";
 

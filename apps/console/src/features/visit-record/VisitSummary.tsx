@@ -1,3 +1,4 @@
+import { joinDetails } from "@homeround/formatting";
 import { Link } from "react-router";
 
 import { Avatar, Card, Chip, DescriptionList, Notice } from "@/components/ui";
@@ -6,7 +7,6 @@ import { LateEntryNotice } from "@/features/late-entries/LateEntryNotice";
 import type { VisitRecord } from "@/features/visits/queries";
 import { getVisitChip } from "@/features/visits/status";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
-import { joinDetails } from "@/lib/text";
 
 export function VisitSummary({ visit }: { visit: VisitRecord }) {
   const { nowMs, formatLastSync } = useTimeFormat();

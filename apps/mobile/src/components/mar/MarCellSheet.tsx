@@ -1,8 +1,8 @@
-import { formatLongDate, formatMedicationName } from "@homeround/formatting";
+import { formatLongDate, formatMedicationName, joinDetails } from "@homeround/formatting";
 import { useTranslation } from "react-i18next";
 
 import { DoseWarnings } from "@/components/medications/DoseWarnings";
-import { describeDose, joinDetails } from "@/components/medications/medication-text";
+import { describeDose } from "@/components/medications/medication-text";
 import { ListCard, Notice, Sheet } from "@/components/ui";
 import { getRowKey } from "@/lib/mar-cells";
 import type { Mar } from "@/lib/records";

@@ -1,14 +1,15 @@
-import { formatLongDate, formatMedicationName, formatShortDate } from "@homeround/formatting";
+import {
+  formatLongDate,
+  formatMedicationName,
+  formatShortDate,
+  joinDetails,
+} from "@homeround/formatting";
 import { clsx } from "clsx";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import {
-  describeFrequency,
-  joinDetails,
-  preventUnitBreaks,
-} from "@/components/medications/medication-text";
+import { describeFrequency, preventUnitBreaks } from "@/components/medications/medication-text";
 import { Text } from "@/components/ui";
 import { useOrganisation } from "@/hooks/useCurrentWorker";
 import { getCellKind, getRowKey, listCellMarks, type MarCell, type MarRow } from "@/lib/mar-cells";

@@ -1,3 +1,4 @@
+import { joinDetails } from "@homeround/formatting";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +9,6 @@ import { VerifyPackLink } from "@/components/verification/VerifyPackLink";
 import type { Administration, Medication } from "@/lib/administrations";
 
 import { DoseButton } from "./DoseButton";
-import { joinDetails } from "./medication-text";
 import { OUTCOME_STYLES } from "./outcomes";
 import { useAdministrationSummary } from "./useAdministrationSummary";
 

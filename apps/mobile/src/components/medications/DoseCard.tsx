@@ -1,4 +1,4 @@
-import { formatMedicationName } from "@homeround/formatting";
+import { formatMedicationName, joinDetails } from "@homeround/formatting";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,7 +12,7 @@ import { arePropsEqual, type CardProps } from "./card-props";
 import { OpenEntryButton, OutcomeButtons } from "./DoseActions";
 import { DoseWarnings } from "./DoseWarnings";
 import { LastGiven } from "./LastGiven";
-import { describeResponsibleColleague, joinDetails, preventUnitBreaks } from "./medication-text";
+import { describeResponsibleColleague, preventUnitBreaks } from "./medication-text";
 import { MedicationSummary } from "./MedicationSummary";
 
 type DoseCardProps = CardProps<DoseCardData>;

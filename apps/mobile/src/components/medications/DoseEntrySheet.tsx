@@ -1,4 +1,4 @@
-import { formatMedicationName } from "@homeround/formatting";
+import { formatMedicationName, joinDetails } from "@homeround/formatting";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +13,6 @@ import { listGivenWarnings, requiresFlag, type DoseWarning } from "@/lib/dose-wa
 import type { Visit } from "@/lib/records";
 
 import { DoseWarnings } from "./DoseWarnings";
-import { joinDetails } from "./medication-text";
 import { OUTCOMES } from "./outcomes";
 import { UnitCountField } from "./UnitCountField";
 

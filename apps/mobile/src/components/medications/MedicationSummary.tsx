@@ -1,4 +1,4 @@
-import { formatDuration, formatMedicationName } from "@homeround/formatting";
+import { formatDuration, formatMedicationName, joinDetails } from "@homeround/formatting";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { IconTile, Text, type IconName } from "@/components/ui";
 import type { Medication } from "@/lib/administrations";
 
-import { describeDose, joinDetails, preventUnitBreaks } from "./medication-text";
+import { describeDose, preventUnitBreaks } from "./medication-text";
 
 const FORM_ICONS: [RegExp, IconName][] = [
   [/drop|liquid|solution|syrup|suspension|cream|gel|ointment/i, "droplet"],

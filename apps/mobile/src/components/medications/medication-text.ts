@@ -3,10 +3,6 @@ import type { TFunction } from "i18next";
 
 import type { Dose, Medication } from "@/lib/administrations";
 
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(" · ");
-}
-
 /** Keeps a number on the same line as its unit, as in "5 mg". */
 export function preventUnitBreaks(text: string): string {
   return text.replace(/(\d) (?=[a-zµ])/gi, "$1\u00a0");

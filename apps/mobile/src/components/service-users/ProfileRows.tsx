@@ -1,10 +1,15 @@
 import type { Schemas } from "@homeround/api-client";
-import { formatDuration, formatShortDate, formatWeekdays } from "@homeround/formatting";
+import {
+  formatDuration,
+  formatShortDate,
+  formatWeekdays,
+  joinDetails,
+} from "@homeround/formatting";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeSchedule, joinDetails } from "@/components/medications/medication-text";
+import { describeSchedule } from "@/components/medications/medication-text";
 import { MedicationSummary } from "@/components/medications/MedicationSummary";
 import { ListRow, Notice, StatusChip, Text } from "@/components/ui";
 import { useAdapters } from "@/contexts/AdaptersContext";
