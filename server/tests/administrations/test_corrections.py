@@ -125,7 +125,7 @@ async def test_worker_cannot_correct_another_authors_record(
     assert response.json()["code"] == "correction_not_allowed"
 
 
-async def test_office_corrects_after_24_hours_visibly(
+async def test_admin_corrects_after_24_hours_visibly(
     admin_client, worker_client, original, completed_visit, service_user, clock, database
 ):
     clock.set_time(parse_local("15:00", TOMORROW))

@@ -99,7 +99,7 @@ async def test_medication_of_another_service_user_is_not_found(
     assert response.status_code == 404
 
 
-async def test_flag_alerts_the_office(worker_client, visit, medication, database, administrator):
+async def test_flag_alerts_an_admin(worker_client, visit, medication, database, administrator):
     await post_administration(
         worker_client, visit, medication, outcome="refused", reason="Feeling sick", flagged=True
     )

@@ -68,7 +68,7 @@ async def test_second_read_keeps_the_first_time(worker_client, clock, database, 
     assert database.reload_row(alert).read_at == alert.created_at
 
 
-async def test_office_cannot_mark_a_workers_alert_read(admin_client, create_alert):
+async def test_admin_cannot_mark_a_workers_alert_read(admin_client, create_alert):
     assert (await admin_client.post(f"/alerts/{create_alert().id}/read")).status_code == 404
 
 

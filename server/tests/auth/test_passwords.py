@@ -84,9 +84,7 @@ async def test_account_change_invalidates_tokens(
     assert get_error(await set_password(client, reset_token)) == INVALID_TOKEN
 
 
-async def test_new_office_link_invalidates_earlier_tokens(
-    client, admin_client, worker, reset_token
-):
+async def test_new_admin_link_invalidates_earlier_tokens(client, admin_client, worker, reset_token):
     link = (await admin_client.post(f"/admin/workers/{worker.id}/password-link")).json()
 
     assert get_error(await set_password(client, reset_token)) == INVALID_TOKEN

@@ -116,7 +116,7 @@ def test_each_dose_is_prompted_exactly_once_or_is_unallocated(data):
 
 @settings(max_examples=60)
 @given(st.data())
-def test_office_changes_never_alter_a_recorded_cell(data):
+def test_admin_changes_never_alter_a_recorded_cell(data):
     builder, dates = draw_care_plan(data.draw)
     perform_random_visits(data.draw, builder)
     recorded = {key: c for key, c in map_cells(builder, dates).items() if c.administrations}
@@ -129,7 +129,7 @@ def test_office_changes_never_alter_a_recorded_cell(data):
 
 @settings(max_examples=60)
 @given(st.data())
-def test_office_changes_never_alter_the_doses_of_a_closed_visit(data):
+def test_admin_changes_never_alter_the_doses_of_a_closed_visit(data):
     builder, dates = draw_care_plan(data.draw)
     perform_random_visits(data.draw, builder)
     closed_visits = [visit for visit in builder.history.visits if visit.is_closed]

@@ -47,7 +47,7 @@ async def test_alert_reaches_only_its_recipient(
         assert await receive_change(socket) == get_alert_event(database, worker)
 
 
-async def test_change_reaches_only_its_own_organisations_office(
+async def test_change_reaches_only_its_own_organisations_admin(
     subscribe_client, admin_client, worker_client, create_client, other_factory, worker
 ):
     other_client = create_client(other_factory.create_worker(role="administrator"))

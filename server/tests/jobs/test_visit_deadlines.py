@@ -41,9 +41,7 @@ async def test_visit_is_late_after_15_minutes(visit, run_job_at, database, minut
     assert list_open_causes(database) == expected_causes
 
 
-async def test_lateness_alerts_the_worker_and_the_office(
-    visit, run_job_at, database, administrator
-):
+async def test_lateness_alerts_the_worker_and_an_admin(visit, run_job_at, database, administrator):
     await run_job_at(9, 15)
     alerts = database.list_rows(Alert, type="late_checkin")
     assert {alert.worker_id for alert in alerts} == {visit.worker_id, administrator.id}
@@ -116,7 +114,7 @@ async def test_concurrent_runs_act_once(visit, job_resources, clock, database):
     assert len(database.list_rows(AuditEvent, action="mark_missed")) == 1
 
 
-async def test_another_organisations_office_is_not_alerted(
+async def test_another_organisations_admin_is_not_alerted(
     visit, run_job_at, database, other_factory
 ):
     other_administrator = other_factory.create_worker(role="administrator")

@@ -79,7 +79,7 @@ async def test_corrected_task_names_its_earlier_outcome(correct_task):
     assert "corrected from Done to Not done" in task["late_entry"]["reason"]
 
 
-async def test_correction_is_listed_with_its_worker_and_office_user(correct_task, admin_client):
+async def test_correction_is_listed_with_its_worker_and_admin_user(correct_task, admin_client):
     await correct_task()
 
     [entry] = (await fetch_json(admin_client, "/admin/late-entries"))["items"]

@@ -81,7 +81,7 @@ async def test_entry_with_an_unverified_time_opens_a_follow_up(
     assert (response.status_code, list_open_causes(database)) == (200, ["time_unverified"])
 
 
-async def test_task_that_the_office_entered_is_held_for_review(
+async def test_task_that_an_admin_entered_is_held_for_review(
     close_visit, worker_client, database, factory, visit
 ):
     task = factory.create_task(visit)
@@ -93,7 +93,7 @@ async def test_task_that_the_office_entered_is_held_for_review(
     assert database.get_row(RejectedAction).task_id == task.id
 
 
-async def test_prn_dose_that_the_office_entered_is_not_recorded_twice(
+async def test_prn_dose_that_an_admin_entered_is_not_recorded_twice(
     close_visit, worker_client, database, factory, service_user, visit
 ):
     medication = factory.create_medication(service_user, frequency="prn", times=[])

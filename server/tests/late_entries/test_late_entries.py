@@ -73,7 +73,7 @@ async def test_paper_visit_completes_a_missed_visit(
     assert list_open_causes(database) == []
 
 
-async def test_entry_is_listed_and_audited_under_the_office_user(
+async def test_entry_is_listed_and_audited_under_an_admin_user(
     post_late_entry, admin_client, administrator, database, factory
 ):
     await post_late_entry(**PAPER_TIMES, worker_id=factory.create_worker().id)

@@ -64,7 +64,7 @@ async def test_medication_entered_after_a_visit_closed_is_not_missed_there(
     assert (await get_todays_cell(worker_client, service_user))["outcome_code"] is None
 
 
-async def test_chart_is_the_same_for_a_worker_and_the_office(
+async def test_chart_is_the_same_for_a_worker_and_an_admin(
     worker_client, admin_client, visit, service_user, factory
 ):
     medication = factory.create_medication(service_user, times=[time(7)])

@@ -158,7 +158,7 @@ async def test_correction_in_a_later_year_states_the_year(
     assert "Grace Okafor 15 Jan 2028, 09:00" in await get_pdf_text()
 
 
-async def test_reason_written_by_the_office_names_the_office(
+async def test_reason_written_by_an_admin_names_an_admin(
     get_pdf_text, factory, administrator, started_visit, medication
 ):
     office_values = {"entered_by": administrator.id, "late_entry_reason": "Flat battery"}

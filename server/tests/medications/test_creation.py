@@ -67,7 +67,7 @@ async def test_service_user_of_another_organisation_is_not_found(post_medication
     assert response.status_code == 404
 
 
-async def test_office_lists_the_doses_that_no_visit_covers(post_medication, admin_client, visit):
+async def test_admin_lists_the_doses_that_no_visit_covers(post_medication, admin_client, visit):
     await post_medication(times=["09:00", "22:00"])
 
     response = await admin_client.get("/admin/unallocated-doses?day_count=2")

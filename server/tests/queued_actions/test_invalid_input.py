@@ -107,7 +107,7 @@ async def test_write_with_an_invalid_device_time_header_is_captured(
     assert database.get_row(RejectedAction).payload["body"] == "Slept well."
 
 
-async def test_office_can_list_every_invalid_payload(worker_client, admin_client, visit):
+async def test_admin_can_list_every_invalid_payload(worker_client, admin_client, visit):
     for fields in INVALID_COMMON_FIELDS:
         body = {
             "client_id": str(uuid4()),

@@ -109,7 +109,7 @@ async def test_disabled_account_is_not_a_rejection(
     assert database.list_rows(RejectedAction) == []
 
 
-async def test_office_holds_every_entry_of_a_disabled_worker(
+async def test_admin_holds_every_entry_of_a_disabled_worker(
     client, admin_client, database, factory, refresh_token, worker, visit
 ):
     actions = [

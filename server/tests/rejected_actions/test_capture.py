@@ -28,7 +28,7 @@ def medication(factory, service_user):
     return factory.create_medication(service_user)
 
 
-async def test_given_at_a_cancelled_visit_is_held_for_the_office(
+async def test_given_at_a_cancelled_visit_is_held_for_an_admin(
     worker_client, admin_client, clock, database, medication, visit
 ):
     await cancel_visit(admin_client, visit)

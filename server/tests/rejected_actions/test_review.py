@@ -248,7 +248,7 @@ async def test_accepted_no_access_report_is_a_note_and_leaves_the_visit_cancelle
     assert database.reload_row(visit).status == "cancelled"
 
 
-async def test_accepted_no_access_report_does_not_alert_the_office_again(
+async def test_accepted_no_access_report_does_not_alert_an_admin_again(
     worker_client, admin_client, administrator, database, visit
 ):
     await patch_visit(admin_client, visit, worker_id=None)

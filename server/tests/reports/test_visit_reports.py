@@ -87,7 +87,7 @@ async def test_unverified_arrival_time_is_marked(admin_client, complete_visit):
 
 
 @pytest.mark.parametrize("report_type", ["planned-visits", "punctuality", "manual-check-ins"])
-async def test_csv_states_that_the_office_corrected_an_arrival(
+async def test_csv_states_that_an_admin_corrected_an_arrival(
     admin_client, complete_visit, report_type
 ):
     visit = complete_visit(check_in_at=add_minutes(-5), check_in_method="manual", check_out_at=None)

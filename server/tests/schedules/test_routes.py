@@ -83,7 +83,7 @@ async def test_restoring_a_day_reinstates_its_visits(update_schedule, database):
     assert database.get_row(Visit, schedule_date=SATURDAY).status == "scheduled"
 
 
-async def test_edit_keeps_a_cancellation_by_the_office(update_schedule, admin_client, database):
+async def test_edit_keeps_a_cancellation_by_an_admin(update_schedule, admin_client, database):
     visit = database.get_row(Visit, schedule_date=SATURDAY)
     await admin_client.post(f"/admin/visits/{visit.id}/cancel", json={"reason": "With family"})
     await update_schedule(start_time="13:00")

@@ -60,7 +60,7 @@ async def test_edit_of_a_stale_version_is_a_conflict(admin_client, service_user)
     assert response.json()["code"] == "edit_conflict"
 
 
-async def test_office_read_is_audited(admin_client, service_user, administrator, database):
+async def test_admin_read_is_audited(admin_client, service_user, administrator, database):
     await admin_client.get(f"{PATH}/{service_user.id}")
 
     assert database.get_row(AuditEvent, action="read").actor_id == administrator.id

@@ -110,7 +110,7 @@ async def test_second_check_in_is_rejected(worker_client, visit):
     assert get_error(await post_check_in(worker_client, visit)) == (409, "visit_already_started")
 
 
-async def test_office_user_cannot_check_in_at_a_workers_visit(admin_client, visit):
+async def test_admin_user_cannot_check_in_at_a_workers_visit(admin_client, visit):
     assert get_error(await post_check_in(admin_client, visit)) == (404, "not_found")
 
 
@@ -192,7 +192,7 @@ async def test_no_access_sent_late_replaces_the_missed_visit_follow_up(
     assert list_open_causes(database) == ["no_access"]
 
 
-async def test_check_in_after_no_access_reopens_the_visit_and_tells_the_office(
+async def test_check_in_after_no_access_reopens_the_visit_and_tells_an_admin(
     worker_client, clock, database, visit
 ):
     await post_no_access(worker_client, visit)

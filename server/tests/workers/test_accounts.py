@@ -49,7 +49,7 @@ async def test_invitation_expires_after_seven_days(client, admin_client, clock):
     assert get_error(await set_password(client, token)) == (400, "invalid_password_token")
 
 
-async def test_office_gets_a_link_without_mail_or_public_url(app, resources, admin_client):
+async def test_admin_gets_a_link_without_mail_or_public_url(app, resources, admin_client):
     settings = resources.settings.model_copy(update={"public_url": None})
     app.state.resources = replace(resources, mailer=None, settings=settings)
 

@@ -91,7 +91,7 @@ async def test_second_first_entry_of_leave_is_a_conflict(admin_client, worker):
     assert response.json()["code"] == "edit_conflict"
 
 
-async def test_office_reads_the_leave_of_every_year(admin_client, worker):
+async def test_admin_reads_the_leave_of_every_year(admin_client, worker):
     path = f"/admin/workers/{worker.id}/leave-balances"
     for year in (2028, 2027):
         await admin_client.put(f"{path}/{year}", json=LEAVE)
