@@ -8,7 +8,7 @@ from sqlalchemy import exists, select, update
 
 from homeround.audit.service import record_audit_event
 from homeround.auth.access_tokens import AccessClaims
-from homeround.auth.credentials import check_password, lock_password_hash
+from homeround.auth.credentials import check_password, clear_password_failures, lock_password_hash
 from homeround.auth.dependencies import open_request_context
 from homeround.auth.errors import IncorrectPasswordError, InvalidPasswordTokenError
 from homeround.auth.identities import (
@@ -43,7 +43,7 @@ async def set_password(resources: Resources, token: str, password: str) -> None:
     password_hash = await hash_password(password)
     async with _open_token_context(resources, token) as context:
         await _store_password_hash(context, context.worker, password_hash)
-    await PASSWORD_FAILURE_LIMITER.reset_count(resources, details.email)
+        await PASSWORD_FAILURE_LIMITER.reset_count(context.session, details.email)
 
 
 async def change_password(
@@ -51,9 +51,12 @@ async def change_password(
 ) -> None:
     async with open_request_context(resources, claims) as context:
         email = context.actor.email
+        await PASSWORD_FAILURE_LIMITER.check_limit(context.session, email, context.now)
         current_hash = await lock_password_hash(context.session, context.actor)
     if not await check_password(resources, email, request.current_password, current_hash):
         raise IncorrectPasswordError("current_password is incorrect")
+    async with open_request_context(resources, claims) as context:
+        await clear_password_failures(context, email)
     password_hash = await hash_password(request.new_password)
     async with open_request_context(resources, claims) as context:
         await _store_password_hash(context, context.actor, password_hash, claims.auth_session_id)

@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import case, delete, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from homeround.auth.errors import RateLimitedError
 from homeround.auth.models import RateLimit
@@ -17,26 +18,25 @@ RATE_LIMIT_WINDOW = timedelta(minutes=15)
 
 @dataclass(frozen=True)
 class RateLimiter:
-    """Each method commits its own transaction, so a count survives the request's failure."""
-
     name: str
     max_attempt_count: int
 
-    async def check_limit(self, resources: Resources, key: str) -> None:
+    async def check_limit(self, session: AsyncSession, key: str, now: datetime) -> None:
         """Raise `RateLimitedError` if `key` has no attempts left."""
-        now = resources.clock.get_time()
         statement = select(RateLimit.window_started_at).where(
             RateLimit.key_hash == self._hash_key(key),
             RateLimit.window_started_at > now - RATE_LIMIT_WINDOW,
             RateLimit.attempt_count >= self.max_attempt_count,
         )
-        async with resources.database.begin_transaction(None) as session:
-            window_started_at = await session.scalar(statement)
+        window_started_at = await session.scalar(statement)
         if window_started_at is not None:
             raise self._build_error(window_started_at, now)
 
     async def record_attempt(self, resources: Resources, key: str) -> None:
-        """Count one attempt, and raise `RateLimitedError` if it exceeds the limit."""
+        """Count one attempt, and raise `RateLimitedError` if it exceeds the limit.
+
+        This commits its own transaction, so that the count survives the request's failure.
+        """
         now = resources.clock.get_time()
         is_current = RateLimit.window_started_at > now - RATE_LIMIT_WINDOW
         statement = (
@@ -56,10 +56,8 @@ class RateLimiter:
         if attempt_count > self.max_attempt_count:
             raise self._build_error(window_started_at, now)
 
-    async def reset_count(self, resources: Resources, key: str) -> None:
-        statement = delete(RateLimit).where(RateLimit.key_hash == self._hash_key(key))
-        async with resources.database.begin_transaction(None) as session:
-            await session.execute(statement)
+    async def reset_count(self, session: AsyncSession, key: str) -> None:
+        await session.execute(delete(RateLimit).where(RateLimit.key_hash == self._hash_key(key)))
 
     def _hash_key(self, key: str) -> str:
         return hashlib.sha256(f"{self.name}:{key}".encode()).hexdigest()
