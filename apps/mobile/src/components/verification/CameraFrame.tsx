@@ -5,8 +5,8 @@ import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { usePhotoUri } from "@/hooks/usePackPhotos";
 
-/** The height of the header, steps, instruction and footer around the frame. */
-const RESERVED_HEIGHT = 330;
+/** The height of the header, steps, instruction and footer around the frame. Only `text` scales. */
+const RESERVED_HEIGHT = { fixed: 170, text: 160 };
 const MIN_FRAME_HEIGHT = 260;
 const CORNER_CLASSES = [
   "left-5 top-5 rounded-tl-card border-l-4 border-t-4",
@@ -17,7 +17,9 @@ const CORNER_CLASSES = [
 
 /** Has a photo's aspect ratio, so that the overlaid before photo lines up with the preview. */
 export function CameraFrame({ children }: { children: ReactNode }) {
-  const maxHeight = Math.max(MIN_FRAME_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
+  const { height, fontScale } = useWindowDimensions();
+  const reservedHeight = RESERVED_HEIGHT.fixed + RESERVED_HEIGHT.text * fontScale;
+  const maxHeight = Math.max(MIN_FRAME_HEIGHT, height - reservedHeight);
   return (
     <View className="w-full self-center" style={{ maxWidth: (maxHeight * 3) / 4 }}>
       <View

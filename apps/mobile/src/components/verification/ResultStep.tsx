@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { QueryBoundary } from "@/components/common/QueryBoundary";
 import { Button, Card, navigateBack } from "@/components/ui";
@@ -11,6 +12,9 @@ import { PackCheckFrame } from "./PackCheckFrame";
 import { PhotoPair } from "./PhotoPair";
 import { ResultCard } from "./ResultCard";
 import { RetakeButton } from "./RetakeButton";
+
+/** At a font scale of 1. In a shorter window the photos would push the advice out of view. */
+const MIN_HEIGHT_FOR_PHOTOS_FIRST = 760;
 
 interface ResultStepProps {
   reference: VerificationReference;
@@ -29,6 +33,18 @@ function ResultActions({ children }: { children: ReactNode }) {
   );
 }
 
+function ResultLayout({ photos, children }: { photos: ReactNode; children: ReactNode }) {
+  const { height, fontScale } = useWindowDimensions();
+  const arePhotosFirst = height / fontScale >= MIN_HEIGHT_FOR_PHOTOS_FIRST;
+  return (
+    <>
+      {arePhotosFirst && <Card>{photos}</Card>}
+      {children}
+      {!arePhotosFirst && <Card>{photos}</Card>}
+    </>
+  );
+}
+
 function UploadedResult({ reference, subtitle, onRetake }: ResultStepProps) {
   const { t } = useTranslation();
   const query = useVerification(reference.id);
@@ -38,16 +54,13 @@ function UploadedResult({ reference, subtitle, onRetake }: ResultStepProps) {
     <PackCheckFrame subtitle={subtitle} footer={<ResultActions>{retakeButton}</ResultActions>}>
       <QueryBoundary query={query}>
         {({ id, status, ai_summary, checked_at, emptied_pockets }) => (
-          <>
-            <Card>
-              <PhotoPair verificationId={id} emptiedPockets={emptied_pockets} />
-            </Card>
+          <ResultLayout photos={<PhotoPair verificationId={id} emptiedPockets={emptied_pockets} />}>
             <ResultCard
               status={status}
               summary={ai_summary || t("verification.summary.pending")}
               checkedAt={checked_at}
             />
-          </>
+          </ResultLayout>
         )}
       </QueryBoundary>
     </PackCheckFrame>
@@ -68,10 +81,9 @@ export function ResultStep(props: ResultStepProps) {
       subtitle={props.subtitle}
       footer={<ResultActions>{resendButton}</ResultActions>}
     >
-      <Card>
-        <PhotoPair verificationId={id} />
-      </Card>
-      <ResultCard status={status} summary={t(`verification.summary.${status}`)} />
+      <ResultLayout photos={<PhotoPair verificationId={id} />}>
+        <ResultCard status={status} summary={t(`verification.summary.${status}`)} />
+      </ResultLayout>
     </PackCheckFrame>
   );
 }
