@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { DraftReasonSheet } from "@/components/common/DraftReasonSheet";
@@ -10,10 +10,13 @@ import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import type { Task, Visit } from "@/lib/records";
 
 const NOT_DONE_REASONS = ["declined", "alreadyDone", "notNeeded", "noTime"] as const;
+/** At a font scale of 1. With less room beside the title, Undo wraps below it. */
+const MIN_TITLE_WIDTH = 112;
 
 function TaskOutcome({ task, onUndo }: { task: Task; onUndo?: () => void }) {
   const { t } = useTranslation();
   const { formatShortTime } = useTimeFormatter();
+  const { fontScale } = useWindowDimensions();
   const isDone = task.status === "done";
   const details = [
     t(isDone ? "tasks.done" : "tasks.notDone"),
@@ -23,24 +26,30 @@ function TaskOutcome({ task, onUndo }: { task: Task; onUndo?: () => void }) {
   ];
   return (
     <Animated.View entering={FadeIn.duration(200)}>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <View className="flex-row items-center gap-3">
         <IconTile icon={isDone ? "check" : "x"} tone={isDone ? "success" : "warning"} />
-        <View accessible className="grow basis-32 gap-0.5">
-          <Text variant="subheading">{task.title}</Text>
-          <Text variant="caption" color="muted">
-            {details.filter(Boolean).join(" · ")}
-          </Text>
-          {!!task.reason && <Text variant="caption">{task.reason}</Text>}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          <View
+            accessible
+            className="max-w-full grow gap-0.5"
+            style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}
+          >
+            <Text variant="subheading">{task.title}</Text>
+            <Text variant="caption" color="muted">
+              {details.filter(Boolean).join(" · ")}
+            </Text>
+            {!!task.reason && <Text variant="caption">{task.reason}</Text>}
+          </View>
+          {onUndo && (
+            <Button
+              label={t("tasks.undo")}
+              accessibilityLabel={`${t("tasks.undo")}: ${task.title}`}
+              variant="link"
+              size="compact"
+              onPress={onUndo}
+            />
+          )}
         </View>
-        {onUndo && (
-          <Button
-            label={t("tasks.undo")}
-            accessibilityLabel={`${t("tasks.undo")}: ${task.title}`}
-            variant="link"
-            size="compact"
-            onPress={onUndo}
-          />
-        )}
       </View>
     </Animated.View>
   );
