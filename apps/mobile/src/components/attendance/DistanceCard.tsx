@@ -20,6 +20,9 @@ export function DistanceCard({ icon, tone, distanceM, title, message }: Distance
       <Text role="heading" variant="display" className="pt-3">
         {distance}
       </Text>
+      <Text variant="caption" color="muted" className="-mt-2 pb-1">
+        {t("attendance.distanceCaption")}
+      </Text>
       <Text variant="subheading" className="text-center">
         {title}
       </Text>

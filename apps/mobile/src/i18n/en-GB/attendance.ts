@@ -6,6 +6,7 @@ const notSaved = {
 /** Text that check-in and check-out share. */
 export const attendance = {
   distance: "{{distance}} m",
+  distanceCaption: "from the address",
   distanceFromAddress: "{{distance}} m from the address",
   recorded: { check_in: "Checked in {{time}}", check_out: "Checked out {{time}}" },
   evidence: {
