@@ -10,8 +10,10 @@ const MAX_SCALE_BY_SELECTOR = {
   // The MAR's month and pinned column, and its cells.
   "[aria-live], .border-r": 1.5,
   ".w-touch": 1.3,
+  // The step indicator of a pack check.
+  '[role="img"]': 1.4,
   // Avatars, and the MAR legend's badges.
-  '.rounded-full[aria-hidden="true"], .w-7': 1,
+  '.rounded-full[aria-hidden="true"] > *, .w-7': 1,
 };
 
 const styleElement = document.head.appendChild(document.createElement("style"));
