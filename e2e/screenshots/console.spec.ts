@@ -68,7 +68,7 @@ test.describe("a morning", () => {
 
     await adminConsole.openPath("/");
     await adminConsole.selectMenuItem("Aisha Khan", "Reassign their day");
-    await adminConsole.getField("Give them all to").selectOption("Tom Bright (2 overlaps)");
+    await adminConsole.getField("Give them all to").selectOption("Tom Bright (3 overlaps)");
     await captureLoadedPage(adminConsole, "reassign-day", "Before you save");
   });
 

@@ -111,3 +111,13 @@ it("offers free workers as cover before those with an overlap", () => {
     "Tom Bright (1 overlap)",
   ]);
 });
+
+it("counts each of a cover worker's visits that one visit overlaps", () => {
+  const visit = buildScheduleVisit("10:00", "11:00");
+  const schedule = buildDailySchedule([
+    visit,
+    buildScheduleVisit("09:45", "10:15", { worker_id: "tom" }),
+    buildScheduleVisit("10:45", "11:15", { worker_id: "tom" }),
+  ]);
+  expect(listCoverOptions(schedule, [visit]).at(-1)?.label).toBe("Tom Bright (2 overlaps)");
+});

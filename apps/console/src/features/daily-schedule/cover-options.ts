@@ -38,8 +38,8 @@ export function listCoverOptions(schedule: DailySchedule, visits: ScheduleVisit[
     .filter((worker) => worker.active && visits.every((visit) => visit.worker_id !== worker.id))
     .map((worker) => {
       const ownVisits = visitsByWorker.get(worker.id) ?? [];
-      const overlapCount = visits.filter((visit) =>
-        ownVisits.some((ownVisit) => isOverlapping(visit, ownVisit)),
+      const overlapCount = visits.flatMap((visit) =>
+        ownVisits.filter((ownVisit) => isOverlapping(visit, ownVisit)),
       ).length;
       return { worker, overlapCount, roleRank: worker.role === "care_worker" ? 0 : 1 };
     })
