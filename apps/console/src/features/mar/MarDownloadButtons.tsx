@@ -19,7 +19,7 @@ export function MarDownloadButtons({ serviceUser, month }: ServiceUserProps & { 
   }
 
   return (
-    <>
+    <div className="ml-auto flex flex-wrap gap-3">
       <DownloadButton
         variant="outline"
         icon={Printer}
@@ -28,6 +28,6 @@ export function MarDownloadButtons({ serviceUser, month }: ServiceUserProps & { 
         Blank chart
       </DownloadButton>
       <DownloadButton {...createDownload("MAR", { blank: false })}>Download PDF</DownloadButton>
-    </>
+    </div>
   );
 }
