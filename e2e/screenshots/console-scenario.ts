@@ -23,7 +23,7 @@ const VISIT_PLANS: Record<string, VisitPlan[]> = {
     ["Edith Firth", "10:20", "11:05"],
   ],
   "Marta Reis": [
-    ["Cyril Lowe", "07:20", "07:50", "completed"],
+    ["Cyril Lowe", "07:00", "07:30", "completed"],
     ["Irene Moss", "08:00", "08:30", "completed"],
     ["Walter Tate", "08:40", "09:30", "in_progress"],
     ["Florence Obi", "10:00", "10:15"],

@@ -2,6 +2,7 @@ import type { Locator } from "@playwright/test";
 
 import { expect, Phone, test } from "../support/phone";
 import { capturePhoneScreen } from "../support/screenshots";
+import { createAssignedVisit } from "../support/visits";
 import { createMedicationScenario } from "./medication-scenario";
 
 function scrollToTop(locator: Locator) {
@@ -14,6 +15,7 @@ test("Medications tab", async ({ admin, phone, page }) => {
   const selectChoice = (name: string) => page.getByRole("radio", { name, exact: true }).click();
   await phone.signIn(worker);
   await phone.openVisit("Margaret Ellis");
+  await capturePhoneScreen(page, "visit-last-note");
   await scrollToTop(page.getByRole("tab", { name: "Medications" }));
   await capturePhoneScreen(page, "medications-read-only");
 
@@ -92,4 +94,15 @@ test("Medications tab after a reassignment", async ({ admin, phone, page }) => {
 
   await expect(phone.getText(/^Tom may have given this/).first()).toBeVisible();
   await capturePhoneScreen(page, "medications-possibly-given");
+});
+
+test("a visit without medications or tasks", async ({ admin, phone, page }) => {
+  const { worker } = await createAssignedVisit(admin);
+  await phone.signIn(worker);
+  await phone.openVisit("Margaret Ellis");
+  await phone.checkIn();
+  await phone.selectTab("Medications");
+  await capturePhoneScreen(page, "medications-empty");
+  await phone.selectTab("Tasks");
+  await capturePhoneScreen(page, "tasks-empty");
 });

@@ -22,4 +22,9 @@ test("Sign-in", async ({ page, phone }) => {
   await phone.pressButton("Forgot password?");
   await expect(phone.getButton("Send link")).toBeVisible();
   await capturePhoneScreen(page, "sign-in-password-reset");
+
+  await phone.setAirplaneMode(false);
+  await phone.pressButton("Send link");
+  await expect(phone.getButton("Send link")).toBeHidden();
+  await capturePhoneScreen(page, "sign-in-password-reset-sent");
 });

@@ -3,9 +3,15 @@ import { capturePhoneScreen } from "../support/screenshots";
 
 const DAY_PLAN = [
   { time: "08:00", full_name: "Arthur Penhale", address: "3 Mill Lane, Otley" },
-  { time: "09:00", full_name: "Margaret Ellis", address: "14 Orchard Close, Otley LS21 2AB" },
+  {
+    time: "09:00",
+    full_name: "Margaret Ellis",
+    address: "14 Orchard Close, Otley LS21 2AB",
+    medicationNames: ["Amlodipine", "Bisoprolol", "Ramipril"],
+  },
   { time: "10:15", full_name: "Harjit Sandhu", address: "Flat 6, Elm Court, Menston" },
   { time: "11:00", full_name: "Doreen Whitlock", address: "82 Station Road, Burley" },
+  { time: "11:45", full_name: "Joan Amos", address: "27 Bridge Street, Otley" },
   {
     time: "12:30",
     full_name: "Wilhelmina Featherstonehaugh-Cholmondeley",
@@ -16,9 +22,11 @@ const DAY_PLAN = [
 test("Today with visits", async ({ admin, clock, page, phone }) => {
   await clock.setTime("2027-01-15T08:20:00Z");
   const worker = await admin.createWorker();
-  for (const { time, ...fields } of DAY_PLAN) {
+  for (const { time, medicationNames = ["Amlodipine"], ...fields } of DAY_PLAN) {
     const { id: service_user_id } = await admin.createServiceUser(fields);
-    await admin.createMedication({ service_user_id, times: [time] });
+    for (const name of medicationNames) {
+      await admin.createMedication({ service_user_id, name, times: [time] });
+    }
     const visit = await admin.createVisit({
       service_user_id,
       worker_id: worker.id,
@@ -31,6 +39,7 @@ test("Today with visits", async ({ admin, clock, page, phone }) => {
       body: { reason: "In hospital" },
     });
   }
+  await worker.client.POST("/alerts/read-all");
   await phone.signIn(worker);
   await phone.openVisit("Arthur Penhale");
   await phone.checkIn();
@@ -41,20 +50,23 @@ test("Today with visits", async ({ admin, clock, page, phone }) => {
   await phone.checkOut();
   await capturePhoneScreen(page, "today");
 
+  await phone.setAirplaneMode(true);
+  await expect(phone.getText(/^Last updated/)).toBeVisible();
+  await capturePhoneScreen(page, "today-offline");
+  await phone.setAirplaneMode(false);
+
   await phone.openVisit("Doreen Whitlock");
   await capturePhoneScreen(page, "visit-cancelled");
   await phone.pressButton("Back");
   await phone.openVisit("Wilhelmina Featherstonehaugh-Cholmondeley");
   await capturePhoneScreen(page, "visit-too-early-long-name");
   await phone.pressButton("Back");
+  await capturePhoneScreen(page, "today-long-list");
 
   await phone.setAirplaneMode(true);
-  await expect(phone.getText(/^Last updated/)).toBeVisible();
-  await capturePhoneScreen(page, "today-offline");
-
   await phone.selectTab("Monday 11 January");
   await expect(phone.getText("Not saved on this phone")).toBeVisible();
-  await capturePhoneScreen(page, "today-offline-not-cached");
+  await capturePhoneScreen(page, "today-offline-uncached");
 });
 
 test("Today without visits", async ({ admin, page, phone }) => {

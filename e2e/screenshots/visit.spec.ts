@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { unwrapResponse } from "@homeround/api-client";
 
 import { expect, test, type Phone } from "../support/phone";
@@ -100,8 +98,9 @@ test("Check-in after the visit's end", async ({ clock, phone }) => {
   await captureWhenVisible(phone, "Check-in was open until 10:00.", "visit-too-late");
 });
 
-test("No answer and access denied", async ({ page, phone }) => {
+test("No answer while offline", async ({ page, phone }) => {
   await phone.setAirplaneMode(true);
+  await captureWhenVisible(phone, /^Last updated/, "visit-offline");
   await phone.pressButton("I can't check in");
   await phone.pressButton(/^No answer/);
   await page.getByRole("radio", { name: "Knocked and phoned" }).click();
@@ -110,11 +109,14 @@ test("No answer and access denied", async ({ page, phone }) => {
   await captureWhenVisible(phone, "The office has not been told yet.", "visit-no-answer-queued");
 
   await phone.setAirplaneMode(false);
-  await page.goto(`/visits/${randomUUID()}`);
-  await captureWhenVisible(phone, "Access denied", "visit-denied");
+  await expect(phone.getText("The office has not been told yet.")).toBeHidden();
+  await capturePhoneScreen(page, "visit-no-answer-sent");
 });
 
 test("Tasks, Notes and Check-out", async ({ clock, page, phone }) => {
+  await phone.selectTab("Tasks");
+  await phone.getText("Prepare breakfast").scrollIntoViewIfNeeded();
+  await capturePhoneScreen(page, "tasks-read-only");
   await phone.setPosition({ distanceM: 80 });
   await phone.checkIn();
 
