@@ -39,7 +39,7 @@ for (const [change, changeVisit] of Object.entries({
     await changeVisit(admin, visit.id);
     await phone.setAirplaneMode(false);
 
-    await expect(page.getByRole("alertdialog")).toContainText(/Check-in.*Amlodipine 5 mg.*Given/);
+    await expect(page.getByRole("alertdialog")).toContainText(/Check-in.*Amlodipine 5\smg.*Given/);
     await phone.pressButton("OK");
     await expect(page.getByRole("alertdialog")).toBeHidden();
     await page.goto("/sync");

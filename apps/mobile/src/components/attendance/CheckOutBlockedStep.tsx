@@ -2,6 +2,7 @@ import { formatMedicationName } from "@homeround/formatting";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { preventUnitBreaks } from "@/components/medications/medication-text";
 import { ListCard, ListRow, Notice, Section } from "@/components/ui";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import type { CheckOutBlockers } from "@/lib/check-out-blockers";
@@ -21,7 +22,10 @@ export function CheckOutBlockedStep({ visit, blockers }: CheckOutBlockedStepProp
   const openTab = (tab: VisitTab) => router.dismissTo(`/visits/${visit.id}?tab=${tab}`);
   const firstTab = blockers.doses.length > 0 ? "medications" : "tasks";
   const medicationNames = new Map(
-    visit.medications.map((medication) => [medication.id, formatMedicationName(medication)]),
+    visit.medications.map((medication) => [
+      medication.id,
+      preventUnitBreaks(formatMedicationName(medication)),
+    ]),
   );
   return (
     <AttendanceScreen

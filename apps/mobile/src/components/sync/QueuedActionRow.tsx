@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
+import { preventUnitBreaks } from "@/components/medications/medication-text";
 import { type IconName, ListRow } from "@/components/ui";
 import { useTimeFormatter } from "@/hooks/useTimeFormatter";
 import { isPending, type QueuedAction } from "@/lib/queued-action";
@@ -18,7 +19,10 @@ function describeAction(action: QueuedAction, t: TFunction): { title: string; re
   switch (action.type) {
     case "administration": {
       const { is_voided, outcome } = action.body;
-      return { title: action.label, result: t(`sync.action.${is_voided ? "voided" : outcome}`) };
+      return {
+        title: preventUnitBreaks(action.label),
+        result: t(`sync.action.${is_voided ? "voided" : outcome}`),
+      };
     }
     case "task":
       return { title: action.label, result: t(`sync.action.${action.body.status}`) };

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DoseRecorder } from "@/components/medications/DoseRecorder";
+import { preventUnitBreaks } from "@/components/medications/medication-text";
 import { EmptyState, navigateBack } from "@/components/ui";
 import { usePackCheck } from "@/hooks/usePackCheck";
 import type { Medication } from "@/lib/administrations";
@@ -35,7 +36,7 @@ interface PackCheckFlowProps {
 }
 
 export function PackCheckFlow({ visit, medication, target }: PackCheckFlowProps) {
-  const subtitle = `${formatMedicationName(medication)} · ${visit.service_user.full_name}`;
+  const subtitle = `${preventUnitBreaks(formatMedicationName(medication))} · ${visit.service_user.full_name}`;
   const { step, canRetake, saveBeforePhoto, saveAfterPhoto } = usePackCheck(
     visit,
     target,
