@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, ListCard, navigateBack, Notice, Screen, Section } from "@/components/ui";
 import { QueuedPhotoList } from "@/components/verification/QueuedPhotoList";
+import { useResendPhotos } from "@/hooks/usePackPhotos";
 import { useQueueStatus } from "@/hooks/useQueueStatus";
 import { groupActionsByVisit } from "@/lib/queued-action";
 
@@ -13,8 +14,15 @@ import { SyncSummaryCard } from "./SyncSummaryCard";
 export function SyncScreen() {
   const { t } = useTranslation();
   const status = useQueueStatus();
-  const attempt = useMutation({ mutationFn: status.sendNow });
-  const hasAttemptFailed = attempt.isSuccess && (status.isOffline || status.queuedCount > 0);
+  const resendPhotos = useResendPhotos();
+  const hasFailedPhotos = status.pendingCount > status.queuedCount;
+  const attempt = useMutation({
+    async mutationFn() {
+      if (hasFailedPhotos) await resendPhotos();
+      await status.sendNow();
+    },
+  });
+  const hasAttemptFailed = attempt.isSuccess && (status.isOffline || status.pendingCount > 0);
 
   return (
     <Screen
