@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import { QueryBoundary } from "@/components/common/QueryBoundary";
-import { Button, Card, navigateBack } from "@/components/ui";
+import { Button, Card, navigateBack, Skeleton, SkeletonGroup } from "@/components/ui";
 import { useResendPhotos } from "@/hooks/usePackPhotos";
 import { useVerification } from "@/hooks/useVerification";
 import { getRetakeScope, type RetakeScope, type VerificationReference } from "@/lib/pack-check";
@@ -15,6 +15,13 @@ import { RetakeButton } from "./RetakeButton";
 
 /** At a font scale of 1. In a shorter window the photos would push the advice out of view. */
 const MIN_HEIGHT_FOR_PHOTOS_FIRST = 760;
+
+const SKELETON = (
+  <SkeletonGroup>
+    <Skeleton className="h-56" />
+    <Skeleton className="h-56" />
+  </SkeletonGroup>
+);
 
 interface ResultStepProps {
   reference: VerificationReference;
@@ -52,7 +59,7 @@ function UploadedResult({ reference, subtitle, onRetake }: ResultStepProps) {
   const retakeButton = scope && onRetake && <RetakeButton scope={scope} onRetake={onRetake} />;
   return (
     <PackCheckFrame subtitle={subtitle} footer={<ResultActions>{retakeButton}</ResultActions>}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {({ id, status, ai_summary, checked_at, emptied_pockets }) => (
           <ResultLayout photos={<PhotoPair verificationId={id} emptiedPockets={emptied_pockets} />}>
             <ResultCard
