@@ -52,6 +52,13 @@ test.describe("a morning", () => {
     await adminConsole.signIn(admin.credentials);
   });
 
+  test("day board with visits cut by the left edge", async ({ adminConsole }) => {
+    await adminConsole.page
+      .getByRole("region", { name: "Timeline" })
+      .evaluate((timeline) => timeline.scrollBy({ left: 365 }));
+    await captureLoadedPage(adminConsole, "day-board-scrolled", "H. Sandhu");
+  });
+
   test("day board", async ({ adminConsole }) => {
     await captureLoadedPage(adminConsole, "day-board", "M. Ellis");
     await adminConsole.getVisitBlock("Grace Okafor", "Margaret Ellis").click();

@@ -58,7 +58,13 @@ export const VisitBlock = memo(function VisitBlock({
           : TONE_CLASSES[chip.tone],
       )}
     >
-      <span className={clsx("left-[254px] flex min-w-0 flex-col", hasStickyLabel && "sm:sticky")}>
+      {/* The negative margin keeps the label sticky when the block's visible part is narrower. */}
+      <span
+        className={clsx(
+          "left-[254px] -mr-[100%] flex min-w-0 max-w-full flex-col",
+          hasStickyLabel && "sm:sticky",
+        )}
+      >
         <span className={clsx("truncate font-semibold", status === "cancelled" && "line-through")}>
           {(width < MIN_NAME_WIDTH ? getInitials : abbreviateName)(visit.service_user_name)}
         </span>
