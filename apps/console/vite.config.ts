@@ -13,7 +13,11 @@ export default defineConfig({
     // The Content-Security-Policy allows no data: URLs.
     assetsInlineLimit: 0,
     rolldownOptions: {
+      input: ["index.html", "src/fonts.css"],
       output: {
+        // The set-password page is not built, so the stylesheet that it links has no content hash.
+        assetFileNames: ({ names }) =>
+          names.includes("fonts.css") ? "fonts.css" : "assets/[name]-[hash][extname]",
         codeSplitting: {
           groups: [{ name: "react", test: /node_modules\/react(-dom|-router)?\// }],
         },

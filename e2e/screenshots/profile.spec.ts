@@ -56,6 +56,7 @@ test("set-password page", async ({ admin, page }) => {
     admin.client.POST("/admin/workers/{worker_id}/password-link", { params }),
   );
   await page.goto(url);
+  expect(await page.evaluate(async () => (await document.fonts.load("1em Inter")).length)).toBe(1);
   await page.getByRole("button", { name: "Save password" }).click();
   await capturePhoneScreen(page, "set-password-invalid");
 

@@ -6,6 +6,7 @@
     <meta name="robots" content="noindex" />
     <title>Choose your password · Homeround</title>
     <link rel="icon" href="/set-password/logo.svg" />
+    <link rel="stylesheet" href="/console/fonts.css" />
     <link rel="stylesheet" href="/set-password/style.css" />
     <script type="module" src="/set-password/form.js"></script>
   </head>
