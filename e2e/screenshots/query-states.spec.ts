@@ -6,6 +6,7 @@ import { capturePhoneScreen } from "../support/screenshots";
 const UNKNOWN_ID = randomUUID();
 const RECORD_PATHS = {
   visit: `/visits/${UNKNOWN_ID}`,
+  "verify-pack": `/visits/${UNKNOWN_ID}/verify-pack?medicationId=${UNKNOWN_ID}`,
   "service-user": `/service-users/${UNKNOWN_ID}`,
   mar: `/service-users/${UNKNOWN_ID}/mar`,
 };

@@ -1,3 +1,5 @@
+import type { Route } from "@playwright/test";
+
 import { expect, test } from "../support/console";
 import { giveDoseWithPhotos, startMedicationVisit, submitAfterPhoto } from "../support/pack-check";
 import type { Phone } from "../support/phone";
@@ -56,6 +58,55 @@ test("verify pack, from Unable to check to Mismatch", async ({
     .getByRole("img", { name: "The pack after the dose" })
     .scrollIntoViewIfNeeded();
   await captureConsolePage(adminConsole.page, "pack-check");
+});
+
+test("verify pack with a failed upload", async ({ admin, page, phone, server }) => {
+  const uploadUrl = `${server.url}/verifications`;
+  await startMedicationVisit(admin, phone);
+  // The server answers a body without the multipart fields with a permanent error.
+  await page.route(uploadUrl, async (route) =>
+    route.fulfill({ response: await route.fetch({ postData: "invalid" }) }),
+  );
+  await giveDoseWithPhotos(phone);
+  await captureState(phone, "upload-failed", "Not sent");
+
+  await phone.pressButton("Back to medications");
+  await phone.pressButton("Back");
+  await phone.selectTab("Profile");
+  await phone.pressButton(/^Sync/);
+  await phone.pressButton("Send now");
+  await expect(phone.getText(/^The office's system isn't answering/)).toBeVisible();
+  await capturePhoneScreen(page, "sync-photos-failed");
+
+  await page.unroute(uploadUrl);
+  await phone.pressButton("Send now");
+  await expect(phone.getText("The office has all your entries.")).toBeVisible();
+});
+
+test("verify pack with an uncached result", async ({ admin, page, phone, server }) => {
+  // The socket's `resync` event refetches a failed query, which would show the skeleton again.
+  await page.routeWebSocket(/\/events$/, () => {});
+  const { worker } = await startMedicationVisit(admin, phone);
+  await giveDoseWithPhotos(phone);
+  await expect(phone.getText("Checking")).toBeVisible();
+  await page.goto("/profile");
+  await phone.pressButton("Sign out");
+  await page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
+
+  const resultPattern = `${server.url}/verifications/*`;
+  const heldRoutes: Route[] = [];
+  await page.route(resultPattern, (route) => void heldRoutes.push(route));
+  await phone.submitCredentials(worker);
+  await phone.openVisit("Margaret Ellis");
+  await phone.pressButton(/^Pack check/);
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await capturePhoneScreen(page, "verify-pack-result-loading");
+
+  const failRoute = async (route: Route) =>
+    route.fulfill({ response: await route.fetch(), status: 500 });
+  await page.route(resultPattern, failRoute);
+  await Promise.all(heldRoutes.map(failRoute));
+  await captureState(phone, "result-error", "This didn't load");
 });
 
 test("verify pack without a camera or storage", async ({ admin, phone }) => {

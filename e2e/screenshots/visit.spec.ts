@@ -57,6 +57,8 @@ test("Check-in", async ({ phone }) => {
   for (const [position, text, name] of [
     [{ distanceM: 60, accuracyM: 250 }, "60 m", "poor-accuracy"],
     ["permission_denied", "Homeround needs your location", "location-denied"],
+    ["approximate_only", "Turn on precise location", "location-approximate"],
+    ["services_off", "Location is switched off", "location-off"],
     ["timeout", "We couldn't find you in time", "timeout"],
     ["pending", "Finding your location", "reading"],
   ] as const) {
@@ -72,6 +74,8 @@ test("Check-in", async ({ phone }) => {
   await phone.callAdapter("appState", "setActive", true);
   await phone.scanCode("care:visit-checkin:another-home");
   await captureWhenVisible(phone, "This code is not for this visit", "check-in-wrong-code");
+  await phone.callAdapter("camera", "failToStart");
+  await captureWhenVisible(phone, "The camera didn't start", "check-in-camera-error");
 
   await phone.pressButton("I can't check in");
   await captureWhenVisible(phone, "Call the office", "check-in-help");
@@ -96,6 +100,18 @@ test("Check-in after the visit's end", async ({ clock, phone }) => {
   await clock.setTime("2027-01-15T10:10:00Z");
   await phone.restartApp();
   await captureWhenVisible(phone, "Check-in was open until 10:00.", "visit-too-late");
+});
+
+test("Render error", async ({ page, phone }) => {
+  await page.evaluate(() => {
+    Reflect.get(window, "preview").adapters.camera.QrScanner = () => {
+      throw new Error("QrScanner failed to render");
+    };
+  });
+  await phone.setPosition("pending");
+  await phone.pressButton("Check in");
+  await phone.pressButton("Scan QR code instead");
+  await captureWhenVisible(phone, "This screen stopped working", "render-error");
 });
 
 test("No answer while offline", async ({ page, phone }) => {
