@@ -14,13 +14,17 @@ interface Summary {
   message: string;
 }
 
-function summariseStatus({ isOffline, pendingCount }: QueueStatus, t: TFunction): Summary {
+function summariseStatus(
+  { isOffline, pendingCount, queuedCount }: QueueStatus,
+  t: TFunction,
+): Summary {
   if (pendingCount > 0) {
+    const queuedKey = isOffline ? "queuedOfflineMessage" : "queuedMessage";
     return {
       icon: isOffline ? "wifi-off" : "upload-cloud",
       tone: "warning",
       title: t("sync.status.queuedTitle", { count: pendingCount }),
-      message: t(`sync.status.${isOffline ? "queuedOfflineMessage" : "queuedMessage"}`),
+      message: t(`sync.status.${queuedCount > 0 ? queuedKey : "failedPhotosMessage"}`),
     };
   }
   const key = isOffline ? "offline" : "sent";

@@ -15,6 +15,7 @@ export const sync = {
     queuedTitle_other: "{{count}} entries waiting",
     queuedOfflineMessage: "Your entries are safe on this phone. They'll go when you have signal.",
     queuedMessage: "Your entries are safe on this phone. The app keeps trying to send them.",
+    failedPhotosMessage: "These photos weren't accepted. Tap Send now to try again.",
   },
   lastSynced: "Last synced",
   neverSynced: "Not since you signed in",
