@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Cookie, Request, Response, status
 
 from homeround.auth import sessions
+from homeround.auth.client_addresses import ClientAddress
 from homeround.auth.schemas import AccessTokenResponse, ActivityReport, SignInRequest, TokenPair
 from homeround.core.dependencies import AppResources, Resources
 
@@ -18,9 +19,13 @@ router = APIRouter(prefix="/console")
 
 @router.post("/sign-in")
 async def sign_in_to_console(
-    body: SignInRequest, request: Request, response: Response, resources: AppResources
+    body: SignInRequest,
+    client_address: ClientAddress,
+    request: Request,
+    response: Response,
+    resources: AppResources,
 ) -> AccessTokenResponse:
-    tokens = await sessions.start_session(resources, body, is_console=True)
+    tokens = await sessions.start_session(resources, body, client_address, is_console=True)
     return _set_refresh_cookie(tokens, request, response, resources)
 
 

@@ -8,7 +8,13 @@ from sqlalchemy import exists, select, update
 
 from homeround.audit.service import record_audit_event
 from homeround.auth.access_tokens import AccessClaims
-from homeround.auth.credentials import check_password, clear_password_failures, lock_password_hash
+from homeround.auth.credentials import (
+    check_failure_limits,
+    check_password,
+    clear_all_failures,
+    clear_client_failures,
+    lock_password_hash,
+)
 from homeround.auth.dependencies import open_request_context
 from homeround.auth.errors import IncorrectPasswordError, InvalidPasswordTokenError
 from homeround.auth.identities import (
@@ -19,7 +25,6 @@ from homeround.auth.identities import (
 from homeround.auth.models import AuthUser, PasswordToken
 from homeround.auth.password_links import delete_password_tokens, hash_password_token
 from homeround.auth.passwords import hash_password
-from homeround.auth.rate_limits import PASSWORD_FAILURE_LIMITER
 from homeround.auth.schemas import ChangePasswordRequest, PasswordTokenDetails
 from homeround.auth.sessions import delete_sessions
 from homeround.core.context import ServiceContext
@@ -43,20 +48,23 @@ async def set_password(resources: Resources, token: str, password: str) -> None:
     password_hash = await hash_password(password)
     async with _open_token_context(resources, token) as context:
         await _store_password_hash(context, context.worker, password_hash)
-        await PASSWORD_FAILURE_LIMITER.reset_count(context.session, details.email)
+        await clear_all_failures(context.session, details.email)
 
 
 async def change_password(
-    resources: Resources, claims: AccessClaims, request: ChangePasswordRequest
+    resources: Resources, claims: AccessClaims, request: ChangePasswordRequest, client_address: str
 ) -> None:
     async with open_request_context(resources, claims) as context:
         email = context.actor.email
-        await PASSWORD_FAILURE_LIMITER.check_limit(context.session, email, context.now)
+        await check_failure_limits(context.session, email, client_address, context.now)
         current_hash = await lock_password_hash(context.session, context.actor)
-    if not await check_password(resources, email, request.current_password, current_hash):
+    is_match = await check_password(
+        resources, email, client_address, request.current_password, current_hash
+    )
+    if not is_match:
         raise IncorrectPasswordError("current_password is incorrect")
     async with open_request_context(resources, claims) as context:
-        await clear_password_failures(context, email)
+        await clear_client_failures(context, email, client_address)
     password_hash = await hash_password(request.new_password)
     async with open_request_context(resources, claims) as context:
         await _store_password_hash(context, context.actor, password_hash, claims.auth_session_id)

@@ -67,7 +67,7 @@ async def request_password_reset(resources: Resources, email: str) -> None:
     """Email a link if `email` has an active account. The caller cannot tell whether it has."""
     if not is_mail_configured(resources):
         return
-    await RESET_REQUEST_LIMITER.record_attempt(resources, email)
+    await RESET_REQUEST_LIMITER.record_attempt(resources, (email,))
     identity = await find_identity_by_email(resources, email)
     if identity is None:
         return

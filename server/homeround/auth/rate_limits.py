@@ -15,13 +15,15 @@ from homeround.core.dependencies import Resources
 
 RATE_LIMIT_WINDOW = timedelta(minutes=15)
 
+RateLimitKey = tuple[str, ...]
+
 
 @dataclass(frozen=True)
 class RateLimiter:
     name: str
     max_attempt_count: int
 
-    async def check_limit(self, session: AsyncSession, key: str, now: datetime) -> None:
+    async def check_limit(self, session: AsyncSession, key: RateLimitKey, now: datetime) -> None:
         """Raise `RateLimitedError` if `key` has no attempts left."""
         statement = select(RateLimit.window_started_at).where(
             RateLimit.key_hash == self._hash_key(key),
@@ -32,7 +34,7 @@ class RateLimiter:
         if window_started_at is not None:
             raise self._build_error(window_started_at, now)
 
-    async def record_attempt(self, resources: Resources, key: str) -> None:
+    async def record_attempt(self, resources: Resources, key: RateLimitKey) -> None:
         """Count one attempt, and raise `RateLimitedError` if it exceeds the limit.
 
         This commits its own transaction, so that the count survives the request's failure.
@@ -56,11 +58,15 @@ class RateLimiter:
         if attempt_count > self.max_attempt_count:
             raise self._build_error(window_started_at, now)
 
-    async def reset_count(self, session: AsyncSession, key: str) -> None:
+    async def reset_count(self, session: AsyncSession, key: RateLimitKey) -> None:
         await session.execute(delete(RateLimit).where(RateLimit.key_hash == self._hash_key(key)))
 
-    def _hash_key(self, key: str) -> str:
-        return hashlib.sha256(f"{self.name}:{key}".encode()).hexdigest()
+    async def reset_counts_by_prefix(self, session: AsyncSession, prefix: RateLimitKey) -> None:
+        has_prefix = RateLimit.key_hash.startswith(self._hash_key(prefix))
+        await session.execute(delete(RateLimit).where(has_prefix))
+
+    def _hash_key(self, key: RateLimitKey) -> str:
+        return ":".join(hashlib.sha256(f"{self.name}:{part}".encode()).hexdigest() for part in key)
 
     def _build_error(self, window_started_at: datetime, now: datetime) -> RateLimitedError:
         seconds = math.ceil((window_started_at + RATE_LIMIT_WINDOW - now).total_seconds())
@@ -71,5 +77,6 @@ class RateLimiter:
         )
 
 
-PASSWORD_FAILURE_LIMITER = RateLimiter("password failures", max_attempt_count=10)
+CLIENT_FAILURE_LIMITER = RateLimiter("password failures per email and client", max_attempt_count=10)
+EMAIL_FAILURE_LIMITER = RateLimiter("password failures per email", max_attempt_count=100)
 RESET_REQUEST_LIMITER = RateLimiter("password reset requests", max_attempt_count=5)

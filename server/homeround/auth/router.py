@@ -1,6 +1,7 @@
 from fastapi import APIRouter, status
 
 from homeround.auth import password_changes, password_links, sessions
+from homeround.auth.client_addresses import ClientAddress
 from homeround.auth.console_router import router as console_router
 from homeround.auth.dependencies import Claims
 from homeround.auth.schemas import (
@@ -21,8 +22,10 @@ router.include_router(console_router)
 
 
 @router.post("/sign-in")
-async def sign_in(body: SignInRequest, resources: AppResources) -> TokenPair:
-    return await sessions.start_session(resources, body)
+async def sign_in(
+    body: SignInRequest, client_address: ClientAddress, resources: AppResources
+) -> TokenPair:
+    return await sessions.start_session(resources, body, client_address)
 
 
 @router.post("/refresh")
@@ -62,6 +65,9 @@ async def set_password(body: SetPasswordRequest, resources: AppResources) -> Non
 
 @router.post("/change-password", status_code=status.HTTP_204_NO_CONTENT)
 async def change_password(
-    body: ChangePasswordRequest, claims: Claims, resources: AppResources
+    body: ChangePasswordRequest,
+    claims: Claims,
+    client_address: ClientAddress,
+    resources: AppResources,
 ) -> None:
-    await password_changes.change_password(resources, claims, body)
+    await password_changes.change_password(resources, claims, body, client_address)

@@ -9,7 +9,12 @@ from sqlalchemy import delete, select, update
 from homeround.audit.service import record_audit_event
 from homeround.auth import rules
 from homeround.auth.access_tokens import encode_access_token
-from homeround.auth.credentials import check_password, clear_password_failures, lock_password_hash
+from homeround.auth.credentials import (
+    check_failure_limits,
+    check_password,
+    clear_client_failures,
+    lock_password_hash,
+)
 from homeround.auth.errors import (
     ConsoleAccessDeniedError,
     InvalidCredentialsError,
@@ -17,7 +22,6 @@ from homeround.auth.errors import (
 )
 from homeround.auth.identities import find_identity_by_email, open_account_context
 from homeround.auth.models import AuthSession
-from homeround.auth.rate_limits import PASSWORD_FAILURE_LIMITER
 from homeround.auth.refresh_tokens import RefreshClaims, decode_refresh_token, encode_refresh_token
 from homeround.auth.schemas import ActivityReport, SignInRequest, TokenPair
 from homeround.core.context import RequestContext, ServiceContext
@@ -30,19 +34,23 @@ from homeround.workers.models import Worker
 
 
 async def start_session(
-    resources: Resources, credentials: SignInRequest, *, is_console: bool = False
+    resources: Resources,
+    credentials: SignInRequest,
+    client_address: str,
+    *,
+    is_console: bool = False,
 ) -> TokenPair:
     identity = await find_identity_by_email(resources, credentials.email)
     password_hash = None
     async with resources.database.begin_transaction(identity) as session:
         now = resources.clock.get_time()
-        await PASSWORD_FAILURE_LIMITER.check_limit(session, credentials.email, now)
+        await check_failure_limits(session, credentials.email, client_address, now)
         if identity is not None:
             worker = await session.get_one(Worker, identity.worker_id)
             password_hash = await lock_password_hash(session, worker)
 
     is_match = await check_password(
-        resources, credentials.email, credentials.password, password_hash
+        resources, credentials.email, client_address, credentials.password, password_hash
     )
     if identity is None or not is_match:
         raise InvalidCredentialsError("email and password match no account")
@@ -50,7 +58,7 @@ async def start_session(
     async with open_account_context(resources, identity) as context:
         if await lock_password_hash(context.session, context.worker) != password_hash:
             raise InvalidCredentialsError("password was changed during sign-in")
-        await clear_password_failures(context, credentials.email)
+        await clear_client_failures(context, credentials.email, client_address)
         _check_account(context.worker, is_console)
         auth_session = AuthSession(
             id=uuid4(),

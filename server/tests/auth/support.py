@@ -1,3 +1,4 @@
+import asyncio
 import re
 
 from argon2 import PasswordHasher, profiles
@@ -10,6 +11,15 @@ PASSWORD_HASH = PasswordHasher.from_parameters(profiles.CHEAPEST).hash(PASSWORD)
 
 async def sign_in(client, email, password=PASSWORD):
     return await client.post("/auth/sign-in", json={"email": email, "password": password})
+
+
+async def fail_sign_ins(client, email, count):
+    return await asyncio.gather(*(sign_in(client, email, "wrong") for _ in range(count)))
+
+
+async def exhaust_email_limit(create_remote_client, email):
+    for index in range(10):
+        await fail_sign_ins(create_remote_client(f"192.0.2.{index}"), email, 10)
 
 
 async def refresh_tokens(client, tokens, last_activity_at=None):

@@ -9,7 +9,9 @@ from homeround.mail.models import OutboxMessage
 from tests.auth.support import (
     NEW_PASSWORD,
     PASSWORD,
+    exhaust_email_limit,
     extract_link_token,
+    fail_sign_ins,
     get_profile,
     set_password,
     sign_in,
@@ -48,8 +50,18 @@ async def test_reset_ends_existing_sessions(client, tokens, reset_token):
     assert (await get_profile(client, tokens)).status_code == 401
 
 
-async def test_reset_clears_the_sign_in_rate_limit(client, worker, reset_token):
-    await asyncio.gather(*(sign_in(client, worker.email, "wrong") for _ in range(10)))
+async def test_reset_clears_the_limit_of_another_address(
+    client, create_remote_client, worker, reset_token
+):
+    await fail_sign_ins(client, worker.email, 10)
+
+    await set_password(create_remote_client("192.0.2.1"), reset_token)
+
+    assert (await sign_in(client, worker.email, NEW_PASSWORD)).status_code == 200
+
+
+async def test_reset_clears_the_email_limit(client, create_remote_client, worker, reset_token):
+    await exhaust_email_limit(create_remote_client, worker.email)
 
     await set_password(client, reset_token)
 
@@ -134,6 +146,12 @@ async def test_change_keeps_only_the_current_session(client, worker_client, toke
 
 async def test_change_requires_the_current_password(worker_client):
     assert get_error(await change_password(worker_client, "wrong")) == (400, "incorrect_password")
+
+
+async def test_change_is_rate_limited(worker_client):
+    await asyncio.gather(*(change_password(worker_client, "wrong") for _ in range(10)))
+
+    assert get_error(await change_password(worker_client, PASSWORD)) == (429, "rate_limited")
 
 
 async def test_composed_and_decomposed_accents_match():

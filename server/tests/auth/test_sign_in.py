@@ -3,7 +3,14 @@ import asyncio
 import pytest
 
 from homeround.audit.models import AuditEvent
-from tests.auth.support import get_profile, sign_in
+from tests.auth.support import (
+    PASSWORD,
+    PASSWORD_HASH,
+    exhaust_email_limit,
+    fail_sign_ins,
+    get_profile,
+    sign_in,
+)
 from tests.visits.support import get_error
 
 
@@ -54,10 +61,6 @@ async def test_unstorable_text_is_a_validation_error(client, body):
     assert get_error(response) == (422, "validation_failed")
 
 
-async def fail_sign_ins(client, email, count):
-    return await asyncio.gather(*(sign_in(client, email, "wrong") for _ in range(count)))
-
-
 async def test_ten_failures_block_the_correct_password(client, clock, worker):
     await fail_sign_ins(client, worker.email, 10)
     clock.advance_time(minutes=5)
@@ -87,6 +90,53 @@ async def test_success_resets_the_failure_count(client, worker):
     await fail_sign_ins(client, worker.email, 9)
 
     assert (await sign_in(client, worker.email)).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("failing_address", "address", "expected_status"),
+    [
+        ("192.0.2.1", "192.0.2.2", 200),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 200),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 200),
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+    ],
+)
+async def test_failures_block_only_their_ipv4_address_or_ipv6_subnet(
+    create_remote_client, worker, failing_address, address, expected_status
+):
+    await fail_sign_ins(create_remote_client(failing_address), worker.email, 10)
+
+    response = await sign_in(create_remote_client(address), worker.email)
+
+    assert response.status_code == expected_status
+
+
+async def test_failures_do_not_block_another_email_at_the_same_address(client, factory, worker):
+    colleague = factory.create_worker(password_hash=PASSWORD_HASH)
+    await fail_sign_ins(client, colleague.email, 10)
+
+    assert (await sign_in(client, worker.email)).status_code == 200
+
+
+async def test_one_address_cannot_exhaust_the_email_limit(client, create_remote_client, worker):
+    await fail_sign_ins(create_remote_client("192.0.2.1"), worker.email, 110)
+
+    assert (await sign_in(client, worker.email)).status_code == 200
+
+
+async def test_email_limit_blocks_every_address(client, create_remote_client, worker):
+    await exhaust_email_limit(create_remote_client, worker.email)
+
+    assert get_error(await sign_in(client, worker.email)) == (429, "rate_limited")
+
+
+async def test_console_sign_in_shares_the_failure_count(client, worker):
+    await fail_sign_ins(client, worker.email, 10)
+
+    body = {"email": worker.email, "password": PASSWORD}
+    response = await client.post("/auth/console/sign-in", json=body)
+
+    assert get_error(response) == (429, "rate_limited")
 
 
 async def test_40_concurrent_sign_ins_all_succeed(client, worker):

@@ -158,3 +158,14 @@ async def test_sign_in_rate_limit_is_shared(client, factory, second_process_url)
 
     async with AsyncClient(base_url=second_process_url, trust_env=False) as second_client:
         assert (await sign_in(second_client, email)).status_code == 429
+
+
+async def test_sign_in_rate_limit_uses_the_address_from_a_local_proxy(factory, second_process_url):
+    email = factory.create_worker(password_hash=PASSWORD_HASH).email
+    async with AsyncClient(base_url=second_process_url, trust_env=False) as proxy_client:
+        proxy_client.headers["X-Forwarded-For"] = "192.0.2.1"
+        for _ in range(10):
+            await sign_in(proxy_client, email, "wrong")
+
+        proxy_client.headers["X-Forwarded-For"] = "192.0.2.2"
+        assert (await sign_in(proxy_client, email)).status_code == 200
