@@ -39,6 +39,11 @@ def format_12_hour_time(text):
     return f"{time.fromisoformat(text):%I.%M%p}".lstrip("0").replace(".00", "").lower()
 
 
+def format_dotted_time(text):
+    """Hours 10 and 11 have no leading zero to show that they are on the 24-hour clock."""
+    return text.replace(":", ".") + ("am" if text.startswith(("10", "11")) else "")
+
+
 def convert_to_typed_value(text):
     converters = {
         DATE: date.fromisoformat,
@@ -64,7 +69,7 @@ def build_variants(grid):
         "spelled dates": format_dates(grid, "%d %B %Y"),
         "two-digit years": format_dates(grid, "%d-%b-%y"),
         "12-hour times": replace_in_cells(grid, TIME, format_12_hour_time),
-        "dotted times": replace_in_cells(grid, TIME, lambda text: text.replace(":", ".")),
+        "dotted times": replace_in_cells(grid, TIME, format_dotted_time),
         "lost zeros": replace_in_cells(grid, PHONE, lambda text: text[1:].replace(" ", "")),
     }
     typed_grid = [[convert_to_typed_value(cell) for cell in row] for row in grid]

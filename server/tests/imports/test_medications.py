@@ -100,6 +100,12 @@ async def test_separate_prescriptions_of_one_medication_are_created_once(
     assert [report["created_count"] for report in reports] == [2, 0]
 
 
+async def test_ambiguous_dose_time_is_an_error(imports):
+    error = await imports.get_only_error("medications", [MEDICATION_ROW | {"Times": "6.30"}])
+
+    assert "could be morning or evening" in error["message"]
+
+
 async def test_old_file_does_not_restart_a_stopped_medication(imports, stopped_medication):
     report = await imports.import_file("medications", [MEDICATION_ROW])
 

@@ -36,9 +36,16 @@ ACCEPTED_CASES = [
     (parse_end_date, None, ["Ongoing"]),
     (parse_time, time(8), ["08:00", "8:00", "8am", "8 A.M.", "08.00", "0800", "08:00:00"]),
     (parse_time, time(20, 30), ["8.30pm", "8:30:00 PM", "20:30pm", "2030 hrs"]),
+    (parse_time, time(6, 30), ["6:30", "6:30:00", "6:30:00 AM", "6.30am", "06.30", "0630"]),
+    (parse_time, time(10, 30), ["10:30", "10:30:00", "1030", "10.30am"]),
+    (parse_time, time(12, 30), ["12.30"]),
+    (parse_time, time(18, 30), ["18.30", "6.30pm"]),
     (parse_time, time(12), ["12pm", "noon", "12 noon"]),
     (parse_time, time(0), ["12am", "00:00", "midnight"]),
     (parse_times, [time(8), time(20)], ["8 am and 8 pm", "08.00/20.00", '["08:00", "20:00"]']),
+    (parse_times, [time(8)], ["8:00", "8:00:00"]),
+    (parse_times, [time(8), time(20)], ["8.00, 20.00", "8:00, 20:00", "8.00 and 8pm"]),
+    (parse_times, [time(7), time(10), time(13)], ["7.00, 10.00, 13.00"]),
     (parse_times, [time(22), time(2)], ["22:00; 02:00"]),
     (parse_weekdays, [1, 2, 3, 4, 5], ["Mon-Fri", "MONDAY to FRIDAY", "M-F", "Weekdays", "1-5"]),
     (parse_weekdays, [2, 3, 4], ["Tues, Weds & Thurs", "tue/wed/thu", "[2, 3, 4]"]),
@@ -71,10 +78,17 @@ REJECTED_CASES = [
     (parse_birth_date, "a number, not a date", ["15047"]),
     (parse_birth_date, "in the calendar", ["31/02/1941", "00/01/1900"]),
     (parse_birth_date, None, ["March 1941", "12/03", "12031941"]),
-    (parse_time, "morning or evening", ["8", "4.30", "1:00"]),
+    (
+        parse_time,
+        "morning or evening",
+        ["8", "4.30", "1:00", "6.30", "630", "9.00", "10.30", "11.59"],
+    ),
     (parse_time, "decimal", ["8.5", "0.333333", "0.25"]),
     (parse_time, None, ["24:00", "8:60", "14am", "lunch", "08:00-08:30"]),
     (parse_times, "morning or evening", ["8.00, 12.00, 6.00", "08:00, 08:00"]),
+    (parse_times, "morning or evening", ["6.30", "8:00, 9:00", "8:00, 10:00", "9.00, 02:00"]),
+    (parse_times, "has 6.30, which", ["6.30, 10pm", "6am, 6.30"]),
+    (parse_times, "out of order", ["08:00, 13:00, 10:00"]),
     (parse_weekdays, "Tuesday or Thursday", ["M, T, W"]),
     (parse_weekdays, "number of days", ["5"]),
     (parse_weekdays, None, ["0,1", "Every other Monday", "Daily except Sun", "Mon-"]),
@@ -124,6 +138,6 @@ def test_any_formatted_date_is_parsed_back(value, date_format):
     assert parse_birth_date(value.strftime(date_format)) == value
 
 
-@given(st.times(), st.sampled_from(["%H:%M", "%H.%M", "%H%M", "%I:%M %p"]))
+@given(st.times(), st.sampled_from(["%H:%M", "%H%M", "%I:%M %p", "%I.%M%p"]))
 def test_any_formatted_time_is_parsed_back(value, time_format):
     assert parse_time(value.strftime(time_format)) == time(value.hour, value.minute)

@@ -1,4 +1,4 @@
-"""Parsers of clock times. A time without "am" or "pm" is on the 24-hour clock."""
+"""Parsers of clock times. They reject a 12-hour time that lacks its "am" or "pm"."""
 
 import re
 from datetime import time
@@ -7,27 +7,62 @@ from itertools import pairwise
 from homeround.imports.errors import ParseError
 
 NAMED_TIMES = {"noon": time(12), "12noon": time(12), "midday": time(12), "midnight": time(0)}
+AMBIGUOUS_TIME_REASON = (
+    "could be morning or evening. Add am or pm, or write it like 06:30 or 18:30."
+)
 
 CLOCK_TIME = re.compile(r"(?P<hour>\d{1,2})(?:[:.]?(?P<minute>\d\d)(?::00)?)?(?P<period>[ap]m)?")
 PERIOD = re.compile(r"\s*(?<![a-z])([ap])\.?m\b\.?")
 DECIMAL_NUMBER = re.compile(r"\d{1,2}\.(?:\d|\d{3,})|0\.(?!00)\d\d")
-SINGLE_DIGIT_HOUR = re.compile(r"[1-9][:.]?\d\d(?::00)?")
-# With no leading zero, "4.30" is more often 16:30 than 04:30.
-LIKELY_AFTERNOON_TIME = re.compile(r"[1-5][:.]?\d\d(?::00)?")
+# "6.30", "6:30", "630" and "10.30". The 24-hour notations are "06.30", "10:30" and "1030".
+AMBIGUOUS_TIME = re.compile(r"(?:[1-9][:.]?|1[01]\.)\d\d(?::00)?")
+# A spreadsheet saves a time cell as "8:00". Below 6:00, a mistyped afternoon is more likely.
+MORNING_TIME_CELL = re.compile(r"[6-9]:\d\d(?::00)?")
+LATE_MORNING_TIME = re.compile(r"1[01]:?\d\d(?::00)?")
 LIST_SEPARATOR = re.compile(r"""(?:[\s,;|/&+\[\]"']|\band\b)+""")
 
 
 def parse_time(text: str) -> time:
     text = _attach_suffixes(text)
+    value = _parse_clock_time(text)
+    if AMBIGUOUS_TIME.fullmatch(text) and not MORNING_TIME_CELL.fullmatch(text):
+        raise ParseError(AMBIGUOUS_TIME_REASON)
+    return value
+
+
+def parse_times(text: str) -> list[time]:
+    items = [item for item in LIST_SEPARATOR.split(_attach_suffixes(text)) if item]
+    if len(items) == 1:
+        return [parse_time(items[0])]
+
+    times = [_parse_clock_time(item) for item in items]
+    for index, item in enumerate(items):
+        if AMBIGUOUS_TIME.fullmatch(item) and not _is_morning_by_order(times, index):
+            raise ParseError(f"has {item}, which {AMBIGUOUS_TIME_REASON}")
+    # In "08:00, 13:00, 10:00" the last probably means 22:00.
+    has_implied_pm = any(
+        later < earlier and LATE_MORNING_TIME.fullmatch(item)
+        for (earlier, later), item in zip(pairwise(times), items[1:], strict=True)
+    )
+    if has_implied_pm or len(set(times)) < len(times):
+        raise ParseError(
+            "has a time that is repeated or out of order, so it could be morning or evening."
+            " List them in order on the 24-hour clock, like 08:00, 20:00."
+        )
+    return times
+
+
+def _parse_clock_time(text: str) -> time:
+    """Read `text` on the 24-hour clock, unless it has "am" or "pm"."""
     if text in NAMED_TIMES:
         return NAMED_TIMES[text]
     if DECIMAL_NUMBER.fullmatch(text):
-        raise ParseError("is a decimal number, not a time. Write it like 08:30.")
+        raise ParseError("is a decimal number, not a time. Write it like 06:30 or 18:30.")
     match = CLOCK_TIME.fullmatch(text)
     if match is None:
         raise ParseError
-    if not match["period"] and (not match["minute"] or LIKELY_AFTERNOON_TIME.fullmatch(text)):
-        raise ParseError("could be morning or evening. Write it like 08:00 or 8pm.")
+    if not match["period"] and not match["minute"]:
+        raise ParseError(AMBIGUOUS_TIME_REASON)
 
     hour, minute = int(match["hour"]), int(match["minute"] or 0)
     if match["period"] and 1 <= hour <= 12:
@@ -37,20 +72,10 @@ def parse_time(text: str) -> time:
     return time(hour, minute)
 
 
-def parse_times(text: str) -> list[time]:
-    items = [item for item in LIST_SEPARATOR.split(_attach_suffixes(text)) if item]
-    times = [parse_time(item) for item in items]
-    # In "8.00, 12.00, 6.00" the last probably means 18:00.
-    has_implied_pm = any(
-        later < earlier and SINGLE_DIGIT_HOUR.fullmatch(item)
-        for (earlier, later), item in zip(pairwise(times), items[1:], strict=True)
-    )
-    if has_implied_pm or len(set(times)) < len(times):
-        raise ParseError(
-            "has a time that is repeated or out of order, so it could be morning or evening."
-            " Use the 24-hour clock, like 08:00, 20:00."
-        )
-    return times
+def _is_morning_by_order(times: list[time], index: int) -> bool:
+    """Return whether `times[index]`, read as pm, would not precede a later afternoon time."""
+    pm_time = times[index].replace(hour=times[index].hour + 12)
+    return any(time(12) <= later <= pm_time for later in times[index + 1 :])
 
 
 def _attach_suffixes(text: str) -> str:
