@@ -95,6 +95,26 @@ test("a warning must be confirmed before the import", async () => {
   expect(await screen.findByText("1 service user imported")).toBeVisible();
 });
 
+test("confirming the warnings accepts the omissions", async () => {
+  const warnings = [buildProblem(null, "It is left out.")];
+  const { user, listRequests } = await selectFile(buildReport({ warning_count: 1, warnings }));
+
+  await user.click(await screen.findByRole("button", IMPORT_BUTTON));
+  await user.click(within(screen.getByRole("dialog")).getByText("Import the rest"));
+  await screen.findByText("1 service user imported");
+
+  expect(listRequests(IMPORT_ROUTE).at(-1)?.query.accept_omissions).toBe("true");
+});
+
+test("an import without confirmation accepts no omissions", async () => {
+  const { user, listRequests } = await selectFile(buildReport());
+
+  await user.click(await screen.findByRole("button", IMPORT_BUTTON));
+  await screen.findByText("1 service user imported");
+
+  expect(listRequests(IMPORT_ROUTE).at(-1)?.query.accept_omissions).toBe("false");
+});
+
 test("a file that is already imported says so", async () => {
   await selectFile(buildReport({ created_count: 0, unchanged_count: 3 }));
 

@@ -1,7 +1,7 @@
 """Describes the columns that a file may have, and finds them by heading."""
 
 import re
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from dataclasses import KW_ONLY, dataclass
 from difflib import get_close_matches
 
@@ -57,8 +57,12 @@ class Column:
 
 
 class ColumnSet:
-    def __init__(self, *columns: Column) -> None:
+    def __init__(
+        self, *columns: Column, rejected_headings: Mapping[str, str] | None = None
+    ) -> None:
+        """`rejected_headings` maps a pattern of unknown headings to the user's error message."""
         self._columns = columns
+        self._rejected_headings = rejected_headings or {}
         self._by_key = {normalise_key(column.field): column for column in reversed(columns)}
         self._by_key |= {
             normalise_key(heading): column
@@ -88,6 +92,12 @@ class ColumnSet:
         for column in self._columns:
             if column.related_pattern and re.search(column.related_pattern, heading.lower()):
                 return column
+        return None
+
+    def find_rejection_message(self, heading: str) -> str | None:
+        for pattern, message in self._rejected_headings.items():
+            if re.search(pattern, heading.lower()):
+                return message
         return None
 
     def find_similar_column(self, heading: str) -> Column | None:

@@ -76,9 +76,11 @@ class Header:
                     " to a column with that heading, or delete it if it isn't needed."
                 )
                 log.add_error(self.row.number, location, message)
+            elif rejection_message := self._column_set.find_rejection_message(heading):
+                log.add_error(self.row.number, location, rejection_message)
             else:
                 message = "Homeround has no place for this column, so it is left out."
-                log.add_warning(None, location, message)
+                log.add_omission(None, location, message)
 
     def _find_intended_column(self, heading: str) -> Column | None:
         column = self._column_set.find_similar_column(heading)

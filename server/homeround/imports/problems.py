@@ -39,10 +39,18 @@ class ProblemList:
 
 
 class ProblemLog:
-    """An error stops the import. A warning names something that the import leaves out."""
+    """An error stops the import. A warning names something that the import leaves out.
+
+    An omission is a warning about values that were not read. It stops the import until accepted.
+    """
 
     def __init__(self) -> None:
         self.errors = ProblemList()
         self.warnings = ProblemList()
+        self.omissions = ProblemList()
         self.add_error = self.errors.add_problem
         self.add_warning = self.warnings.add_problem
+
+    def add_omission(self, row_number: int | None, location: ColumnLocation, message: str) -> None:
+        self.warnings.add_problem(row_number, location, message)
+        self.omissions.add_problem(row_number, location, message)

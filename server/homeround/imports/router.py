@@ -27,11 +27,21 @@ async def import_spreadsheet(
     entity_type: ImportEntityType,
     file: UploadFile,
     dry_run: bool = False,
+    accept_omissions: bool = False,
 ) -> ImportReport:
-    """A dry run reports invalid rows in `errors`. Otherwise they are `invalid_spreadsheet`."""
+    """A dry run reports invalid rows in `errors`. Otherwise they are `invalid_spreadsheet`.
+
+    So is a column, sheet or row whose values would not be read, unless `accept_omissions` is true.
+    A dry run reports those in `warnings`.
+    """
     content = await file.read()
     return await service.import_spreadsheet(
-        resources, claims, entity_type, content, is_dry_run=dry_run
+        resources,
+        claims,
+        entity_type,
+        content,
+        is_dry_run=dry_run,
+        accept_omissions=accept_omissions,
     )
 
 

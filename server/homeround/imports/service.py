@@ -21,7 +21,7 @@ from homeround.imports.importers.schedules import ScheduleImporter
 from homeround.imports.importers.service_users import ServiceUserImporter
 from homeround.imports.importers.workers import WorkerImporter
 from homeround.imports.planning import Planner
-from homeround.imports.problems import ProblemLog
+from homeround.imports.problems import ProblemList, ProblemLog
 from homeround.imports.report import build_report
 from homeround.imports.schemas import ImportEntityType, ImportReport
 from homeround.imports.table import read_table
@@ -46,6 +46,7 @@ async def import_spreadsheet(
     content: bytes,
     *,
     is_dry_run: bool,
+    accept_omissions: bool,
 ) -> ImportReport:
     async with open_request_context(resources, claims) as context:
         await _require_role(context, entity_type)
@@ -68,11 +69,23 @@ async def import_spreadsheet(
         if report.error_count:
             message = f"file has {report.error_count} errors, so nothing was created"
             raise InvalidSpreadsheetError(message, report.model_dump(exclude={"preview"}))
+        if log.omissions.count and not accept_omissions:
+            raise _build_omission_error(report, log.omissions)
         if report.created_count:
             await disable_sequential_scans(context.session)
             await importer.create_records(context, plan.requests)
             await _audit_import(context, entity_type, report)
     return report
+
+
+def _build_omission_error(report: ImportReport, omissions: ProblemList) -> InvalidSpreadsheetError:
+    details = report.model_dump(exclude={"preview"})
+    details.update(created_count=0, error_count=omissions.count, errors=omissions.list_problems())
+    return InvalidSpreadsheetError(
+        f"file has {omissions.count} unread columns, sheets or rows and accept_omissions is false,"
+        " so nothing was created",
+        details,
+    )
 
 
 async def _require_role(context: RequestContext, entity_type: ImportEntityType) -> None:

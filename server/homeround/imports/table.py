@@ -34,7 +34,7 @@ def read_table(content: bytes, importer: AnyImporter, log: ProblemLog) -> Table:
     check_row_count(len(header.rows_below))
     for sheet in sheets:
         if sheet is not header.sheet:
-            log.add_warning(None, NO_COLUMN, f"The sheet {quote_text(sheet.name)} is left out.")
+            log.add_omission(None, NO_COLUMN, f"The sheet {quote_text(sheet.name)} is left out.")
 
     header.check_known_columns(importer.required_fields, log)
     rows = [] if log.errors.count else _list_record_rows(header, log)
@@ -73,7 +73,7 @@ def _list_record_rows(header: Header, log: ProblemLog) -> list[SheetRow]:
     for row in header.rows_above:
         if len(row.cells) > MAX_TITLE_CELL_COUNT or row.cells.keys() == header.row.cells.keys():
             message = "This row is above the headings, so it is left out."
-            log.add_warning(row.number, NO_COLUMN, message)
+            log.add_omission(row.number, NO_COLUMN, message)
 
     rows = []
     for row in header.rows_below:

@@ -82,15 +82,15 @@ class ImportClient:
     def __init__(self, client):
         self._client = client
 
-    async def post_file(self, entity_type, content, *, dry_run=False):
+    async def post_file(self, entity_type, content, **params):
         return await self._client.post(
             f"/admin/imports/{entity_type}",
-            params={"dry_run": dry_run},
+            params=params,
             files={"file": ("upload", encode_content(content))},
         )
 
-    async def import_file(self, entity_type, content, *, dry_run=False):
-        response = await self.post_file(entity_type, content, dry_run=dry_run)
+    async def import_file(self, entity_type, content, **params):
+        response = await self.post_file(entity_type, content, **params)
         assert response.status_code == 200, response.text
         return response.json()
 

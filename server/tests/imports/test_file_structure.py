@@ -64,7 +64,7 @@ async def test_two_columns_for_one_field_are_an_error(imports):
 async def test_unknown_column_with_values_is_a_warning(imports):
     row = SERVICE_USER_ROW | {"Funding": "Council", "Invoice code": ""}
 
-    report = await imports.import_file("service-users", [row])
+    report = await imports.check_file("service-users", [row])
 
     assert list_locations(report["warnings"]) == [(None, "Funding")]
 
@@ -84,10 +84,10 @@ async def test_unknown_column_that_changes_doses_is_an_error(imports, service_us
 
 
 @pytest.mark.parametrize("heading", ["Prescriber", "Pharmacy", "Review date", "Client ID"])
-async def test_unrelated_column_does_not_stop_an_import(imports, service_user, heading):
-    report = await imports.import_file("medications", [MEDICATION_ROW | {heading: "1"}])
+async def test_unrelated_column_is_not_an_error(imports, service_user, heading):
+    report = await imports.check_file("medications", [MEDICATION_ROW | {heading: "1"}])
 
-    assert report["created_count"] == 1
+    assert report["errors"] == []
 
 
 async def test_unquoted_comma_is_an_error_even_if_the_last_cell_is_empty(imports):

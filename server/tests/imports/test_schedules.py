@@ -65,6 +65,32 @@ async def test_ambiguous_or_contradictory_end_time_is_an_error(imports, start, e
     assert (await imports.get_only_error("schedules", [row]))["column"] == "End time"
 
 
+async def test_ambiguous_start_time_error_says_how_to_write_it(imports):
+    error = await imports.get_only_error("schedules", [SCHEDULE_ROW | {"Start time": "6.30"}])
+
+    assert error["message"] == (
+        "“6.30” could be morning or evening. Add am or pm, or write it like 06:30 or 18:30."
+    )
+
+
+@pytest.mark.parametrize(
+    "heading", ["End date", "end_date", "Start date", "Until", "Valid to", "Last visit", "Date"]
+)
+async def test_date_range_column_is_an_error_even_if_omissions_are_accepted(imports, heading):
+    row = SCHEDULE_ROW | {heading: "20/01/2027"}
+
+    response = await imports.post_file("schedules", [row], accept_omissions=True)
+
+    assert list_locations(response.json()["details"]["errors"]) == [(1, heading)]
+
+
+@pytest.mark.parametrize("heading", ["Review date", "Last updated", "Gender", "Invoice to"])
+async def test_unrelated_column_is_not_read_as_a_date_range(imports, heading):
+    report = await imports.check_file("schedules", [SCHEDULE_ROW | {heading: "1"}])
+
+    assert report["errors"] == []
+
+
 async def test_invalid_cell_does_not_hide_an_unknown_person(imports):
     row = SCHEDULE_ROW | {"Service user": "Nobody Known", "Start time": "8"}
 

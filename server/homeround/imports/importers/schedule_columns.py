@@ -21,6 +21,15 @@ from homeround.imports.parsers.times import parse_time
 UNASSIGNED_KEYS = {"unassigned", "unallocated", "none", "nobody", "tbc", "tba"}
 TIME_HINT = "Write it like 08:00 or 8am."
 DURATION_HINT = "Write it like 30 minutes or 1 hour."
+DATE_HEADING_PATTERN = (
+    r"(?<![a-z])(?:start|begin|commenc|end|finish|stop|ceas|cancel|suspend|expir|until|effective)"
+    r"|(?:date|valid|active).?(?:from|to)|(?:from|to|visit|call).?date|^dates?$"
+    r"|(?:first|last|final).?(?:day|date|visit|call)"
+)
+DATE_HEADING_MESSAGE = (
+    "An imported schedule starts today and repeats until you stop it, so it can't follow this"
+    " column. Delete the rows that aren't running now, then delete the column."
+)
 
 
 def _parse_worker_reference(text: str) -> str | None:
@@ -121,4 +130,5 @@ def build_schedule_column_set(today: date) -> ColumnSet:
             choices=["Yes", "No"],
         ),
         STATUS_COLUMN,
+        rejected_headings={DATE_HEADING_PATTERN: DATE_HEADING_MESSAGE},
     )

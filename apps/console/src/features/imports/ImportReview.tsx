@@ -39,7 +39,8 @@ function describeImportError(error: Error): string {
 function ReadyStatus({ entity, file, report, ...handlers }: ImportReviewProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const upload = useSaveMutation({
-    save: () => uploadSpreadsheet(entity.type, file, { isDryRun: false }),
+    save: (options: { acceptOmissions: boolean }) =>
+      uploadSpreadsheet(entity.type, file, { isDryRun: false, ...options }),
     successMessage: "Import finished",
     onSaved: handlers.onImported,
   });
@@ -52,8 +53,13 @@ function ReadyStatus({ entity, file, report, ...handlers }: ImportReviewProps) {
       ];
 
   function startImport() {
+    if (report.warning_count > 0) setIsConfirming(true);
+    else upload.mutate({ acceptOmissions: false });
+  }
+
+  function confirmImport() {
     setIsConfirming(false);
-    upload.mutate();
+    upload.mutate({ acceptOmissions: true });
   }
 
   return (
@@ -73,10 +79,7 @@ function ReadyStatus({ entity, file, report, ...handlers }: ImportReviewProps) {
             Check again
           </Button>
         ) : (
-          <Button
-            isLoading={upload.isPending}
-            onClick={report.warning_count > 0 ? () => setIsConfirming(true) : startImport}
-          >
+          <Button isLoading={upload.isPending} onClick={startImport}>
             Import {entityCount}
           </Button>
         )}
@@ -89,7 +92,7 @@ function ReadyStatus({ entity, file, report, ...handlers }: ImportReviewProps) {
       {isConfirming && (
         <WarningDialog
           report={report}
-          onConfirm={startImport}
+          onConfirm={confirmImport}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -27,13 +27,16 @@ export function fetchTemplate(entityType: EntityType, fileFormat: "csv" | "xlsx"
 export function uploadSpreadsheet(
   entityType: EntityType,
   file: File,
-  { isDryRun }: { isDryRun: boolean },
+  { isDryRun, acceptOmissions }: { isDryRun: boolean; acceptOmissions?: boolean },
 ): Promise<ImportReport> {
   const formData = new FormData();
   formData.set("file", file);
   return unwrapResponse(
     api.POST("/admin/imports/{entity_type}", {
-      params: { path: { entity_type: entityType }, query: { dry_run: isDryRun } },
+      params: {
+        path: { entity_type: entityType },
+        query: { dry_run: isDryRun, accept_omissions: acceptOmissions },
+      },
       // The generated type of a binary field is `string`, so the serializer supplies the content.
       body: { file: file.name },
       bodySerializer: () => formData,
