@@ -76,6 +76,7 @@ async def erase_service_user(
     # photos that no row refers to.
     for reference in photo_references:
         await asyncio.to_thread(media_store.delete_media, reference)
+    await asyncio.to_thread(media_store.delete_service_user_media, service_user_id)
 
 
 async def _list_photo_references(context: RequestContext, service_user_id: UUID) -> list[str]:

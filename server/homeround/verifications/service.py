@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -68,14 +69,15 @@ async def create_verification(
             raise IdempotencyConflictError(client_id)
         return build_response(existing, context.now)
 
+    save_photo = partial(media_store.save_media, administration.service_user_id)
     verification = PillVerification(
         id=client_id,
         org_id=context.org_id,
         administration_id=administration_id,
         visit_id=administration.visit_id,
         service_user_id=administration.service_user_id,
-        before_image_ref=await asyncio.to_thread(media_store.save_media, before_jpeg),
-        after_image_ref=await asyncio.to_thread(media_store.save_media, after_jpeg),
+        before_image_ref=await asyncio.to_thread(save_photo, before_jpeg),
+        after_image_ref=await asyncio.to_thread(save_photo, after_jpeg),
         created_at=context.now,
         created_by=context.actor_id,
         lease_expires_at=context.now,

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import text
@@ -13,6 +14,7 @@ from tests.privacy.support import (
     find_tables_with_text,
     reassign_visits_together,
 )
+from tests.verifications.support import post_photos
 from tests.visits.support import get_error
 
 # Eight years before the test clock.
@@ -75,6 +77,45 @@ async def test_photos_are_deleted(recorded_visit, erase_record, database, resour
     for reference in (verification.before_image_ref, verification.after_image_ref):
         with pytest.raises(FileNotFoundError):
             resources.media_store.load_media(reference)
+
+
+async def test_photos_of_an_uncommitted_upload_are_deleted(
+    erase_record, worker_client, factory, visit, service_user, settings, monkeypatch
+):
+    async def raise_error(*_args, **_kwargs):
+        raise ConnectionError
+
+    def count_files():
+        return len(list(settings.media_directory.glob(f"*/{service_user.id.hex}_*")))
+
+    monkeypatch.setattr("homeround.verifications.service.publish_event", raise_error)
+    administration = factory.create_administration(visit, factory.create_medication(service_user))
+    response = await post_photos(worker_client, administration)
+    assert (response.status_code, count_files()) == (500, 2)
+
+    await erase_record()
+
+    assert count_files() == 0
+
+
+async def test_photo_whose_reference_has_no_service_user_id_is_deleted(
+    recorded_visit, erase_record, database, settings
+):
+    reference = uuid4()
+    path = settings.media_directory / reference.hex[:2] / reference.hex
+    path.parent.mkdir(exist_ok=True)
+    path.touch()
+    verification = database.get_row(PillVerification, visit_id=recorded_visit.id)
+    database.update_row(verification, after_image_ref=str(reference))
+    await erase_record()
+    assert not path.exists()
+
+
+async def test_other_photo_in_the_same_directory_is_kept(erase_record, service_user, resources):
+    other_id = UUID(service_user.id.hex[:2] + uuid4().hex[2:])
+    reference = resources.media_store.save_media(other_id, b"photo")
+    await erase_record()
+    assert resources.media_store.load_media(reference) == b"photo"
 
 
 async def test_other_record_is_unchanged(

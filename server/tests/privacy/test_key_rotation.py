@@ -1,4 +1,5 @@
 import secrets
+from uuid import uuid4
 
 import pytest
 from pydantic import SecretStr
@@ -24,6 +25,11 @@ def rotate_key(settings, new_settings, database, tmp_path):
     return lambda: rotate_encryption_key(database.engine, tmp_path, cipher)
 
 
+def save_photo(media_directory, settings):
+    media_store = EncryptedFileMediaStore(media_directory, settings.create_cipher())
+    return media_store.save_media(uuid4(), b"photo")
+
+
 def read_all_rows(settings):
     engine = create_owner_engine(settings)
     with engine.connect() as connection:
@@ -44,7 +50,7 @@ def test_new_key_alone_reads_the_same_rows(
 
 
 def test_new_key_alone_reads_a_photo(rotate_key, settings, new_settings, tmp_path):
-    reference = EncryptedFileMediaStore(tmp_path, settings.create_cipher()).save_media(b"photo")
+    reference = save_photo(tmp_path, settings)
     rotate_key()
     media_store = EncryptedFileMediaStore(tmp_path, new_settings.create_cipher())
     assert media_store.load_media(reference) == b"photo"
@@ -52,7 +58,7 @@ def test_new_key_alone_reads_a_photo(rotate_key, settings, new_settings, tmp_pat
 
 def test_second_run_changes_nothing(rotate_key, factory, visit, settings, tmp_path):
     factory.create_note(visit)
-    EncryptedFileMediaStore(tmp_path, settings.create_cipher()).save_media(b"photo")
+    save_photo(tmp_path, settings)
     assert [rotate_key(), rotate_key()] == [RotationResult(1, 1), RotationResult(0, 0)]
 
 
@@ -73,7 +79,7 @@ def test_value_under_an_unknown_key_is_reported_and_kept(
 
 
 def test_file_left_by_an_interrupted_run_is_removed(rotate_key, settings, tmp_path):
-    EncryptedFileMediaStore(tmp_path, settings.create_cipher()).save_media(b"photo")
+    save_photo(tmp_path, settings)
     [path] = tmp_path.glob("*/*")
     path.with_suffix(".tmp").write_bytes(b"incomplete")
     rotate_key()
