@@ -196,6 +196,7 @@ test("the office holds every entry of a worker who was disabled while offline", 
     status: "signed_out",
     endReason: "disabled",
     retainedActionCount: 0,
+    retainedPhotoSetCount: 0,
   });
   expect((await listRejectedActions(admin)).map((action) => action.client_id)).toEqual(actionIds);
 });

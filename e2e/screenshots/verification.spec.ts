@@ -1,9 +1,11 @@
 import type { Route } from "@playwright/test";
 
+import { cancelVisit, disableWorker } from "../support/admin-requests";
 import { expect, test } from "../support/console";
 import { giveDoseWithPhotos, startMedicationVisit, submitAfterPhoto } from "../support/pack-check";
 import type { Phone } from "../support/phone";
 import { captureConsolePage, capturePhoneScreen } from "../support/screenshots";
+import { createAssignedVisit } from "../support/visits";
 
 async function captureState(phone: Phone, name: string, expectedText: string | RegExp) {
   await expect(phone.getText(expectedText)).toBeVisible();
@@ -75,12 +77,55 @@ test("verify pack with a failed upload", async ({ admin, page, phone, server }) 
   await phone.selectTab("Profile");
   await phone.pressButton(/^Sync/);
   await phone.pressButton("Send now");
-  await expect(phone.getText(/^The office's system isn't answering/)).toBeVisible();
+  await expect(phone.getText(/^The photos still weren't sent/)).toBeVisible();
   await capturePhoneScreen(page, "sync-photos-failed");
 
   await page.unroute(uploadUrl);
   await phone.pressButton("Send now");
   await expect(phone.getText("The office has all your entries.")).toBeVisible();
+});
+
+test("unsent photos of a rejected dose", async ({ admin, page, phone }) => {
+  const { serviceUser, visit, worker } = await createAssignedVisit(admin);
+  await admin.createMedication({ service_user_id: serviceUser.id, pockets_per_dose: 1 });
+  await phone.signIn(worker);
+  await phone.openVisit("Margaret Ellis");
+  await phone.setAirplaneMode(true);
+  await phone.checkIn();
+  await giveDoseWithPhotos(phone);
+  await phone.pressButton(/actions queued$/);
+  await cancelVisit(admin, visit.id);
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText(/^Your pack photos stay/)).toBeVisible();
+  await capturePhoneScreen(page, "sync-photos-rejection");
+
+  await phone.pressButton("OK");
+  await expect(phone.getText(/can't find this dose/)).toBeVisible();
+  await capturePhoneScreen(page, "sync-photos-dose-rejected");
+  await phone.pressButton(/^Delete photos, /);
+  await expect(phone.getText("Delete these photos?")).toBeVisible();
+  await capturePhoneScreen(page, "sync-photos-delete");
+  await page.getByRole("alertdialog").getByRole("button", { name: "Delete photos" }).click();
+  await expect(phone.getText("Everything is sent")).toBeVisible();
+});
+
+test("unsent photos of a disabled worker", async ({ admin, page, phone }) => {
+  const { worker } = await startMedicationVisit(admin, phone);
+  await phone.setAirplaneMode(true);
+  await giveDoseWithPhotos(phone);
+  await phone.pressButton("Back to medications");
+  await phone.pressButton("Back");
+  await phone.selectTab("Profile");
+  await phone.pressButton("Sign out");
+  await expect(phone.getText(/^Unsent pack photos are deleted/)).toBeVisible();
+  await capturePhoneScreen(page, "sign-out-unsent-photos");
+  await phone.pressButton("Stay signed in");
+
+  await disableWorker(admin, worker.id);
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText(/^The pack photos of 1 dose/)).toBeVisible();
+  await expect(phone.getText(/unsent entr/)).toBeHidden();
+  await capturePhoneScreen(page, "session-disabled-photos");
 });
 
 test("verify pack with an uncached result", async ({ admin, page, phone, server }) => {

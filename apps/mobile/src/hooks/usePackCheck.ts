@@ -27,7 +27,7 @@ export function usePackCheck(visit: Visit, target: PackCheckTarget, label: strin
       visit.status === "in_progress",
     async saveBeforePhoto(jpeg) {
       await photoQueue.saveBeforePhoto(subject, jpeg);
-      if ("draft" in step) await photoQueue.discardDraft(step.draft);
+      if ("draft" in step) await photoQueue.removePhotoSet(step.draft.id);
     },
     async saveAfterPhoto(jpeg) {
       if (step.name === "after") {

@@ -1,5 +1,5 @@
 /** The photos of one pack check, from the before photo until the server has both. */
-import type { Schemas } from "@homeround/api-client";
+import type { ErrorCode, Schemas } from "@homeround/api-client";
 import { fromByteArray } from "base64-js";
 
 import { HOUR_MS } from "./administrations";
@@ -37,14 +37,20 @@ export interface PhotoSubmission extends PhotoSetFields {
   administrationId: string;
   /** For a retake, the verification whose before photo the server reuses. */
   retakenVerificationId?: string;
+  /** Why the server refused a `failed` upload. Absent where the device could not make the request. */
+  rejectionCode?: ErrorCode;
 }
 
+export type UnsentSubmission = PhotoSubmission & { status: "queued" | "failed" };
+
 export type PhotoSet = PhotoDraft | PhotoSubmission;
+
+type FailureCause = "doseNotFound" | "invalidPhotos" | "refused" | "unreadable";
 
 const RETENTION_MS: Record<PhotoSet["status"], number> = {
   draft: 24 * HOUR_MS,
   uploaded: 24 * HOUR_MS,
-  failed: 30 * 24 * HOUR_MS,
+  failed: Infinity,
   queued: Infinity,
 };
 
@@ -57,10 +63,22 @@ export function isExpired(photoSet: PhotoSet, currentTime: Date): boolean {
   return currentTime.getTime() - photoSet.createdAtMs > RETENTION_MS[photoSet.status];
 }
 
-export function isUnsent(
-  photoSet: PhotoSet,
-): photoSet is PhotoSubmission & { status: "queued" | "failed" } {
+export function isUnsent(photoSet: PhotoSet): photoSet is UnsentSubmission {
   return photoSet.status === "queued" || photoSet.status === "failed";
+}
+
+export function getFailureCause({ rejectionCode }: PhotoSubmission): FailureCause {
+  switch (rejectionCode) {
+    case undefined:
+      return "unreadable";
+    case "not_found":
+      return "doseNotFound";
+    case "invalid_image":
+    case "image_too_large":
+      return "invalidPhotos";
+    default:
+      return "refused";
+  }
 }
 
 export function findDraft(

@@ -83,7 +83,7 @@ export async function openWorkerScope(
       synchroniser.processor.runIfConnected();
     },
   });
-  const photoQueue = await loadPhotoQueue(device, { api, cache, queue, storage });
+  const photoQueue = await loadPhotoQueue(device, { api, cache, queue, session, storage });
   synchroniser.registerUploader(photoQueue);
 
   return {

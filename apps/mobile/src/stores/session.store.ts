@@ -8,6 +8,8 @@ export interface SessionState {
   endReason: SessionEndReason | null;
   /** The pending actions of workers who are not signed in. */
   retainedActionCount: number;
+  /** The unsent sets of pack photos of those workers. */
+  retainedPhotoSetCount: number;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -17,5 +19,6 @@ export function createSessionStore(): SessionStore {
     status: "loading",
     endReason: null,
     retainedActionCount: 0,
+    retainedPhotoSetCount: 0,
   }));
 }

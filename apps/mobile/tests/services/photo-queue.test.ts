@@ -1,4 +1,5 @@
-import { findDraft, type Verification } from "@/lib/pack-photos";
+import { findDraft, getFailureCause, isUnsent, type Verification } from "@/lib/pack-photos";
+import { PHOTO_RETENTION_MS } from "@/services/session/retained-photos";
 
 import { createApiError, defineFailingRoute, defineRoute } from "../../dev/in-memory-api";
 import { createVerificationRoutes } from "../../dev/in-memory-api/handlers/verifications";
@@ -102,6 +103,30 @@ it("keeps refused photos and sends them again only on the next launch", async ()
   expect(verifications).toHaveLength(1);
 });
 
+it("keeps refused photos for as long as their author keeps signing in", async () => {
+  const { api, device, advanceTime, listFileNames, signIn, submitPhotos } =
+    await createDeviceWithDraft();
+  api.addRoutes(defineFailingRoute("post", "/verifications", createApiError(404, "not_found")));
+  await submitPhotos();
+  await device.runtime.session.signOut();
+  await advanceTime(PHOTO_RETENTION_MS - HOUR_MS);
+  await signIn();
+
+  await advanceTime(2 * HOUR_MS);
+  await device.restartApp();
+  await flushPromises();
+
+  expect(await listFileNames()).toHaveLength(2);
+});
+
+it("does not attribute an unreadable photo to the server", async () => {
+  const { device, listFileNames, listPhotoSets, submitPhotos } = await createDeviceWithDraft();
+  await device.adapters.fileStore.removeFile((await listFileNames())[0]!);
+  await submitPhotos();
+  const [submission] = listPhotoSets().filter(isUnsent);
+  expect([submission!.status, getFailureCause(submission!)]).toEqual(["failed", "unreadable"]);
+});
+
 it("keeps only the before photo when the queue entry cannot be stored", async () => {
   const { device, draft, listFileNames, listPhotoSets } = await createDeviceWithDraft();
   device.adapters.keyValueStore.setWritesFailing(true);
@@ -117,4 +142,49 @@ it("deletes a before photo that was abandoned for a day", async () => {
   await advanceTime(25 * HOUR_MS);
   await signIn();
   expect(await listFileNames()).toEqual([]);
+});
+
+describe("a disabled account", () => {
+  async function disableWorkerWithQueuedPhotos() {
+    const context = await createDeviceWithDraft();
+    await context.setAirplaneMode(true);
+    await context.submitPhotos();
+    context.api.records.me.active = false;
+    await context.setAirplaneMode(false);
+    return context;
+  }
+
+  it("has its photos deleted when the retention period ends", async () => {
+    const { advanceTime, listFileNames } = await disableWorkerWithQueuedPhotos();
+    await advanceTime(PHOTO_RETENTION_MS - HOUR_MS);
+    expect(await listFileNames()).toHaveLength(2);
+
+    await advanceTime(2 * HOUR_MS);
+    expect(await listFileNames()).toEqual([]);
+  });
+
+  it("has its photos counted until they are deleted", async () => {
+    const { device, advanceTime } = await disableWorkerWithQueuedPhotos();
+    const { store } = device.runtime.session;
+    expect(store.getState()).toMatchObject({ retainedActionCount: 0, retainedPhotoSetCount: 1 });
+
+    await advanceTime(PHOTO_RETENTION_MS + HOUR_MS);
+    expect(store.getState().retainedPhotoSetCount).toBe(0);
+  });
+
+  it("uploads its photos once it is enabled and signs in", async () => {
+    const { api, verifications, signIn } = await disableWorkerWithQueuedPhotos();
+    api.records.me.active = true;
+    await signIn();
+    expect(verifications).toHaveLength(1);
+  });
+
+  it("does not have its photos marked as refused", async () => {
+    const { api, device, submitPhotos } = await createDeviceWithDraft();
+    const { store } = device.scope.photoQueue;
+    const error = createApiError(403, "account_disabled");
+    api.addRoutes(defineFailingRoute("post", "/verifications", error));
+    await submitPhotos();
+    expect(store.getState().photoSets).toMatchObject([{ status: "queued" }]);
+  });
 });

@@ -86,6 +86,7 @@ describe("inactivity", () => {
       status: "signed_out",
       endReason: "expired",
       retainedActionCount: 1,
+      retainedPhotoSetCount: 0,
     });
     expect(await countEntries(device, "cache")).toBe(0);
   });
@@ -210,6 +211,7 @@ describe("a disabled account", () => {
       status: "signed_out",
       endReason: "disabled",
       retainedActionCount: 0,
+      retainedPhotoSetCount: 0,
     });
   });
 

@@ -2,7 +2,8 @@ import type { ErrorCode } from "@homeround/api-client";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Dialog } from "@/components/ui";
+import { Dialog, Text } from "@/components/ui";
+import { useUnsentPhotoSets } from "@/hooks/usePackPhotos";
 import { sync } from "@/i18n/en-GB/sync";
 import type { VisitActions } from "@/lib/queued-action";
 
@@ -27,6 +28,9 @@ export function RejectionDialog({ rejection, onAcknowledge }: RejectionDialogPro
   const cause = t(`sync.rejection.causes.${hasExplanation(code) ? code : "unknown"}`);
   // The server only audits a check-in or check-out that it rejects straight after the tap.
   const isHeldForReview = actions.some(({ type }) => type !== "check_in" && type !== "check_out");
+  const hasPhotos = useUnsentPhotoSets().some(({ administrationId }) =>
+    actions.some(({ id }) => id === administrationId),
+  );
 
   return (
     <Dialog
@@ -41,6 +45,7 @@ export function RejectionDialog({ rejection, onAcknowledge }: RejectionDialogPro
           <QueuedActionRow key={action.id} action={action} />
         ))}
       </View>
+      {hasPhotos && <Text color="muted">{t("sync.rejection.photosKept")}</Text>}
     </Dialog>
   );
 }

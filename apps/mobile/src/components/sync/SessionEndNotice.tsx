@@ -5,7 +5,7 @@ import { useSession } from "@/hooks/useSession";
 
 export function SessionEndNotice() {
   const { t } = useTranslation();
-  const { endReason, retainedActionCount } = useSession();
+  const { endReason, retainedActionCount, retainedPhotoSetCount } = useSession();
   return (
     <>
       {endReason === "expired" && (
@@ -19,6 +19,13 @@ export function SessionEndNotice() {
           tone="warning"
           icon="upload-cloud"
           message={t("sync.sessionEnd.retained", { count: retainedActionCount })}
+        />
+      )}
+      {retainedPhotoSetCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="camera"
+          message={t("sync.sessionEnd.retainedPhotos", { count: retainedPhotoSetCount })}
         />
       )}
     </>

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Dialog } from "@/components/ui";
+import { Button, Dialog, Text } from "@/components/ui";
+import { useUnsentPhotoSets } from "@/hooks/usePackPhotos";
 import { useQueueStatus } from "@/hooks/useQueueStatus";
 import { useSession } from "@/hooks/useSession";
 
@@ -9,6 +10,7 @@ export function SignOutButton() {
   const { t } = useTranslation();
   const { signOut } = useSession();
   const { pendingCount } = useQueueStatus();
+  const hasUnsentPhotos = useUnsentPhotoSets().length > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const hasPendingActions = pendingCount > 0;
   const closeDialog = () => setIsConfirming(false);
@@ -40,7 +42,9 @@ export function SignOutButton() {
             },
             { label: t("sync.signOut.cancel"), onPress: closeDialog },
           ]}
-        />
+        >
+          {hasUnsentPhotos && <Text color="muted">{t("sync.signOut.unsentPhotos")}</Text>}
+        </Dialog>
       )}
     </>
   );

@@ -4,12 +4,21 @@ import { useTranslation } from "react-i18next";
 import { Button, ListCard, navigateBack, Notice, Screen, Section } from "@/components/ui";
 import { QueuedPhotoList } from "@/components/verification/QueuedPhotoList";
 import { useResendPhotos } from "@/hooks/usePackPhotos";
-import { useQueueStatus } from "@/hooks/useQueueStatus";
+import { type QueueStatus, useQueueStatus } from "@/hooks/useQueueStatus";
 import { groupActionsByVisit } from "@/lib/queued-action";
 
 import { OfflineDayList } from "./OfflineDayList";
 import { QueuedActionRow } from "./QueuedActionRow";
 import { SyncSummaryCard } from "./SyncSummaryCard";
+
+type FailureKey = "stillOffline" | "stillQueued" | "stillFailed";
+
+/** Returns the message key for whatever an attempt left unsent, or null if it sent everything. */
+function getFailureKey({ isOffline, pendingCount, queuedCount }: QueueStatus): FailureKey | null {
+  if (isOffline) return "stillOffline";
+  if (queuedCount > 0) return "stillQueued";
+  return pendingCount > 0 ? "stillFailed" : null;
+}
 
 export function SyncScreen() {
   const { t } = useTranslation();
@@ -22,7 +31,7 @@ export function SyncScreen() {
       await status.sendNow();
     },
   });
-  const hasAttemptFailed = attempt.isSuccess && (status.isOffline || status.pendingCount > 0);
+  const failureKey = attempt.isSuccess ? getFailureKey(status) : null;
 
   return (
     <Screen
@@ -30,13 +39,7 @@ export function SyncScreen() {
       onBack={navigateBack}
       footer={
         <>
-          {hasAttemptFailed && (
-            <Notice
-              tone="warning"
-              message={t(`sync.${status.isOffline ? "stillOffline" : "stillQueued"}`)}
-              isAlert
-            />
-          )}
+          {failureKey && <Notice tone="warning" message={t(`sync.${failureKey}`)} isAlert />}
           <Button
             icon="refresh-cw"
             label={t("sync.sendNow")}

@@ -15,7 +15,7 @@ export const sync = {
     queuedTitle_other: "{{count}} entries waiting",
     queuedOfflineMessage: "Your entries are safe on this phone. They'll go when you have signal.",
     queuedMessage: "Your entries are safe on this phone. The app keeps trying to send them.",
-    failedPhotosMessage: "These photos weren't accepted. Tap Send now to try again.",
+    failedPhotosMessage: "Some pack photos weren't sent. Tap Send now to try again.",
   },
   lastSynced: "Last synced",
   neverSynced: "Not since you signed in",
@@ -23,6 +23,7 @@ export const sync = {
   sendNow: "Send now",
   stillOffline: "Still no connection. Try again where you have signal.",
   stillQueued: "The office's system isn't answering properly. If it's urgent, call the office.",
+  stillFailed: "The photos still weren't sent. The reason is under Pack photos.",
   days: {
     title: "Saved on this phone",
     description: "You can work on saved days with no signal.",
@@ -50,6 +51,8 @@ export const sync = {
     title: "Not added to {{name}}'s visit",
     heldForReview: "Your coordinator has a copy of your entries, so don't repeat them.",
     nextStep: "Check the visit and try again, or call the office.",
+    photosKept:
+      "Your pack photos stay on this phone. To send or delete them, open Sync from Profile.",
     causes: {
       visit_cancelled: "The office cancelled this visit.",
       not_found: "The office changed this visit or gave it to someone else.",
@@ -89,6 +92,10 @@ export const sync = {
       "{{count}} unsent entry is safe on this phone. It will be sent when the person who made it signs in here.",
     retained_other:
       "{{count}} unsent entries are safe on this phone. They will be sent when the person who made them signs in here.",
+    retainedPhotos_one:
+      "The pack photos of {{count}} dose weren't sent. They're deleted after 30 days unless the person who took them signs in here.",
+    retainedPhotos_other:
+      "The pack photos of {{count}} doses weren't sent. They're deleted after 30 days unless the person who took them signs in here.",
   },
   signOut: {
     action: "Sign out",
@@ -98,6 +105,7 @@ export const sync = {
     unsentTitle_other: "{{count}} entries haven't been sent",
     unsentMessage:
       "Unsent entries stay safe on this phone, but the office won't see them until you sign in here again.",
+    unsentPhotos: "Unsent pack photos are deleted if you don't sign in here for 30 days.",
     confirmUnsent: "Sign out anyway",
     cancel: "Stay signed in",
   },

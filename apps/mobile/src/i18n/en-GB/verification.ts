@@ -68,7 +68,7 @@ export const verification = {
   },
   advice: {
     queued: "You can carry on with the visit.",
-    failed: "If this keeps happening, tell your coordinator.",
+    failed: "To see why, or to delete the photos, open Sync from Profile.",
     pending: "You can carry on with the visit.",
     verified: "This checks the pockets only, not which medicine it was or that it was swallowed.",
     mismatch:
@@ -87,4 +87,20 @@ export const verification = {
   },
   sendAgain: "Send photos again",
   queueTitle: "Pack photos",
+  failureCauses: {
+    doseNotFound:
+      "The office's system can't find this dose. If your coordinator accepts your entry, the photos can be sent.",
+    invalidPhotos: "The office's system can't use these photos.",
+    refused: "The office's system didn't accept these photos.",
+    unreadable: "This phone couldn't read these photos.",
+  },
+  delete: {
+    action: "Delete photos",
+    actionFor: "Delete photos, {{label}}",
+    title: "Delete these photos?",
+    message:
+      "They will never be checked, and you can't get them back. Your entry for the dose doesn't change.",
+    failed: "The photos weren't deleted. Try again.",
+    cancel: "Keep photos",
+  },
 } as const;

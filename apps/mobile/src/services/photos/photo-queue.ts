@@ -1,4 +1,9 @@
-import { type ApiClient, isTransientError, TokenRefreshError } from "@homeround/api-client";
+import {
+  type ApiClient,
+  ApiError,
+  isTransientError,
+  TokenRefreshError,
+} from "@homeround/api-client";
 
 import {
   isExpired,
@@ -11,6 +16,7 @@ import type { WorkerCache } from "@/services/cache/query-cache";
 import type { DeviceServices } from "@/services/device-services";
 import { logFailure } from "@/services/log-failure";
 import type { ActionQueue } from "@/services/queue/action-queue";
+import type { ActiveSession } from "@/services/session/active-session";
 import type { Partition } from "@/services/storage/encrypted-store";
 import {
   createVerificationQuery,
@@ -24,7 +30,7 @@ import { loadPhotoStorage, type PhotoStorage } from "./photo-storage";
 export interface PhotoQueue {
   store: PhotoStorage["store"];
   saveBeforePhoto(subject: PhotoSubject, jpeg: Uint8Array): Promise<void>;
-  discardDraft(draft: PhotoDraft): Promise<void>;
+  removePhotoSet(photoSetId: string): Promise<void>;
   enqueueAfterPhoto(draft: PhotoDraft, administrationId: string, jpeg: Uint8Array): Promise<void>;
   enqueueRetake(subject: RetakeSubject, jpeg: Uint8Array): Promise<void>;
   /** Reads the device's copy, or the server's once the device has none. */
@@ -39,12 +45,13 @@ interface PhotoQueueOptions {
   api: ApiClient;
   cache: WorkerCache;
   queue: ActionQueue;
+  session: ActiveSession;
   storage: Partition;
 }
 
 export async function loadPhotoQueue(
   device: DeviceServices,
-  { api, cache, queue, storage }: PhotoQueueOptions,
+  { api, cache, queue, session, storage }: PhotoQueueOptions,
 ): Promise<PhotoQueue> {
   const { adapters, serverClock } = device;
   const photoStorage = await loadPhotoStorage(device, storage);
@@ -70,9 +77,12 @@ export async function loadPhotoQueue(
       try {
         await uploadSubmission(photoSet);
       } catch (error) {
-        if (device.networkStore.getState().isOffline || error instanceof TokenRefreshError) return;
-        if (!isTransientError(error))
-          await photoStorage.savePhotoSet({ ...photoSet, status: "failed" });
+        // An ended session, such as a disabled account's, is not a refusal of the photos.
+        if (session.hasEnded() || error instanceof TokenRefreshError) return;
+        if (device.networkStore.getState().isOffline) return;
+        if (isTransientError(error)) continue;
+        const rejectionCode = error instanceof ApiError ? error.code : undefined;
+        await photoStorage.savePhotoSet({ ...photoSet, status: "failed", rejectionCode });
       }
     }
   }
@@ -100,7 +110,7 @@ export async function loadPhotoQueue(
     store: photoStorage.store,
     saveBeforePhoto: (subject, jpeg) =>
       photoStorage.addPhoto({ ...subject, ...createIdentity(), status: "draft" }, "before", jpeg),
-    discardDraft: (draft) => photoStorage.removePhotoSet(draft.id),
+    removePhotoSet: photoStorage.removePhotoSet,
     enqueueAfterPhoto: (draft, administrationId, jpeg) =>
       photoStorage.addPhoto({ ...draft, administrationId, status: "queued" }, "after", jpeg),
     enqueueRetake: (subject, jpeg) =>

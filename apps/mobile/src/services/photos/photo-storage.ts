@@ -15,6 +15,8 @@ export interface PhotoStorage {
   readPhoto(photoSetId: string, kind: PhotoKind): Promise<Uint8Array>;
   removePhotos(photoSetId: string): Promise<void>;
   removePhotoSet(photoSetId: string): Promise<void>;
+  /** Also removes the photo sets that cannot be read. */
+  removeAllPhotoSets(): Promise<void>;
 }
 
 function getFileName(photoSetId: string, kind: PhotoKind): string {
@@ -45,6 +47,14 @@ export async function loadPhotoStorage(
     await fileStore.removeFile(getFileName(photoSetId, "after"));
   }
 
+  async function removePhotoSet(photoSetId: string): Promise<void> {
+    await removePhotos(photoSetId);
+    await collection.remove(photoSetId);
+    store.setState(({ photoSets }) => ({
+      photoSets: photoSets.filter(({ id }) => id !== photoSetId),
+    }));
+  }
+
   return {
     store,
     savePhotoSet,
@@ -61,12 +71,9 @@ export async function loadPhotoStorage(
     },
     readPhoto: async (photoSetId, kind) =>
       encryption.decrypt(await fileStore.readFile(getFileName(photoSetId, kind))),
-    async removePhotoSet(photoSetId) {
-      await removePhotos(photoSetId);
-      await collection.remove(photoSetId);
-      store.setState(({ photoSets }) => ({
-        photoSets: photoSets.filter(({ id }) => id !== photoSetId),
-      }));
+    removePhotoSet,
+    async removeAllPhotoSets() {
+      for (const photoSetId of await collection.listIds()) await removePhotoSet(photoSetId);
     },
   };
 }

@@ -30,6 +30,7 @@ export interface ActiveSession {
   expireIfInactive(): boolean;
   recordActivity(): void;
   end(reason: SessionEndReason): void;
+  hasEnded(): boolean;
 }
 
 export function createActiveSession(
@@ -113,5 +114,6 @@ export function createActiveSession(
       void updateCredentials({ lastActivityAtMs: getTimeMs() });
     },
     end,
+    hasEnded: () => hasEnded,
   };
 }

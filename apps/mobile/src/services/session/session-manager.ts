@@ -14,6 +14,7 @@ import {
 
 import { type ActiveSession, createActiveSession } from "./active-session";
 import type { Credentials } from "./credentials";
+import { createRetainedPhotos } from "./retained-photos";
 import { createRetainedQueues } from "./retained-queues";
 
 export interface SessionManager {
@@ -23,7 +24,10 @@ export interface SessionManager {
   restore(): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   signOut(): Promise<void>;
-  /** Reports ended sessions to the API, and submits disabled workers' queues. Never rejects. */
+  /**
+   * Deletes expired retained photos, reports ended sessions to the API, and submits disabled
+   * workers' queues. Never rejects.
+   */
   submitRetainedQueues(): Promise<void>;
 }
 
@@ -31,23 +35,30 @@ export function createSessionManager(device: DeviceServices): SessionManager {
   const { credentialStorage, publicApi, serverClock } = device;
   const store = createSessionStore();
   const retainedQueues = createRetainedQueues(device);
+  const retainedPhotos = createRetainedPhotos(device);
   // A session is closed completely before the next one opens.
   const runTransition = createSerialExecutor();
   let currentSession: ActiveSession | null = null;
   let scope: WorkerScope | null = null;
 
-  async function publishRetainedActionCount(): Promise<void> {
-    store.setState({ retainedActionCount: await retainedQueues.countActions() });
+  async function publishRetainedCounts(): Promise<void> {
+    store.setState({
+      retainedActionCount: await retainedQueues.countActions(),
+      retainedPhotoSetCount: await retainedPhotos.countUnsentPhotoSets(),
+    });
   }
 
   const submitRetainedQueues = coalesceCalls(() =>
-    runTransition(publishRetainedActionCount)
+    runTransition(async () => {
+      await retainedPhotos.removeExpiredPhotos().catch(logFailure("Removing expired photos"));
+      await publishRetainedCounts();
+    })
       .then(retainedQueues.submitQueues)
-      .then(publishRetainedActionCount)
+      .then(publishRetainedCounts)
       .catch(logFailure("Submitting retained queues")),
   );
 
-  /** Erases the cache, and keeps the queue and the drafts. */
+  /** Erases the cache, and keeps the queue, the drafts and the photos. */
   async function closeSession(credentials: Credentials, reason: SessionEndReason): Promise<void> {
     const { workerId, refreshToken } = credentials;
     const closingScope = scope;
@@ -57,9 +68,10 @@ export function createSessionManager(device: DeviceServices): SessionManager {
     store.setState({ status: "signed_out", endReason: reason });
     // The token is retained first: after a kill, it tells the next launch to finish these steps.
     await Promise.all([retainedQueues.retainToken(workerId, refreshToken), closingScope?.close()]);
+    await retainedPhotos.scheduleExpiry(workerId).catch(logError);
     await eraseWorkerCache(device, workerId).catch(logError);
     await credentialStorage.remove().catch(logError);
-    await publishRetainedActionCount().catch(logError);
+    await publishRetainedCounts().catch(logError);
     void submitRetainedQueues();
   }
 
@@ -107,6 +119,7 @@ export function createSessionManager(device: DeviceServices): SessionManager {
     await runTransition(async () => {
       await closePreviousSession();
       await retainedQueues.releaseToken(worker.id);
+      await retainedPhotos.cancelExpiry(worker.id);
       await credentialStorage.write(credentials);
       await openSession(credentials, worker);
     });
