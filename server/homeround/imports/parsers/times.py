@@ -18,6 +18,7 @@ DECIMAL_NUMBER = re.compile(r"\d{1,2}\.(?:\d|\d{3,})|0\.(?!00)\d\d")
 AMBIGUOUS_TIME = re.compile(r"(?:[1-9][:.]?|1[01]\.)\d\d(?::00)?")
 # A spreadsheet saves a time cell as "8:00". Below 6:00, a mistyped afternoon is more likely.
 MORNING_TIME_CELL = re.compile(r"[6-9]:\d\d(?::00)?")
+EARLIEST_UNMARKED_MORNING = time(6)
 LATE_MORNING_TIME = re.compile(r"1[01]:?\d\d(?::00)?")
 LIST_SEPARATOR = re.compile(r"""(?:[\s,;|/&+\[\]"']|\band\b)+""")
 
@@ -37,7 +38,7 @@ def parse_times(text: str) -> list[time]:
 
     times = [_parse_clock_time(item) for item in items]
     for index, item in enumerate(items):
-        if AMBIGUOUS_TIME.fullmatch(item) and not _is_morning_by_order(times, index):
+        if _is_ambiguous_in_list(items, times, index):
             raise ParseError(f"has {item}, which {AMBIGUOUS_TIME_REASON}")
     # In "08:00, 13:00, 10:00" the last probably means 22:00.
     has_implied_pm = any(
@@ -70,6 +71,24 @@ def _parse_clock_time(text: str) -> time:
     if hour > 23 or minute > 59 or match["period"] not in (None, "am" if hour < 12 else "pm"):
         raise ParseError
     return time(hour, minute)
+
+
+def _is_ambiguous_in_list(items: list[str], times: list[time], index: int) -> bool:
+    """Return whether `items[index]`, parsed as the morning `times[index]`, could mean pm."""
+    has_period = any(item.endswith(("am", "pm")) for item in items)
+    if AMBIGUOUS_TIME.fullmatch(items[index]):
+        # "8.00, 13.00, 6.00" mixes both clocks, so a 24-hour list must be in ascending order.
+        is_24_hour_list = not has_period and times == sorted(times) and times[-1] >= time(13)
+        if is_24_hour_list and times[index] >= EARLIEST_UNMARKED_MORNING:
+            return False
+        return not _is_morning_by_order(times, index)
+    if has_period and LATE_MORNING_TIME.fullmatch(items[index]):
+        precedes_am_time = any(
+            item.endswith("am") and later > times[index]
+            for item, later in zip(items[index + 1 :], times[index + 1 :], strict=True)
+        )
+        return not (precedes_am_time or _is_morning_by_order(times, index))
+    return False
 
 
 def _is_morning_by_order(times: list[time], index: int) -> bool:
