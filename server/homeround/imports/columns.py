@@ -17,6 +17,7 @@ SPREADSHEET_ERROR = re.compile(r"#(?:N/A|NAME\?|[A-Z/0]+!|#{2,})")
 UNREADABLE_CHARACTER = re.compile("[\x00-\x09\x0b-\x1f\x7f-\x9f\ud800-\udfff\ufffd]")
 # Other bracketed text, such as the unit in "Dose (mg)", changes what a column means.
 HEADING_ANNOTATION = re.compile(r"\((?:optional|required|d+.m+.y+|hh.mm|y(?:es)?/no?)\)", re.I)
+CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
 
 
 @dataclass(frozen=True, eq=False)
@@ -95,8 +96,9 @@ class ColumnSet:
         return None
 
     def find_rejection_message(self, heading: str) -> str | None:
+        spaced_heading = CAMEL_CASE_BOUNDARY.sub(" ", heading).lower()
         for pattern, message in self._rejected_headings.items():
-            if re.search(pattern, heading.lower()):
+            if re.search(pattern, spaced_heading):
                 return message
         return None
 

@@ -74,7 +74,22 @@ async def test_ambiguous_start_time_error_says_how_to_write_it(imports):
 
 
 @pytest.mark.parametrize(
-    "heading", ["End date", "end_date", "Start date", "Until", "Valid to", "Last visit", "Date"]
+    "heading",
+    [
+        "End date",
+        "end_date",
+        "Start date",
+        "Until",
+        "Valid to",
+        "Last visit",
+        "Date",
+        "To date",
+        "Stop date",
+        "Discharge date",
+        "Date of discharge",
+        "Termination date",
+        "PackageEndDate",
+    ],
 )
 async def test_date_range_column_is_an_error_even_if_omissions_are_accepted(imports, heading):
     row = SCHEDULE_ROW | {heading: "20/01/2027"}
@@ -84,7 +99,18 @@ async def test_date_range_column_is_an_error_even_if_omissions_are_accepted(impo
     assert list_locations(response.json()["details"]["errors"]) == [(1, heading)]
 
 
-@pytest.mark.parametrize("heading", ["Review date", "Last updated", "Gender", "Invoice to"])
+@pytest.mark.parametrize(
+    "heading",
+    [
+        "Review date",
+        "Last updated",
+        "Gender",
+        "Invoice to",
+        "Care plan up to date",
+        "CarePlanUpToDate",
+        "Stop number",
+    ],
+)
 async def test_unrelated_column_is_not_read_as_a_date_range(imports, heading):
     report = await imports.check_file("schedules", [SCHEDULE_ROW | {heading: "1"}])
 

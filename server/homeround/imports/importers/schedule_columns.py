@@ -22,8 +22,11 @@ UNASSIGNED_KEYS = {"unassigned", "unallocated", "none", "nobody", "tbc", "tba"}
 TIME_HINT = "Write it like 08:00 or 8am."
 DURATION_HINT = "Write it like 30 minutes or 1 hour."
 DATE_HEADING_PATTERN = (
-    r"(?<![a-z])(?:start|begin|commenc|end|finish|stop|ceas|cancel|suspend|expir|until|effective)"
-    r"|(?:date|valid|active).?(?:from|to)|(?:from|to|visit|call).?date|^dates?$"
+    r"(?<![a-z])(?:start|begin|commenc|end|finish|ceas|cancel|suspend|expir|until|effective)"
+    r"|(?<![a-z])stop(?!.?(?:num|no\b|order|#))"
+    r"|discharged|terminated|date.?of.?(?:discharge|termination)"
+    r"|(?:from|visit|call|discharge|termination).?date|(?:start|end)date|^dates?$"
+    r"|(?:date|valid|active).?(?:from|to)|(?<![a-z])(?<!up.)to.?date"
     r"|(?:first|last|final).?(?:day|date|visit|call)"
 )
 DATE_HEADING_MESSAGE = (
