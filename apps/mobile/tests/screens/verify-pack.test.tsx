@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { TAP_GUARD_DURATION_MS } from "@/components/ui";
 import { POLL_INTERVAL_MS } from "@/hooks/useVerification";
-import type { Verification } from "@/lib/pack-photos";
+import { createJpegUri, type Verification } from "@/lib/pack-photos";
 
+import type { CameraScene } from "../../dev/fakes/photo-camera";
 import {
   buildAdministration,
   buildDose,
@@ -43,9 +44,54 @@ async function renderVisit(dose = buildDose(medication)) {
   return { ...app, verifications, pressButtons, setResult, submitPhotos };
 }
 
+function buildPhotoSource(scene: CameraScene): { uri: string } {
+  return { uri: createJpegUri(new TextEncoder().encode(`/pack-photos/${scene}.jpg`)) };
+}
+
 function findHeading(name: string) {
   return screen.findByRole("heading", { name });
 }
+
+function queryOverlay() {
+  return screen.queryByTestId("before-photo-overlay", { includeHiddenElements: true });
+}
+
+describe.each([
+  ["before", [/^Verify pack/]],
+  ["after", [/^Verify pack/, "Take before photo", /^Given/]],
+])("the camera for the %s photo", (_kind, buttonNames) => {
+  it("shows the framing guide", async () => {
+    const { pressButtons } = await renderVisit();
+    await pressButtons(...buttonNames);
+    expect(screen.getAllByTestId("framing-guide-corner")).toHaveLength(4);
+  });
+
+  it("asks for one whole pack without fingers on it", async () => {
+    const { pressButtons } = await renderVisit();
+    await pressButtons(...buttonNames);
+    expect(screen.getByText(/one whole pack.*fingers off it/)).toBeOnTheScreen();
+  });
+});
+
+it("overlays the before photo on the camera for the after photo", async () => {
+  const { pressButtons } = await renderVisit();
+  await pressButtons(/^Verify pack/, "Take before photo", /^Given/);
+  expect(queryOverlay()).toHaveProp("source", buildPhotoSource("emptied-0"));
+});
+
+it("shows no overlay while the before photo is retaken", async () => {
+  const { pressButtons } = await renderVisit();
+  await pressButtons(/^Verify pack/, "Take before photo", "Retake before photo");
+  expect(queryOverlay()).toBeNull();
+});
+
+it("overlays the new before photo after a retake", async () => {
+  const { adapters, pressButtons } = await renderVisit();
+  await pressButtons(/^Verify pack/, "Take before photo");
+  adapters.photoCamera.showScene("emptied-2");
+  await pressButtons("Retake before photo", "Take before photo", /^Given/);
+  expect(queryOverlay()).toHaveProp("source", buildPhotoSource("emptied-2"));
+});
 
 it("shows Checking and then Verified with the pocket ringed", async () => {
   const { setResult, submitPhotos } = await renderVisit();

@@ -36,6 +36,7 @@ export function FramingGuide() {
   return CORNER_CLASSES.map((cornerClass) => (
     <View
       key={cornerClass}
+      testID="framing-guide-corner"
       className={clsx("absolute h-12 w-12", cornerClass)}
       style={{ borderColor: palettes.light.surface }}
     />
@@ -45,5 +46,12 @@ export function FramingGuide() {
 export function BeforePhotoOverlay({ verificationId }: { verificationId: string }) {
   const { data: uri } = usePhotoUri(verificationId, "before");
   if (uri === undefined) return null;
-  return <Image aria-hidden source={{ uri }} style={[StyleSheet.absoluteFill, { opacity: 0.3 }]} />;
+  return (
+    <Image
+      testID="before-photo-overlay"
+      aria-hidden
+      source={{ uri }}
+      style={[StyleSheet.absoluteFill, { opacity: 0.3 }]}
+    />
+  );
 }

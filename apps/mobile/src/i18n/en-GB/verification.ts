@@ -24,8 +24,8 @@ export const verification = {
   },
   camera: {
     instruction: {
-      before: "Lay the pack flat with the pockets facing up. Fit all of it inside the frame.",
-      after: "Line the pack up with the faint picture of your first photo.",
+      before: "Lay one whole pack flat in the frame, pockets up. Keep your fingers off it.",
+      after: "Line up one whole pack with the faint photo. Keep your fingers off it.",
       review: "Can you see every pocket clearly?",
     },
     takePhoto: { before: "Take before photo", after: "Take after photo" },
