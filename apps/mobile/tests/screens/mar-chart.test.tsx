@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import type { MarCell } from "@/lib/mar-cells";
+import type { Verification } from "@/lib/pack-photos";
 
 import {
   buildAdministration,
@@ -12,6 +13,10 @@ import {
   SERVICE_USER_ID,
   TEST_DATE,
 } from "../../dev/in-memory-api";
+import {
+  buildVerification,
+  createVerificationRoutes,
+} from "../../dev/in-memory-api/handlers/verifications";
 import { amlodipine, renderMedicationsTab } from "../support/medications";
 import { renderApp } from "../support/render";
 
@@ -25,6 +30,26 @@ function renderChart(rows = [buildMarRow(amlodipine)]) {
 async function openCell(cell: Partial<MarCell>, spokenStatus: string) {
   const { user } = await renderChart([buildMarRow(amlodipine, { cells: { [TEST_DATE]: cell } })]);
   await user.press(screen.getByLabelText(`${CELL_LABEL}, ${spokenStatus}`));
+}
+
+async function openCheckedRecord(result: Partial<Verification>): Promise<void> {
+  const verification = buildVerification(result);
+  const administration = buildAdministration(amlodipine, {
+    id: verification.administration_id,
+    verification_id: verification.id,
+    verification_status: verification.status,
+  });
+  const cell: Partial<MarCell> = {
+    status: "recorded",
+    outcome_code: "G",
+    administrations: [administration],
+  };
+  const { user } = await renderApp(MAR_URL, {
+    profiles: [buildProfile()],
+    mars: [buildMar({ rows: [buildMarRow(amlodipine, { cells: { [TEST_DATE]: cell } })] })],
+    prepare: ({ api }) => api.addRoutes(...createVerificationRoutes([verification])),
+  });
+  await user.press(screen.getByLabelText(`${CELL_LABEL}, Given`, { exact: false }));
 }
 
 test("a cell opens its records, with the entry that was corrected", async () => {
@@ -46,6 +71,28 @@ test("a cell opens its records, with the entry that was corrected", async () => 
   expect(screen.getByText("Reason: Feeling sick")).toBeOnTheScreen();
   expect(screen.getByText("Received today 14:00")).toBeOnTheScreen();
   expect(screen.getByText("Replaced by a later entry")).toBeOnTheScreen();
+});
+
+test("a record shows its pack check result", async () => {
+  await openCheckedRecord({ status: "mismatch", ai_summary: "2 pockets were emptied." });
+
+  expect(await screen.findByText("2 pockets were emptied.")).toBeOnTheScreen();
+  expect(screen.getByText("Pack check: Mismatch")).toBeOnTheScreen();
+});
+
+test("a record rings the emptied pockets on its after photo", async () => {
+  const box = { center_x: 0.4, center_y: 0.2, width: 0.1, height: 0.1 };
+  const pocket = { before: box, after: box };
+  await openCheckedRecord({ status: "mismatch", emptied_pockets: [pocket, pocket] });
+
+  const name = "The pack after the dose, with 2 emptied pockets ringed";
+  expect(await screen.findByRole("img", { name })).toBeOnTheScreen();
+});
+
+test("a Verified record states the limits of the pack check", async () => {
+  await openCheckedRecord({ status: "verified" });
+
+  expect(await screen.findByText(/^This checks the pockets only/)).toBeOnTheScreen();
 });
 
 test("a derived M tells the worker to check before giving", async () => {
