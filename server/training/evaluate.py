@@ -17,7 +17,7 @@ import cv2
 
 from homeround.verifications.analyzer import PackAnalyzer
 from homeround.verifications.enums import VerificationStatus
-from homeround.verifications.rules import RecordedDose, decide_verification
+from homeround.verifications.rules import Decision, RecordedDose, decide_verification
 from homeround.verifications.vision.onnx_analyzer import WEIGHTS_DIRECTORY, OnnxPackAnalyzer
 
 
@@ -25,7 +25,7 @@ from homeround.verifications.vision.onnx_analyzer import WEIGHTS_DIRECTORY, Onnx
 class PairResult:
     pack_ids: list[str]
     is_correct_dose: bool
-    status: VerificationStatus
+    decision: Decision
     cpu_seconds: float
 
 
@@ -37,10 +37,12 @@ def evaluate_pairs(directory: Path, analyzer: PackAnalyzer) -> list[PairResult]:
         photos = [(directory / row[name]).read_bytes() for name in ("before_image", "after_image")]
         start_time = time.process_time()
         observations = analyzer.analyze_photos(*photos)
-        status = decide_verification(observations, RecordedDose(True, pocket_count=1)).status
+        decision = decide_verification(observations, RecordedDose(True, pocket_count=1))
         cpu_seconds = time.process_time() - start_time
         results.append(
-            PairResult(row["pack_id"].split("+"), row["removed_count"] == "1", status, cpu_seconds)
+            PairResult(
+                row["pack_id"].split("+"), row["removed_count"] == "1", decision, cpu_seconds
+            )
         )
     return results
 
@@ -48,12 +50,15 @@ def evaluate_pairs(directory: Path, analyzer: PackAnalyzer) -> list[PairResult]:
 def format_report(title: str, results: Sequence[PairResult]) -> str:
     lines = [title]
     for label, is_correct_dose in (("correct doses", True), ("wrong pairs", False)):
-        counts = Counter(item.status for item in results if item.is_correct_dose == is_correct_dose)
+        decisions = [item.decision for item in results if item.is_correct_dose == is_correct_dose]
+        counts = Counter(decision.status for decision in decisions)
+        causes = Counter(decision.unable_cause for decision in decisions if decision.unable_cause)
         lines.append(
             f"  {counts.total()} {label}: {counts[VerificationStatus.VERIFIED]} verified, "
             f"{counts[VerificationStatus.MISMATCH]} mismatch, "
             f"{counts[VerificationStatus.UNABLE]} unable"
         )
+        lines.extend(f"    {count} {cause}" for cause, count in causes.most_common())
     durations = [result.cpu_seconds for result in results]
     lines.append(
         f"  CPU seconds per pair: median {statistics.median(durations):.2f}, "

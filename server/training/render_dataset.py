@@ -1,4 +1,4 @@
-"""Renders training scenes. Scene N depends only on N, so an interrupted run can be resumed."""
+"""Renders training examples. Example N depends only on N, so an interrupted run can be resumed."""
 
 import argparse
 from functools import partial
@@ -8,41 +8,32 @@ from pathlib import Path
 import cv2
 import numpy as np
 
-from training.rendering.scene import render_random_scene
+from training.examples import render_classifier_example, render_detector_example
 
-# Image size and the choice of pocket count limits. The classifier needs close-ups for fine detail.
-SCENE_SETTINGS = {"detector": (288, (10, 15, 15, 30)), "classifier": (232, (4,))}
+EXAMPLE_RENDERERS = {"detector": render_detector_example, "classifier": render_classifier_example}
 
 
-def write_scene(network_name: str, output_directory: Path, scene_index: int) -> None:
-    label_path = output_directory / f"{scene_index:06d}.npy"
-    if label_path.exists():
+def write_example(task_name: str, output_directory: Path, example_index: int) -> None:
+    path = output_directory / f"{example_index:06d}.npz"
+    if path.exists():
         return
-    size, pocket_count_limits = SCENE_SETTINGS[network_name]
-    rng = np.random.default_rng([size, scene_index])
-    scene = render_random_scene(rng, size, int(rng.choice(pocket_count_limits)))
-    cv2.imwrite(
-        str(label_path.with_suffix(".jpg")),
-        cv2.cvtColor(scene.image, cv2.COLOR_RGB2BGR),
-        [cv2.IMWRITE_JPEG_QUALITY, int(rng.integers(82, 99))],
-    )
-    cv2.imwrite(str(label_path.with_suffix(".png")), scene.segmentation)
-    np.save(label_path, scene.pockets)
+    example = EXAMPLE_RENDERERS[task_name](np.random.default_rng(example_index))
+    partial_path = path.with_suffix(".partial")
+    with partial_path.open("wb") as file:
+        np.savez(file, allow_pickle=False, **example)
+    partial_path.rename(path)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("network_name", choices=SCENE_SETTINGS)
+    parser.add_argument("task_name", choices=EXAMPLE_RENDERERS)
     parser.add_argument("output_directory", type=Path)
-    parser.add_argument("--scene-count", type=int, required=True)
-    parser.add_argument("--process-count", type=int, default=1)
+    parser.add_argument("--example-count", type=int, required=True)
     arguments = parser.parse_args()
     arguments.output_directory.mkdir(parents=True, exist_ok=True)
-    with Pool(arguments.process_count, initializer=cv2.setNumThreads, initargs=(1,)) as pool:
-        write_indexed_scene = partial(
-            write_scene, arguments.network_name, arguments.output_directory
-        )
-        pool.map(write_indexed_scene, range(arguments.scene_count), chunksize=8)
+    write_indexed_example = partial(write_example, arguments.task_name, arguments.output_directory)
+    with Pool(initializer=cv2.setNumThreads, initargs=(1,)) as pool:
+        pool.map(write_indexed_example, range(arguments.example_count), chunksize=8)
 
 
 if __name__ == "__main__":

@@ -6,16 +6,19 @@ from pathlib import Path
 import cv2
 import numpy as np
 
+from training.rendering.camera import apply_tone_curve
 from training.rendering.lighting import sample_lighting
-from training.rendering.pack import render_pack
+from training.rendering.pack import Viewpoint, render_pack
 from training.rendering.pack_design import Material, PackDesign, PocketShape
+from training.rendering.pocket_layers import PocketContents
 from training.rendering.scene import composite_pack
 from training.rendering.textures import FloatArray, blend_images, blur_image, to_float_array
 
 WIDTH, HEIGHT = 1200, 1600
 MAX_EMPTIED_COUNT = 3
 LIGHTING_SEED = 0
-PILL_COLOUR = to_float_array([0.97, 0.95, 0.9])
+VIEWPOINT = Viewpoint(slope=(0, 0.1), distance=2.5, pixels_per_unit=90)
+PILL_COLOUR = to_float_array([0.93, 0.9, 0.82])
 PACK_CORNERS = to_float_array([[290, 170], [900, 180], [915, 1420], [275, 1410]])
 SAMPLE_DESIGN = PackDesign(
     material=Material.CLEAR,
@@ -36,10 +39,10 @@ SAMPLE_DESIGN = PackDesign(
     size=(6.6, 14),
     sheet_colour=to_float_array([0.64, 0.65, 0.67]),
     film_tint=to_float_array([1, 1, 1]),
-    metalness=0.85,
     pill_colours=(PILL_COLOUR, PILL_COLOUR),
     pill_scale=0.84,
     pill_roundness=0.35,
+    seal_clearance=0.05,
     texture_seed=3,
 )
 
@@ -48,22 +51,27 @@ def render_table() -> FloatArray:
     grain = np.random.default_rng(0).random((5, 180), np.float32)
     grain = to_float_array(cv2.resize(grain, (WIDTH, HEIGHT), interpolation=cv2.INTER_CUBIC))
     return blend_images(
-        to_float_array([0.45, 0.3, 0.19]), to_float_array([0.37, 0.24, 0.15]), grain
+        to_float_array([0.2, 0.1, 0.05]), to_float_array([0.14, 0.07, 0.035]), grain
     )
 
 
-def render_sample(emptied_count: int, design: PackDesign = SAMPLE_DESIGN) -> FloatArray:
+def render_sample(
+    emptied_count: int, design: PackDesign = SAMPLE_DESIGN, first_damage_seed: int = 0
+) -> FloatArray:
     lighting = sample_lighting(np.random.default_rng(LIGHTING_SEED))
-    full_states = [index >= emptied_count for index in range(len(design.pocket_centres))]
-    pack = render_pack(np.random.default_rng(1), design, full_states, lighting, pixels_per_unit=90)
+    contents = [
+        PocketContents(index >= emptied_count, first_damage_seed + index, pose_seed=index)
+        for index in range(len(design.pocket_centres))
+    ]
+    pack = render_pack(np.random.default_rng(1), design, contents, lighting, VIEWPOINT)
     camera_shake = np.random.default_rng(emptied_count).normal(0, 7, (4, 2))
     corners, image = to_float_array(PACK_CORNERS + camera_shake), render_table()
     composite_pack(np.random.default_rng(0), image, pack, corners, lighting)
     return blur_image(image, 1)
 
 
-def encode_jpeg(image: FloatArray) -> bytes:
-    pixels = np.clip(image[..., ::-1] * 255, 0, 255).astype(np.uint8)
+def encode_jpeg(radiance: FloatArray) -> bytes:
+    pixels = (apply_tone_curve(radiance * 1.2, contrast=1.4)[..., ::-1] * 255).astype(np.uint8)
     return cv2.imencode(".jpg", pixels, [cv2.IMWRITE_JPEG_QUALITY, 65])[1].tobytes()
 
 

@@ -13,7 +13,7 @@ from homeround.verifications.summaries import (
 
 ANALYSIS_TIMEOUT = timedelta(seconds=30)
 MIN_CONFIDENCE = 0.9
-# An emptied pocket is missed more often than one is imagined, so too few needs stronger evidence.
+# A shallow dent can be misclassified as full, so a count below the dose needs stronger evidence.
 MIN_SHORTFALL_CONFIDENCE = 0.95
 
 

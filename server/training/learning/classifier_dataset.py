@@ -1,7 +1,4 @@
-"""Crops of single pockets, misaligned as much as the detector's boxes are."""
-
-from dataclasses import dataclass
-from pathlib import Path
+"""Crops of a pack's pockets in two photos, misaligned as much as the detector's boxes are."""
 
 import cv2
 import numpy as np
@@ -14,71 +11,71 @@ from homeround.verifications.vision.network_inputs import (
     FloatArray,
     RgbImage,
     build_batch,
-    crop_pocket,
 )
-from training.learning.scenes import jitter_colours, list_scene_paths, load_scene
-from training.rendering.scene import Scene
+from training.examples import SEGMENTATION_SIZE, Example
+from training.learning.colour_jitter import jitter_colours, jitter_exposure
+from training.learning.occlusion import cover_with_finger
 
-BATCH_SIZE = 96
-PADDED_CROP_SIZE = CROP_SIZE * 7 // 5
-
-
-@dataclass(frozen=True)
-class LabelledCrop:
-    image: RgbImage
-    segmentation: RgbImage
-    label: int
+PAIR_COUNT = 10
+BACKGROUND_COUNT = 3
+FINGER_COUNT = 2
 
 
-def sample_background_boxes(rng: Generator, scene: Scene) -> FloatArray:
-    """Return at most one labelled box whose centre is outside every pocket."""
-    size = scene.pockets[0, 2:4] if len(scene.pockets) else rng.uniform(25, 70, 2)
-    centre = rng.uniform(0.1, 0.9, 2) * len(scene.image)
-    distances = np.linalg.norm((scene.pockets[:, :2] - centre) / size, axis=1)
-    if (distances < 0.65).any() or rng.random() < 0.7:
-        return np.zeros((0, 5), np.float32)
-    return np.array([[*centre, *size, CropClass.BACKGROUND]], np.float32)
+def build_rotation(angle: float) -> FloatArray:
+    return np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
 
 
-def cut_padded_crop(scene: Scene, box: FloatArray) -> LabelledCrop:
-    layers = (
-        crop_pocket(layer, box, PADDED_CROP_SIZE) for layer in (scene.image, scene.segmentation)
+def sample_orientation(rng: Generator) -> FloatArray:
+    """Return a 2 x 2 matrix that mirrors, rotates and scales."""
+    angle = rng.integers(4) * np.pi / 2 + rng.normal(0, 0.04)
+    scale = np.exp(rng.normal(0, 0.07) + rng.normal(0, 0.04, 2)) * [1, rng.choice([-1, 1])]
+    return build_rotation(angle) * scale
+
+
+def warp_crop(padded: RgbImage, matrix: FloatArray, offset: FloatArray, size: int) -> RgbImage:
+    """Transform `padded` about its centre and cut out `size` pixels; `offset` is in crop widths."""
+    translation = (len(padded) - 1) / 2 + offset * size - matrix.sum(axis=1) * (size - 1) / 2
+    return cv2.warpAffine(
+        padded,
+        np.column_stack([matrix, translation]),
+        (size, size),
+        flags=cv2.INTER_CUBIC | cv2.WARP_INVERSE_MAP,
+        borderMode=cv2.BORDER_REPLICATE,
     )
-    return LabelledCrop(*layers, int(box[4]))
 
 
-def jitter_crop(rng: Generator, crop: LabelledCrop) -> LabelledCrop:
-    """Mirror, rotate, scale and shift `crop`, and cut off its padding."""
-    angle = rng.integers(4) * np.pi / 2 + rng.normal(0, 0.06)
-    scale = np.exp(rng.normal(0.02, 0.08) + rng.normal(0, 0.04, 2)) * [1, rng.integers(2) * 2 - 1]
-    matrix = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]]) * scale
-    centre = (PADDED_CROP_SIZE - 1) / 2 + rng.normal(0, 0.04 * CROP_SIZE, 2)
-    matrix = np.column_stack([matrix, centre - matrix.sum(axis=1) * (CROP_SIZE - 1) / 2])
-
-    def warp_layer(layer: RgbImage, interpolation: int) -> RgbImage:
-        size, flags = (CROP_SIZE, CROP_SIZE), interpolation | cv2.WARP_INVERSE_MAP
-        return cv2.warpAffine(layer, matrix, size, flags=flags, borderMode=cv2.BORDER_REPLICATE)
-
-    image = warp_layer(crop.image, cv2.INTER_CUBIC)
-    return LabelledCrop(image, warp_layer(crop.segmentation, cv2.INTER_NEAREST), crop.label)
+def jitter_pair(rng: Generator, example: Example) -> tuple[RgbImage, list[RgbImage]]:
+    crops, masks, orientation = [], [], sample_orientation(rng)
+    for photo_crops, photo_masks in zip(example["crops"], example["masks"], strict=True):
+        for crop, mask in zip(photo_crops, photo_masks, strict=True):
+            matrix, offset = orientation * np.exp(rng.normal(0, 0.035, 2)), rng.normal(0, 0.03, 2)
+            crops.append(jitter_exposure(rng, warp_crop(crop, matrix, offset, CROP_SIZE)))
+            masks.append(warp_crop(mask, matrix, offset, SEGMENTATION_SIZE))
+        # The analyzer undoes quarter turns between the photos, which leaves up to 45 degrees.
+        orientation = orientation @ build_rotation(rng.uniform(-1, 1) ** 7 * np.pi / 4)
+    return jitter_colours(rng, np.vstack(crops)).reshape(-1, CROP_SIZE, CROP_SIZE, 3), masks
 
 
-class ClassifierDataset:
-    def __init__(self, scene_directory: Path) -> None:
-        rng = np.random.default_rng(0)
-        self._crops_by_scene: list[list[LabelledCrop]] = []
-        for scene in map(load_scene, list_scene_paths(scene_directory)):
-            if boxes := [*scene.pockets, *sample_background_boxes(rng, scene)]:
-                self._crops_by_scene.append([cut_padded_crop(scene, box) for box in boxes])
+def jitter_background(rng: Generator, example: Example) -> RgbImage:
+    crop = warp_crop(example["background"], sample_orientation(rng), np.zeros(2), CROP_SIZE)
+    return jitter_colours(rng, crop)
 
-    def sample_batch(self, rng: Generator) -> tuple[FloatArray, NDArray[np.int64], FloatArray]:
-        """Keep a scene's pockets together, so that full and empty differ in nothing else."""
-        crops, images = [], []
-        while len(crops) < BATCH_SIZE:
-            padded_crops = self._crops_by_scene[rng.integers(len(self._crops_by_scene))]
-            group = [jitter_crop(rng, crop) for crop in padded_crops[: BATCH_SIZE - len(crops)]]
-            strip = jitter_colours(rng, np.vstack([crop.image for crop in group]))
-            images.extend(strip.reshape(-1, CROP_SIZE, CROP_SIZE, 3))
-            crops.extend(group)
-        labels = np.array([crop.label for crop in crops])
-        return build_batch(images), labels, build_batch([crop.segmentation for crop in crops])
+
+def sample_classifier_batch(
+    rng: Generator, dataset: list[Example]
+) -> tuple[FloatArray, NDArray[np.int64], FloatArray]:
+    """Return crops, their classes and the pockets' segmentation. Crops of pockets come first."""
+    examples = [dataset[index] for index in rng.integers(len(dataset), size=PAIR_COUNT)]
+    crops, labels, masks = [], [], []
+    for example in examples:
+        pair_crops, pair_masks = jitter_pair(rng, example)
+        crops.extend(pair_crops)
+        masks.extend(pair_masks)
+        labels.extend(example["labels"].flat)
+    for example in examples[:BACKGROUND_COUNT]:
+        crops.append(jitter_background(rng, example))
+        labels.append(CropClass.BACKGROUND)
+    for index in rng.integers(len(crops), size=FINGER_COUNT):
+        crops.append(cover_with_finger(rng, crops[index]))
+        labels.append(CropClass.FINGER)
+    return build_batch(crops), np.array(labels), build_batch(masks)

@@ -1,7 +1,5 @@
 """Patches of whole scenes, with a target for each cell of the detector's output."""
 
-from pathlib import Path
-
 import cv2
 import numpy as np
 from numpy.random import Generator
@@ -13,24 +11,25 @@ from homeround.verifications.vision.network_inputs import (
     build_batch,
     resize_image,
 )
-from training.learning.scenes import jitter_colours, list_scene_paths, load_scene
+from training.examples import Example
+from training.learning.colour_jitter import jitter_colours
 
-BATCH_SIZE = 16
-PATCH_SIZE = 160
+BATCH_SIZE = 12
+PATCH_SIZE = 192
 
 
 def reorient_scene(
-    rng: Generator, image: RgbImage, pockets: FloatArray
+    rng: Generator, image: RgbImage, boxes: FloatArray
 ) -> tuple[RgbImage, FloatArray]:
     """Return the scene in one of its eight mirrored and rotated orientations."""
-    pockets = pockets.copy()
+    boxes = boxes.copy()
     if rng.random() < 0.5:
-        image, pockets = cv2.transpose(image), pockets[:, [1, 0, 3, 2, 4]]
+        image, boxes = cv2.transpose(image), boxes[:, [1, 0, 3, 2]]
     for axis in (0, 1):
         if rng.random() < 0.5:
             image = cv2.flip(image, 1 - axis)
-            pockets[:, axis] = len(image) - 1 - pockets[:, axis]
-    return image, pockets
+            boxes[:, axis] = len(image) - 1 - boxes[:, axis]
+    return image, boxes
 
 
 def build_detector_target(boxes: FloatArray) -> FloatArray:
@@ -48,21 +47,14 @@ def build_detector_target(boxes: FloatArray) -> FloatArray:
     return target.transpose(2, 0, 1).astype(np.float32)
 
 
-class DetectorDataset:
-    def __init__(self, scene_directory: Path) -> None:
-        scenes = map(load_scene, list_scene_paths(scene_directory))
-        self._scenes = [(scene.image, scene.pockets) for scene in scenes]
-
-    def sample_batch(self, rng: Generator) -> tuple[FloatArray, FloatArray]:
-        patches, targets = [], []
-        for index in rng.integers(len(self._scenes), size=BATCH_SIZE):
-            image, pockets = reorient_scene(rng, *self._scenes[index])
-            size = np.maximum(rng.uniform(160, 264) * rng.uniform(0.9, 1.1, 2), PATCH_SIZE).astype(
-                int
-            )
-            left, top = rng.integers(size - PATCH_SIZE + 1)
-            patch = resize_image(image, *size)[top : top + PATCH_SIZE, left : left + PATCH_SIZE]
-            patches.append(jitter_colours(rng, patch))
-            boxes = pockets[:, :4] * np.tile(size / len(image), 2) - [left, top, 0, 0]
-            targets.append(build_detector_target(boxes))
-        return build_batch(patches), np.stack(targets)
+def sample_detector_batch(rng: Generator, dataset: list[Example]) -> tuple[FloatArray, FloatArray]:
+    patches, targets = [], []
+    for index in rng.integers(len(dataset), size=BATCH_SIZE):
+        image, boxes = reorient_scene(rng, dataset[index]["image"], dataset[index]["boxes"])
+        size = (rng.uniform(214, 300) * rng.uniform(0.9, 1.1, 2)).astype(int)
+        left, top = rng.integers(size - PATCH_SIZE + 1)
+        patch = resize_image(image, *size)[top : top + PATCH_SIZE, left : left + PATCH_SIZE]
+        patches.append(jitter_colours(rng, patch))
+        scaled_boxes = boxes * np.tile(size / len(image), 2)
+        targets.append(build_detector_target(scaled_boxes - [left, top, 0, 0]))
+    return build_batch(patches), np.stack(targets)

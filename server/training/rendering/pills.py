@@ -14,6 +14,7 @@ from training.rendering.textures import (
     blur_image,
     sample_noise,
     sample_text_mask,
+    tint_mask,
     to_float_array,
 )
 
@@ -25,48 +26,71 @@ class Pills:
     colour: FloatArray
 
 
+@dataclass(frozen=True)
+class PillFace:
+    score_mask: FloatArray
+    engraving_depth: FloatArray
+    shade: FloatArray
+
+
 def sample_score_lines(rng: Generator, grid: PocketGrid, is_round: bool) -> FloatArray:
-    lines, width = np.zeros_like(grid.x), rng.uniform(0.05, 0.2)
-    angle = rng.uniform(0, np.pi) if is_round else np.pi / 2
-    for index in range(rng.choice(3, p=[0.4, 0.38, 0.22] if is_round else [0.65, 0.35, 0])):
-        lines = np.maximum(lines, 1 - np.abs(grid.project_onto(angle + index * np.pi / 2)) / width)
+    lines, width = np.zeros_like(grid.x), rng.uniform(0.04, 0.18)
+    line_count = rng.choice(3, p=[0.4, 0.37, 0.23] if is_round else [0.65, 0.35, 0])
+    for axis in (grid.y, grid.x)[:line_count]:
+        lines = np.maximum(lines, 1 - np.abs(axis) / width)
     return lines
 
 
-def sample_imprint(rng: Generator, grid: PocketGrid, is_round: bool) -> FloatArray:
+def sample_imprint(rng: Generator, grid: PocketGrid) -> FloatArray:
     """Return the mask of one line of characters through the pill's centre."""
     text = blur_image(sample_text_mask(rng, (24, 160), line_height=24), 0.8)
-    angle, scale = rng.uniform(0, np.pi) if is_round else np.pi / 2, rng.uniform(14, 36)
-    along, across = grid.project_onto(angle), grid.project_onto(angle + np.pi / 2)
+    scale = rng.uniform(14, 40)
     return to_float_array(
-        cv2.remap(text, 80 + along * scale, 12 + across * scale, cv2.INTER_LINEAR)
+        cv2.remap(text, 80 + grid.y * scale, 12 + grid.x * scale, cv2.INTER_LINEAR)
     )
 
 
-def sample_single_pill(rng: Generator, design: PackDesign, grid: PocketGrid) -> Pills:
+def sample_face(rng: Generator, grid: PocketGrid, inset: FloatArray, is_round: bool) -> PillFace:
+    engraving = score_mask = sample_score_lines(rng, grid, is_round)
+    shade = 1 - score_mask * rng.uniform(0, 0.3)
+    if rng.random() < 0.45:
+        imprint = sample_imprint(rng, grid) * (inset > 0.3)
+        is_printed = rng.random() < 0.2
+        shade *= 1 - imprint * (rng.uniform(0.5, 1) if is_printed else rng.uniform(0, 0.3))
+        engraving = score_mask if is_printed else np.maximum(score_mask, imprint * 0.6)
+    return PillFace(score_mask, engraving * rng.uniform(0.02, 0.17), to_float_array(shade))
+
+
+def sample_pill_grid(rng: Generator, design: PackDesign, grid: PocketGrid) -> PocketGrid:
+    """Return coordinates centred on a pill that has slid, turned and tipped inside its pocket."""
     clearance, half_length = 1 - design.pill_scale, design.pocket_shape.half_length
     offset_x, offset_y = (rng.uniform(-0.6, 0.6) * clearance for _ in range(2))
-    shortening = 1 + (half_length - 1) * rng.uniform(0, 0.06)
-    grid = replace(grid, x=grid.x - offset_x, y=grid.y * shortening - offset_y)
-    inset = (grid.compute_inset(design.pocket_shape) - clearance) / design.pill_scale
-    markings = sample_score_lines(rng, grid, half_length == 1)
-    inset -= markings * 0.25 * rng.random() ** 3
-    shade = 1 + sample_noise(rng, inset.shape, 24) * 0.06 * rng.random() ** 4
-    if rng.random() < 0.5:
-        imprint = sample_imprint(rng, grid, half_length == 1) * (inset > 0.3)
-        if rng.random() < 0.2:
-            shade *= 1 - imprint * rng.uniform(0.4, 1)
-        else:
-            markings = np.maximum(markings, imprint)
-    shade *= 1 - markings * rng.uniform(0, 0.3)
-    height_map = compute_profile(inset, design.pill_roundness, 0.6) * design.pill_roundness * 0.6
-    height_map += compute_profile(inset, 1, 1) * rng.uniform(0, 0.15)
-    first, second = design.pill_colours[:: int(rng.choice([-1, 1]))]
-    colour = blend_images(first, second, grid.compute_mask(grid.y - rng.uniform(-0.3, 0.3)))
+    grid = replace(grid, x=grid.x - offset_x, y=grid.y - offset_y)
+    foreshortening = 1 + 0.35 * rng.random() ** 12
+    max_angle = np.pi / 2 if half_length == 1 else clearance * 0.4 / half_length
+    angle = rng.uniform(-max_angle, max_angle) + np.pi * rng.integers(2)
+    across, along = grid.project_onto(angle), grid.project_onto(angle + np.pi / 2)
+    return replace(grid, x=across * foreshortening, y=along)
+
+
+def sample_single_pill(rng: Generator, design: PackDesign, grid: PocketGrid) -> Pills:
+    """Every pill of a product has the same shape and the same two faces."""
+    product_rng, *face_rngs = np.random.default_rng(design.texture_seed).spawn(3)
+    shape, roundness = design.pocket_shape, design.pill_roundness
+    grid = sample_pill_grid(rng, design, grid)
+    grid = replace(grid, y=grid.y * (1 + (shape.half_length - 1) * product_rng.uniform(0, 0.08)))
+    inset = (grid.compute_inset(shape) - 1) / design.pill_scale + 1
+    face = sample_face(face_rngs[rng.integers(2)], grid, inset, shape.half_length == 1)
+    inset -= face.score_mask * 0.25 * product_rng.random() ** 3
+    height_map = compute_profile(inset, roundness, 0.6) * roundness * product_rng.uniform(0.3, 0.7)
+    height_map += compute_profile(inset, 1, 1) * max(0, product_rng.uniform(-0.1, 0.25))
+    height_map += grid.x * rng.normal(0, 0.07) - face.engraving_depth
+    speckles = sample_noise(rng, inset.shape, 28) * 0.2 * product_rng.random() ** 8
+    colour = blend_images(
+        *design.pill_colours, grid.compute_mask(grid.y - product_rng.uniform(0, 0.3))
+    )
     return Pills(
-        mask=grid.compute_mask(inset),
-        height_map=height_map - markings * rng.uniform(0.02, 0.12),
-        colour=colour * shade[..., None],
+        grid.compute_mask(inset), height_map, colour * tint_mask(face.shade * np.exp(speckles))
     )
 
 

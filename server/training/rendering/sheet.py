@@ -11,7 +11,9 @@ from training.rendering.textures import (
     blend_images,
     blur_image,
     create_coordinate_grid,
+    fill_image,
     sample_colour,
+    sample_log_uniform,
     sample_noise,
     sample_text_mask,
     to_float_array,
@@ -26,11 +28,14 @@ class Sheet:
     colour: FloatArray
 
 
-def sample_knurling(rng: Generator, x: FloatArray, y: FloatArray) -> FloatArray:
-    frequency = 2 * np.pi / (rng.uniform(2.6, 6.5) * max(1, max(x.shape) / 500))
+def sample_knurling(
+    rng: Generator, x: FloatArray, y: FloatArray, pixels_per_unit: float
+) -> FloatArray:
+    frequency = 2 * np.pi / max(2.6, sample_log_uniform(rng, 0.08, 0.3) * pixels_per_unit)
     first, second = ((x + y) * 0.707, (x - y) * 0.707) if rng.random() < 0.7 else (x, y)
-    amplitude = max(0, rng.uniform(-0.05, 0.35)) / frequency
-    return to_float_array(amplitude * (np.sin(first * frequency) + np.sin(second * frequency)))
+    first, second = np.sin(first * frequency), np.sin(second * frequency)
+    pattern = first + second if rng.random() < 0.5 else 2 * np.maximum(first, second)
+    return to_float_array(pattern * max(0, rng.uniform(-0.06, 0.35)) / frequency)
 
 
 def emboss_batch_codes(rng: Generator, relief: FloatArray, pixels_per_unit: float) -> None:
@@ -43,6 +48,28 @@ def emboss_batch_codes(rng: Generator, relief: FloatArray, pixels_per_unit: floa
             strip[:] = strip * rng.integers(2) + text * rng.uniform(0.5, 2.5)
 
 
+def sample_stiffeners(
+    rng: Generator, design: PackDesign, x: FloatArray, y: FloatArray
+) -> FloatArray:
+    """Return the height of ribs or studs midway between pockets, in pocket half-widths."""
+    offset_x, offset_y = (
+        np.abs((axis - origin) % pitch - pitch / 2)
+        for axis, origin, pitch in zip((x, y), design.pocket_centres[0], design.pitch, strict=True)
+    )
+    radius, half_length = rng.uniform(0.12, 0.38), max(0, rng.uniform(-1.5, 3))
+    across, along = (offset_x, offset_y) if rng.random() < 0.5 else (offset_y, offset_x)
+    distance = np.hypot(across, np.maximum(along - half_length, 0)) / radius
+    return to_float_array(np.maximum(1 - distance**2, 0) * radius * rng.uniform(0.3, 0.9))
+
+
+def sample_fold(rng: Generator, x: FloatArray, y: FloatArray) -> FloatArray:
+    """Return the height map of one straight crease across the sheet."""
+    angle = rng.uniform(0, np.pi)
+    across = x * float(np.cos(angle)) + y * float(np.sin(angle))
+    distance = np.abs(across - rng.uniform(float(across.min()), float(across.max())))
+    return to_float_array(np.exp(-distance / 10) * rng.normal(0, 1.5))
+
+
 def build_sheet(design: PackDesign, pixels_per_unit: float) -> Sheet:
     rng = np.random.default_rng(design.texture_seed)
     width, height = (int(length * pixels_per_unit) for length in design.size)
@@ -52,7 +79,7 @@ def build_sheet(design: PackDesign, pixels_per_unit: float) -> Sheet:
         np.maximum(np.abs(x - width / 2) - width / 2 + radius + 1, 0),
         np.maximum(np.abs(y - height / 2) - height / 2 + radius + 1, 0),
     )
-    relief = sample_knurling(rng, x, y)
+    relief = sample_knurling(rng, x, y, pixels_per_unit)
     relief += np.clip(radius - corner_distance, 0, 2) * rng.uniform(0, 0.8)
     emboss_batch_codes(rng, relief, pixels_per_unit)
     curvature = sample_noise(rng, x.shape, 3) * min(width, height) * rng.uniform(0.003, 0.035)
@@ -68,9 +95,15 @@ def build_sheet(design: PackDesign, pixels_per_unit: float) -> Sheet:
             relief -= np.clip(1.5 - distance, 0, 1) * dashes * rng.uniform(0.4, 2.5)
             curvature += distance * rng.normal(0, 0.04)
 
-    colour = np.tile(design.sheet_colour, (height, width, 1))
-    if rng.random() < (0.6 if design.material is Material.TRAY else 0.12):
+    if rng.random() < 0.15:
+        stiffeners = sample_stiffeners(rng, design, x / pixels_per_unit, y / pixels_per_unit)
+        relief = np.where(stiffeners > 0, stiffeners * pixels_per_unit, relief)
+    for _ in range(rng.integers(1, 6) if rng.random() < 0.25 else 0):
+        relief += sample_fold(rng, x, y)
+
+    colour = fill_image(x.shape, design.sheet_colour)
+    if rng.random() < (0.6 if design.material is Material.TRAY else 0.07):
         text = sample_text_mask(rng, x.shape, pixels_per_unit * rng.uniform(0.35, 1.1))
         ink = sample_colour(rng, (0, 1), (0, 0.6))
-        colour = blend_images(colour, ink, text * rng.uniform(0.1, 0.8))
+        colour = blend_images(colour, ink, text * rng.uniform(0.2, 0.95))
     return Sheet(np.clip(radius - corner_distance, 0, 1), relief, curvature, colour)

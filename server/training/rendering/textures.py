@@ -1,4 +1,4 @@
-"""Array helpers and procedural textures. Colours are float32 RGB in the range 0 to 1."""
+"""Array helpers and procedural textures. Colours are linear float32 RGB; white paper is 1."""
 
 import colorsys
 import string
@@ -9,6 +9,8 @@ from numpy.random import Generator
 from numpy.typing import ArrayLike, NDArray
 
 FloatArray = NDArray[np.float32]
+
+DISPLAY_GAMMA = 2.2
 
 
 def to_float_array(values: ArrayLike) -> FloatArray:
@@ -24,13 +26,41 @@ def shift_image(image: FloatArray, offset_x: float, offset_y: float) -> FloatArr
     return to_float_array(cv2.warpAffine(image, matrix, (image.shape[1], image.shape[0])))
 
 
+def remap_image(image: FloatArray, map_x: FloatArray, map_y: FloatArray) -> FloatArray:
+    return to_float_array(
+        cv2.remap(image, map_x, map_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+    )
+
+
+def tint_mask(mask: FloatArray, colour: ArrayLike = (1, 1, 1)) -> FloatArray:
+    """Return `mask[..., None] * colour`, which NumPy computes several times more slowly."""
+    return to_float_array(cv2.merge([mask * channel for channel in to_float_array(colour)]))
+
+
+def tint_image(image: FloatArray, colour: ArrayLike) -> FloatArray:
+    """Return `image * colour`, which NumPy computes several times more slowly."""
+    return to_float_array(cv2.transform(image, np.diag(to_float_array(colour))))
+
+
+def fill_image(shape: tuple[int, ...], colour: ArrayLike) -> FloatArray:
+    return tint_mask(np.ones(shape[:2], np.float32), colour)
+
+
 def blend_images(bottom: FloatArray, top: FloatArray, alpha: FloatArray) -> FloatArray:
-    return to_float_array(bottom + (top - bottom) * alpha[..., None])
+    """`bottom` and `top` are each an image or one colour."""
+    bottom, top = (
+        fill_image(alpha.shape, layer) if layer.ndim == 1 else layer for layer in (bottom, top)
+    )
+    return to_float_array(bottom + (top - bottom) * tint_mask(alpha))
 
 
 def create_coordinate_grid(height: int, width: int) -> tuple[FloatArray, FloatArray]:
     x, y = np.meshgrid(np.arange(width, dtype=np.float32), np.arange(height, dtype=np.float32))
     return x, y
+
+
+def sample_log_uniform(rng: Generator, minimum: float, maximum: float) -> float:
+    return float(minimum * (maximum / minimum) ** rng.random())
 
 
 def sample_noise(rng: Generator, shape: tuple[int, ...], cell_count: int) -> FloatArray:
@@ -44,7 +74,8 @@ def sample_colour(
 ) -> FloatArray:
     """Return a colour whose hue is biased towards red to yellow, like tablets, wood and skin."""
     hue = rng.uniform(-0.04, 0.17) % 1 if rng.random() < 0.55 else rng.random()
-    return to_float_array(colorsys.hsv_to_rgb(hue, rng.uniform(*saturation), rng.uniform(*value)))
+    display_colour = colorsys.hsv_to_rgb(hue, rng.uniform(*saturation), rng.uniform(*value))
+    return to_float_array(np.power(display_colour, DISPLAY_GAMMA))
 
 
 def sample_text_mask(rng: Generator, shape: tuple[int, ...], line_height: float) -> FloatArray:

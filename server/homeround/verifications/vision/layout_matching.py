@@ -1,5 +1,7 @@
 """Matches pockets across two photos by their arrangement, which glare and creases do not change."""
 
+from dataclasses import dataclass
+
 import numpy as np
 from numpy.typing import NDArray
 
@@ -17,6 +19,17 @@ INITIAL_ANGLES = np.radians(sorted(range(-165, 181, 15), key=abs))
 REFINEMENT_COUNT = 4
 # Ridge penalties of the terms 1, x, y, xy, x², y². The last three absorb perspective and bending.
 WARP_PENALTIES = np.diag([0, 0.01, 0.01, 0.05, 0.1, 0.1])
+
+
+@dataclass(frozen=True)
+class Alignment:
+    """`after_indices` gives the counterpart of each pocket of the before photo.
+
+    `turn_count` is the pack's clockwise rotation between the photos, to the nearest quarter turn.
+    """
+
+    after_indices: tuple[int, ...]
+    turn_count: int
 
 
 def normalise_boxes(boxes: FloatArray) -> FloatArray:
@@ -55,10 +68,15 @@ def align_centres(before: FloatArray, after: FloatArray, angle: float) -> IndexA
     return None
 
 
-def find_alignments(before_boxes: FloatArray, after_boxes: FloatArray) -> list[tuple[int, ...]]:
+def build_alignment(before: FloatArray, after: FloatArray, indices: IndexArray) -> Alignment:
+    (xx, xy), (yx, yy) = before.T @ after[indices]
+    angle = np.arctan2(xy - yx, xx + yy)
+    return Alignment(tuple(indices.tolist()), round(angle / (np.pi / 2)) % 4)
+
+
+def find_alignments(before_boxes: FloatArray, after_boxes: FloatArray) -> list[Alignment]:
     """Return each way to lay one layout on the other, least rotation first.
 
-    An alignment gives, for each row of `before_boxes`, the index of its row in `after_boxes`.
     A symmetric pack has several; layouts that differ have none.
     """
     if len(before_boxes) != len(after_boxes) or len(before_boxes) < MIN_POCKET_COUNT:
@@ -67,7 +85,7 @@ def find_alignments(before_boxes: FloatArray, after_boxes: FloatArray) -> list[t
     log_sides = [np.log(np.median(np.sort(boxes[:, 2:]), axis=0)) for boxes in (before, after)]
     if np.abs(log_sides[0] - log_sides[1]).max() > np.log(MAX_POCKET_SIZE_RATIO):
         return []
-    results = (align_centres(before[:, :2], after[:, :2], angle) for angle in INITIAL_ANGLES)
-    return list(
-        dict.fromkeys(tuple(indices.tolist()) for indices in results if indices is not None)
-    )
+    centres = before[:, :2], after[:, :2]
+    results = (align_centres(*centres, angle) for angle in INITIAL_ANGLES)
+    alignments = (build_alignment(*centres, indices) for indices in results if indices is not None)
+    return list(dict.fromkeys(alignments))

@@ -6,38 +6,50 @@ from enum import IntEnum
 import cv2
 import numpy as np
 from numpy.typing import NDArray
+from PIL import Image
 
 RgbImage = NDArray[np.uint8]
 FloatArray = NDArray[np.float32]
 
 # The detector predicts, per cell of this many pixels: logit, x and y offset, log width, log height.
 DETECTOR_STRIDE = 8
-CROP_SIZE = 40
-CROP_CONTEXT_RATIO = 1.2
+CROP_SIZE = 64
+CROP_CONTEXT_RATIO = 1.3
 
 
 class CropClass(IntEnum):
     EMPTY = 0
     FULL = 1
     BACKGROUND = 2
+    FINGER = 3
 
 
 def resize_image(image: RgbImage, width: int, height: int) -> RgbImage:
-    interpolation = cv2.INTER_AREA if width < image.shape[1] else cv2.INTER_LINEAR
-    return np.asarray(cv2.resize(image, (width, height), interpolation=interpolation), np.uint8)
+    """Pillow filters each axis separately; OpenCV aliases when one shrinks and the other grows."""
+    return np.asarray(Image.fromarray(image).resize((width, height), Image.Resampling.BICUBIC))
 
 
 def crop_pocket(image: RgbImage, box: FloatArray, size: int = CROP_SIZE) -> RgbImage:
-    """Return `box` (centre x, centre y, width, height, in pixels) stretched to a square.
-
-    A `size` above `CROP_SIZE` adds surroundings at the same scale.
-    """
-    ratio = CROP_CONTEXT_RATIO * size / CROP_SIZE
-    width, height = (max(2, round(float(length) * ratio)) for length in box[2:4])
+    """Return `box` (centre x, centre y, width, height, in pixels) stretched to a square."""
+    width, height = (max(2, round(float(length) * CROP_CONTEXT_RATIO)) for length in box[2:4])
     patch = cv2.getRectSubPix(image, (width, height), (float(box[0]), float(box[1])))
     return resize_image(np.asarray(patch, np.uint8), size, size)
+
+
+def build_views(crop: RgbImage) -> list[RgbImage]:
+    """Return each anticlockwise quarter turn of `crop`."""
+    return [np.rot90(crop, turn_count) for turn_count in range(4)]
 
 
 def build_batch(images: Sequence[RgbImage]) -> FloatArray:
     """Return an NCHW array with values from 0 to 1."""
     return np.asarray(np.stack(images) / np.float32(255), np.float32).transpose(0, 3, 1, 2)
+
+
+def compute_sigmoid(logits: FloatArray) -> FloatArray:
+    return np.asarray((1 + np.tanh(logits / 2)) / 2, np.float32)
+
+
+def compute_softmax(logits: FloatArray) -> list[float]:
+    exponentials = np.exp(logits - logits.max(), dtype=np.float64)
+    return list((exponentials / exponentials.sum()).tolist())

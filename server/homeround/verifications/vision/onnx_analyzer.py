@@ -1,6 +1,5 @@
 """The production `PackAnalyzer`. It runs in this process, so no photo leaves the server."""
 
-import math
 from functools import cached_property
 from io import BytesIO
 from pathlib import Path
@@ -14,80 +13,53 @@ from homeround.verifications.analyzer import (
     PocketObservation,
     PocketState,
 )
-from homeround.verifications.vision.appearance import has_different_contents
-from homeround.verifications.vision.layout_matching import find_alignments
 from homeround.verifications.vision.network_inputs import RgbImage
-from homeround.verifications.vision.peer_comparison import PocketPair, refine_probabilities
-from homeround.verifications.vision.pocket_detection import DetectedPocket, PocketDetector
+from homeround.verifications.vision.networks import Network, Networks
+from homeround.verifications.vision.pack_identity import is_same_pack
+from homeround.verifications.vision.pocket_comparison import (
+    PocketPair,
+    find_pairings,
+    refine_probabilities,
+)
+from homeround.verifications.vision.pocket_detection import DetectedPocket, detect_pockets
 
 WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
-# The prior of an empty pocket becoming full, relative to each of the other three transitions.
-REFILL_PRIOR = 0.1
-# As a fraction of the photo's size.
-MAX_UNOPENED_PACK_SHIFT = 0.12
 
 
 def decode_jpeg(jpeg: bytes) -> RgbImage:
     return np.asarray(Image.open(BytesIO(jpeg)).convert("RGB"))
 
 
-def build_observation(pocket: DetectedPocket, full_probability: float) -> PocketObservation:
-    state = PocketState.FULL if full_probability >= 0.5 else PocketState.EMPTY
-    return PocketObservation(
-        pocket.relative_box, state, max(full_probability, 1 - full_probability)
-    )
-
-
-def build_unmatched_observations(pockets: list[DetectedPocket]) -> tuple[PocketObservation, ...]:
-    return tuple(build_observation(pocket, pocket.full_probability) for pocket in pockets)
-
-
-def compute_refill_probability(before: DetectedPocket, after: DetectedPocket) -> float:
-    return (1 - before.full_probability) * after.full_probability
-
-
-def build_match(before: DetectedPocket, after: DetectedPocket) -> PocketMatch:
-    """Condition each state on both photos: a pocket that is still full was also full before.
-
-    The prior does not favour "unchanged" over "emptied", so it cannot hide a second emptied pocket.
-    """
-    excluded = compute_refill_probability(before, after) * (1 - REFILL_PRIOR)
-    return PocketMatch(
-        build_observation(before, before.full_probability / (1 - excluded)),
-        build_observation(after, (after.full_probability - excluded) / (1 - excluded)),
-    )
+def build_observation(pocket: DetectedPocket) -> PocketObservation:
+    """A pocket that is not visible is as likely full as empty, so its confidence is 0.5."""
+    state = PocketState.FULL if pocket.is_full else PocketState.EMPTY
+    confidence = 0.5 + abs(pocket.full_probability - 0.5) * pocket.visibility
+    return PocketObservation(pocket.relative_box, state, confidence)
 
 
 def count_refilled_pockets(pairs: list[PocketPair]) -> int:
-    return sum(compute_refill_probability(*pair) > 0.5 for pair in pairs)
+    return sum(pair.after.is_full and not pair.before.is_full for pair in pairs)
 
 
-def compute_shift(before: DetectedPocket, after: DetectedPocket) -> float:
-    old, new = before.relative_box, after.relative_box
-    return math.hypot(new.center_x - old.center_x, new.center_y - old.center_y)
-
-
-def is_identifiable(pairs: list[PocketPair]) -> bool:
-    """Unopened packs of one product look the same, so only position links their two photos."""
-    is_opened = any(before.full_probability < 0.5 for before, _ in pairs)
-    return is_opened or max(compute_shift(*pair) for pair in pairs) <= MAX_UNOPENED_PACK_SHIFT
-
-
-def pair_pockets(before: list[DetectedPocket], after: list[DetectedPocket]) -> list[PocketPair]:
-    """Pair every pocket, or none if the photos do not show the same pockets."""
-    alignments = find_alignments(
-        np.array([pocket.box for pocket in before]), np.array([pocket.box for pocket in after])
+def match_pockets(
+    comparator: Network, before: list[DetectedPocket], after: list[DetectedPocket]
+) -> PackObservations:
+    """Match every pocket, or none if the photos do not show the same pockets."""
+    # A symmetric pack may have been rotated, so there can be several pairings.
+    pairings = sorted(find_pairings(before, after), key=count_refilled_pockets)
+    refined_pairings = (refine_probabilities(comparator, pairing) for pairing in pairings)
+    pairs = next(filter(is_same_pack, refined_pairings), None)
+    if pairs is None:
+        return PackObservations(
+            unmatched_before=tuple(build_observation(item) for item in before if item.is_certain),
+            unmatched_after=tuple(build_observation(item) for item in after if item.is_certain),
+        )
+    return PackObservations(
+        tuple(
+            PocketMatch(build_observation(pair.before), build_observation(pair.after))
+            for pair in pairs
+        )
     )
-    if not alignments or has_different_contents(before, after):
-        return []
-    pairings = [
-        [(before[source], after[target]) for source, target in enumerate(indices)]
-        for indices in alignments
-    ]
-    # A symmetric pack may have been turned round. Every pairing without a refilled pocket gives
-    # the same emptied count, so the choice among those affects only which pockets are marked.
-    pairs = refine_probabilities(min(pairings, key=count_refilled_pockets))
-    return pairs if is_identifiable(pairs) else []
 
 
 class OnnxPackAnalyzer:
@@ -95,16 +67,11 @@ class OnnxPackAnalyzer:
         self._weights_directory = weights_directory
 
     @cached_property
-    def _detector(self) -> PocketDetector:
+    def _networks(self) -> Networks:
         # Loaded on first use, so that unreadable weights fail verifications and no other job.
-        return PocketDetector(self._weights_directory)
+        return Networks(self._weights_directory)
 
     def analyze_photos(self, before_jpeg: bytes, after_jpeg: bytes) -> PackObservations:
-        before = self._detector.detect_pockets(decode_jpeg(before_jpeg))
-        after = self._detector.detect_pockets(decode_jpeg(after_jpeg))
-        if pairs := pair_pockets(before, after):
-            return PackObservations(tuple(build_match(*pair) for pair in pairs))
-        return PackObservations(
-            unmatched_before=build_unmatched_observations(before),
-            unmatched_after=build_unmatched_observations(after),
-        )
+        before = detect_pockets(self._networks, decode_jpeg(before_jpeg))
+        after = detect_pockets(self._networks, decode_jpeg(after_jpeg))
+        return match_pockets(self._networks.comparator, before, after)

@@ -1,97 +1,95 @@
-"""Finds the pockets in one photo and classifies each as full or empty."""
+"""Finds the pockets in one photo and classifies each of them on its own."""
 
 from dataclasses import dataclass
-from pathlib import Path
 
-import cv2
 import numpy as np
-import onnxruntime  # type: ignore[import-untyped]
 
 from homeround.verifications.analyzer import PocketBox
+from homeround.verifications.vision.candidate_detection import find_candidates
+from homeround.verifications.vision.clutter import find_clutter_indices
+from homeround.verifications.vision.layout_gaps import find_gap_boxes
 from homeround.verifications.vision.network_inputs import (
-    DETECTOR_STRIDE,
     CropClass,
     FloatArray,
     RgbImage,
     build_batch,
+    build_views,
+    compute_softmax,
     crop_pocket,
-    resize_image,
 )
+from homeround.verifications.vision.networks import Network, Networks
 
-DETECTOR_INPUT_SIZE = 224
-# The detector halves its input five times.
-DETECTOR_SIZE_MULTIPLE = 32
-MIN_POCKET_SCORE = 0.4
-MAX_BOX_OVERLAP = 0.25
-MAX_CANDIDATE_COUNT = 64
-CROP_SCALES = (1.05, 1.25)
+MIN_POCKET_SCORE = 0.25
+CERTAIN_POCKET_SCORE = 0.6
+MAX_POCKET_COUNT = 64
 
 
 @dataclass(frozen=True)
 class DetectedPocket:
-    """`box` is centre x, centre y, width and height, in pixels."""
+    """`box` is centre x, centre y, width and height, in pixels.
+
+    `score` is the probability that a pocket is there, and `visibility` that its crop shows it.
+    `embeddings` and `descriptors` have one row for each view from `build_views`.
+    """
 
     box: FloatArray
     relative_box: PocketBox
+    score: float
+    visibility: float
     crop: RgbImage
     full_probability: float
+    embeddings: FloatArray
+    descriptors: FloatArray
+
+    @property
+    def is_certain(self) -> bool:
+        return self.score >= CERTAIN_POCKET_SCORE
+
+    @property
+    def is_full(self) -> bool:
+        return self.full_probability >= 0.5
 
 
-def load_network(path: Path) -> onnxruntime.InferenceSession:
-    options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = 1
-    return onnxruntime.InferenceSession(path, options, providers=["CPUExecutionProvider"])
+def classify_box(
+    classifier: Network, image: RgbImage, box: FloatArray, centre_score: float | None
+) -> DetectedPocket:
+    """`centre_score` is None for a gap in the grid, where a finger may be covering a pocket."""
+    crop = crop_pocket(image, box)
+    logits, embeddings, descriptors = classifier.compute_outputs(build_batch(build_views(crop)))
+    probabilities = compute_softmax(logits.mean(axis=0))
+    visibility = probabilities[CropClass.FULL] + probabilities[CropClass.EMPTY]
+    if centre_score is None:
+        score = 1 - probabilities[CropClass.BACKGROUND]
+    else:
+        score = centre_score * visibility
+    return DetectedPocket(
+        box=box,
+        relative_box=PocketBox(*(box / np.tile(image.shape[1::-1], 2)).tolist()),
+        score=score,
+        visibility=visibility,
+        crop=crop,
+        full_probability=probabilities[CropClass.FULL] / visibility,
+        embeddings=embeddings,
+        descriptors=descriptors,
+    )
 
 
-class PocketDetector:
-    def __init__(self, weights_directory: Path) -> None:
-        self._detector = load_network(weights_directory / "detector.onnx")
-        self._classifier = load_network(weights_directory / "classifier.onnx")
+def contains_centre(outer_box: FloatArray, inner_box: FloatArray) -> bool:
+    return bool((np.abs(inner_box[:2] - outer_box[:2]) <= outer_box[2:] / 2).all())
 
-    def detect_pockets(self, image: RgbImage) -> list[DetectedPocket]:
-        pockets = []
-        for box, centre_score in self._find_candidates(image):
-            crop = crop_pocket(image, box)
-            probabilities = self._classify_box(image, box)
-            full, empty = (
-                float(probabilities[CropClass.FULL]),
-                float(probabilities[CropClass.EMPTY]),
-            )
-            if centre_score * (full + empty) >= MIN_POCKET_SCORE:
-                relative_box = PocketBox(*(box / np.tile(image.shape[1::-1], 2)).tolist())
-                pockets.append(DetectedPocket(box, relative_box, crop, full / (full + empty)))
-        return pockets
 
-    def _find_candidates(self, image: RgbImage) -> list[tuple[FloatArray, float]]:
-        image_size = np.array(image.shape[1::-1])
-        scaled_size = image_size * DETECTOR_INPUT_SIZE / np.sqrt(image_size.prod())
-        multiples = np.maximum(np.round(scaled_size / DETECTOR_SIZE_MULTIPLE), 1)
-        input_size = multiples.astype(int) * DETECTOR_SIZE_MULTIPLE
-        cells = self._predict_cells(resize_image(image, *input_size))
-        scores = 1 / (1 + np.exp(-cells[0]))
-        rows, columns = np.nonzero(scores >= MIN_POCKET_SCORE)
-        centres = np.column_stack([columns, rows]) + 0.5 + cells[1:3, rows, columns].T
-        sizes = np.exp(cells[3:, rows, columns].T)
-        candidate_scores = scores[rows, columns].tolist()
-        kept_indices = cv2.dnn.NMSBoxes(
-            np.hstack([centres - sizes / 2, sizes]).tolist(), candidate_scores, 0, MAX_BOX_OVERLAP
-        )
-        boxes = np.hstack([centres, sizes]) * np.tile(image_size / input_size, 2) * DETECTOR_STRIDE
-        return [
-            (boxes[index], candidate_scores[index]) for index in kept_indices[:MAX_CANDIDATE_COUNT]
-        ]
-
-    def _predict_cells(self, image: RgbImage) -> FloatArray:
-        """Average the detector's output for `image` and its half turn."""
-        batch = build_batch([image, image[::-1, ::-1]])
-        upright, rotated = self._detector.run(None, {"images": batch})[0]
-        rotated[1:3] *= -1
-        return np.asarray((upright + rotated[:, ::-1, ::-1]) / 2, np.float32)
-
-    def _classify_box(self, image: RgbImage, box: FloatArray) -> FloatArray:
-        """Return the probability of each `CropClass`, from the mean logits of several views."""
-        crops = [crop_pocket(image, np.append(box[:2], box[2:] * scale)) for scale in CROP_SCALES]
-        rotations = [np.rot90(crop, turn_count) for crop in crops for turn_count in range(4)]
-        batch = build_batch([*rotations, *(crop[::-1] for crop in rotations)])
-        weights = np.exp(self._classifier.run(None, {"images": batch})[0].mean(axis=0))
-        return np.asarray(weights / weights.sum(), np.float32)
+def detect_pockets(networks: Networks, image: RgbImage) -> list[DetectedPocket]:
+    """Return the pockets, highest `score` first, or none if they exceed `MAX_POCKET_COUNT`."""
+    candidates = find_candidates(networks.detector, image)
+    if len(candidates) > MAX_POCKET_COUNT:
+        return []
+    detections = [classify_box(networks.classifier, image, *candidate) for candidate in candidates]
+    pockets = [pocket for pocket in detections if pocket.score >= MIN_POCKET_SCORE]
+    clutter_indices = find_clutter_indices(image, [pocket.box for pocket in pockets])
+    pockets = [pocket for index, pocket in enumerate(pockets) if index not in clutter_indices]
+    certain_boxes = np.array([pocket.box for pocket in pockets if pocket.is_certain])
+    for box in find_gap_boxes(certain_boxes):
+        gap = classify_box(networks.classifier, image, box, centre_score=None)
+        if gap.is_certain:
+            pockets = [pocket for pocket in pockets if not contains_centre(box, pocket.box)] + [gap]
+    return sorted(pockets, key=lambda pocket: pocket.score, reverse=True)
