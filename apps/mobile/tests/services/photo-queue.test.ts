@@ -163,6 +163,17 @@ describe("a disabled account", () => {
     expect(await listFileNames()).toEqual([]);
   });
 
+  it.each([false, true])(
+    "keeps its photos when the device clock jumps ahead (offline: %s)",
+    async (isOffline) => {
+      const { device, listFileNames, setAirplaneMode } = await disableWorkerWithQueuedPhotos();
+      await setAirplaneMode(isOffline);
+      device.clock.setTime(device.clock.now() + 2 * PHOTO_RETENTION_MS);
+      await device.runtime.synchronise();
+      expect(await listFileNames()).toHaveLength(2);
+    },
+  );
+
   it("has its photos counted until they are deleted", async () => {
     const { device, advanceTime } = await disableWorkerWithQueuedPhotos();
     const { store } = device.runtime.session;

@@ -1,3 +1,5 @@
+import { SERVER_TIME_HEADER } from "@homeround/api-client";
+
 import { isUnsent } from "@/lib/pack-photos";
 import type { DeviceServices } from "@/services/device-services";
 import { loadPhotoStorage, type PhotoStorage } from "@/services/photos/photo-storage";
@@ -26,6 +28,14 @@ export function createRetainedPhotos(device: DeviceServices): RetainedPhotos {
     return loadPhotoStorage(device, device.encryptedStore.openPartition(workerId));
   }
 
+  /** The device clock may have jumped ahead, so a response from the API must confirm the time. */
+  async function hasExpired(expiresAtMs: number): Promise<boolean> {
+    if (getTimeMs() < expiresAtMs) return false;
+    const reply = await device.publicApi.GET("/health").catch(() => null);
+    const serverTime = reply?.response.headers.get(SERVER_TIME_HEADER);
+    return serverTime ? Date.parse(serverTime) >= expiresAtMs : false;
+  }
+
   return {
     async scheduleExpiry(workerId) {
       await expiryTimes.write(workerId, getTimeMs() + PHOTO_RETENTION_MS);
@@ -38,7 +48,7 @@ export function createRetainedPhotos(device: DeviceServices): RetainedPhotos {
     async removeExpiredPhotos() {
       const { entries } = await expiryTimes.readAll();
       for (const { id: workerId, value: expiresAtMs } of entries) {
-        if (getTimeMs() < expiresAtMs) continue;
+        if (!(await hasExpired(expiresAtMs))) continue;
         const storage = await loadStorage(workerId);
         await storage.removeAllPhotoSets();
         await expiryTimes.remove(workerId);
