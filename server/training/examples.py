@@ -46,18 +46,27 @@ def render_classifier_example(rng: Generator) -> Example:
         masks.append(
             [cut_padded_crop(scene.segmentation, box, SEGMENTATION_SIZE) for box in scene.pockets]
         )
-    background_box = sample_background_box(rng, scenes[0])
+    backgrounds = [
+        cut_padded_crop(scene.image, sample_background_box(rng, scene), CROP_SIZE)
+        for scene in scenes
+    ]
     return {
         "crops": np.array(crops),
         "masks": np.array(masks),
         "labels": np.array([scene.pockets[:, 4] for scene in scenes], np.int64),
-        "background": cut_padded_crop(scenes[0].image, background_box, CROP_SIZE),
+        "backgrounds": np.array(backgrounds),
     }
 
 
 def render_detector_example(rng: Generator) -> Example:
+    """`boxes` omits any pocket whose centre is under a finger."""
     scene = render_whole_photo(rng)
-    return {"image": scene.image, "boxes": scene.pockets[:, :4]}
+    columns, rows = scene.pockets[:, :2].astype(int).T
+    return {
+        "image": scene.image,
+        "sheet_mask": (scene.sheet_mask * 255).astype(np.uint8),
+        "boxes": scene.pockets[scene.sheet_mask[rows, columns] > 0.5, :4],
+    }
 
 
 def load_example(path: Path) -> Example:

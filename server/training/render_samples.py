@@ -10,6 +10,7 @@ from training.rendering.camera import apply_tone_curve
 from training.rendering.lighting import sample_lighting
 from training.rendering.pack import Viewpoint, render_pack
 from training.rendering.pack_design import Material, PackDesign, PocketShape
+from training.rendering.pack_layout import PackLayout
 from training.rendering.pocket_layers import PocketContents
 from training.rendering.scene import composite_pack
 from training.rendering.textures import FloatArray, blend_images, blur_image, to_float_array
@@ -32,16 +33,19 @@ SAMPLE_DESIGN = PackDesign(
         wall_exponent=0.7,
         rim_width=0,
     ),
-    pocket_centres=to_float_array(
-        [[1.8 + 3 * column, 1.8 + 2.6 * row] for row, column in np.ndindex(5, 2)]
+    layout=PackLayout(
+        pocket_centres=to_float_array(
+            [[1.8 + 3 * column, 1.8 + 2.6 * row] for row, column in np.ndindex(5, 2)]
+        ),
+        pitch=to_float_array([3, 2.6]),
+        size=to_float_array([6.6, 14]),
     ),
-    pitch=(3, 2.6),
-    size=(6.6, 14),
     sheet_colour=to_float_array([0.64, 0.65, 0.67]),
     film_tint=to_float_array([1, 1, 1]),
     pill_colours=(PILL_COLOUR, PILL_COLOUR),
     pill_scale=0.84,
     pill_roundness=0.35,
+    pill_side_height=0.25,
     seal_clearance=0.05,
     texture_seed=3,
 )
@@ -61,7 +65,7 @@ def render_sample(
     lighting = sample_lighting(np.random.default_rng(LIGHTING_SEED))
     contents = [
         PocketContents(index >= emptied_count, first_damage_seed + index, pose_seed=index)
-        for index in range(len(design.pocket_centres))
+        for index in range(len(design.layout.pocket_centres))
     ]
     pack = render_pack(np.random.default_rng(1), design, contents, lighting, VIEWPOINT)
     camera_shake = np.random.default_rng(emptied_count).normal(0, 7, (4, 2))

@@ -17,7 +17,7 @@ from training.learning.colour_jitter import jitter_colours, jitter_exposure
 from training.learning.occlusion import cover_with_finger
 
 PAIR_COUNT = 10
-BACKGROUND_COUNT = 3
+BACKGROUND_COUNT = 6
 FINGER_COUNT = 2
 
 
@@ -57,8 +57,8 @@ def jitter_pair(rng: Generator, example: Example) -> tuple[RgbImage, list[RgbIma
 
 
 def jitter_background(rng: Generator, example: Example) -> RgbImage:
-    crop = warp_crop(example["background"], sample_orientation(rng), np.zeros(2), CROP_SIZE)
-    return jitter_colours(rng, crop)
+    padded = rng.choice(example["backgrounds"])
+    return jitter_colours(rng, warp_crop(padded, sample_orientation(rng), np.zeros(2), CROP_SIZE))
 
 
 def sample_classifier_batch(

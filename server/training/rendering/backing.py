@@ -8,12 +8,15 @@ from numpy.random import Generator
 from training.rendering.pockets import PocketGrid, sample_creases
 from training.rendering.textures import FloatArray, sample_noise, sample_text_mask, to_float_array
 
+# The chance that a tear runs past the pocket's outline, into the seal.
+PEELING_PROBABILITY = 0.4
+
 
 @dataclass(frozen=True)
 class TornBacking:
     opening_mask: FloatArray
     height_map: FloatArray
-    ink_mask: FloatArray
+    shade: FloatArray
 
 
 def sample_opening_inset(
@@ -22,7 +25,9 @@ def sample_opening_inset(
     """Return the signed distance into a slit, the gap round a closed flap, or an open hole."""
     jitter = sample_creases(rng, grid, 4) * rng.uniform(0.1, 0.5)
     jitter += sample_noise(rng, inset.shape, 16) * rng.uniform(0, 0.025)
-    opening = inset - rng.uniform(0, 0.25) + jitter
+    opening = inset - rng.uniform(-0.04, 0.22) + jitter
+    if rng.random() < PEELING_PROBABILITY:
+        opening += np.maximum(sample_noise(rng, inset.shape, 8), 0) * rng.uniform(0.05, 0.2)
     angle, kind = rng.uniform(0, 2 * np.pi), rng.random()
     across = grid.project_onto(angle) + 2 * jitter
     if kind < 0.1:
@@ -30,11 +35,11 @@ def sample_opening_inset(
     elif kind < 0.3:
         gap_width = rng.uniform(-0.03, 0.1) + across * 0.15 + flap_shift / 3
         opening = np.minimum(opening, gap_width - opening)
-    elif kind < 0.8:
+    elif kind < 0.78:
         opposite = grid.project_onto(angle + rng.normal(np.pi, 0.9)) - jitter
         opening = np.minimum(opening, across + rng.uniform(-0.3, 0.9) + flap_shift)
         opening = np.minimum(opening, opposite + rng.uniform(0.2, 1.4))
-    return to_float_array(np.minimum(opening, inset + 0.15))
+    return to_float_array(np.minimum(opening, inset + 0.22))
 
 
 def sample_torn_backing(
@@ -47,9 +52,12 @@ def sample_torn_backing(
     flap += grid.x * slope_x + grid.y * slope_y
     edge = np.clip(1 + opening / rng.uniform(0.05, 0.2), 0, 1)
     height_map = (flap + edge**2 * rng.uniform(-0.08, 0.08)) * np.clip(inset * 6, 0, 1)
-    ink_mask = np.zeros_like(inset)
+    # A flap that hangs below the sheet lies in its shadow.
+    shade = 1 - np.clip(inset * 8 - 0.5, 0, 1) * max(0, rng.uniform(-1, 0.8))
     if rng.random() < 0.15:
         text = sample_text_mask(rng, inset.shape, grid.pixels_per_unit * rng.uniform(0.3, 0.8))
         is_folded_over = (inset > 0.2) & (grid.project_onto(rng.uniform(0, 2 * np.pi)) > -0.2)
-        ink_mask = text * is_folded_over * rng.uniform(0.3, 0.9)
-    return TornBacking(grid.compute_mask(opening), to_float_array(height_map), ink_mask)
+        shade *= 1 - text * is_folded_over * rng.uniform(0.3, 0.9)
+    return TornBacking(
+        grid.compute_mask(opening), to_float_array(height_map), to_float_array(shade)
+    )

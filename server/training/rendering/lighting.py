@@ -96,7 +96,7 @@ def sample_lamp(rng: Generator, strength: float) -> Lamp:
         radius = sample_log_uniform(rng, 0.02, 0.14)
         return Lamp(azimuth, zenith, (radius, radius), strength)
     if kind < 0.65:
-        return Lamp(azimuth, zenith, (rng.uniform(0.02, 0.05), rng.uniform(0.1, 0.35)), strength)
+        return Lamp(azimuth, zenith, (rng.uniform(0.015, 0.05), rng.uniform(0.1, 0.5)), strength)
     window_size = (rng.uniform(0.1, 0.3), rng.uniform(0.15, 0.45))
     return Lamp(azimuth, rng.uniform(0.7, 1.3), window_size, strength)
 

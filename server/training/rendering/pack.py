@@ -89,12 +89,13 @@ def render_pack(
 ) -> RenderedPack:
     sheet = build_sheet(design, viewpoint.pixels_per_unit)
     layers = PocketLayers(design, sheet.mask.shape, viewpoint.pixels_per_unit)
-    for centre, pocket_contents in zip(design.pocket_centres, contents, strict=True):
+    for centre, pocket_contents in zip(design.layout.pocket_centres, contents, strict=True):
         layers.draw_pocket(centre, pocket_contents)
+    layers.draw_stiffeners()
     shadow_casters = layers.dome_height
     if design.is_transparent:
         shadow_casters = np.maximum(
-            layers.pill_height * rng.uniform(1, 1.6), layers.dome_height * rng.uniform(0, 0.25)
+            layers.pill_height * rng.uniform(0.7, 1.3), layers.dome_height * rng.uniform(0, 0.25)
         )
     camera_rays = build_camera_rays(viewpoint, *sheet.mask.shape)
     inputs = ShadingInputs(

@@ -6,7 +6,8 @@ from enum import Enum, auto
 import numpy as np
 from numpy.random import Generator
 
-from training.rendering.textures import FloatArray, sample_colour, to_float_array
+from training.rendering.pack_layout import LayoutOptions, PackLayout, sample_pack_layout
+from training.rendering.textures import FloatArray, sample_colour
 
 
 class Material(Enum):
@@ -36,14 +37,13 @@ class PocketShape:
 class PackDesign:
     material: Material
     pocket_shape: PocketShape
-    pocket_centres: FloatArray
-    pitch: tuple[float, float]
-    size: tuple[float, float]
+    layout: PackLayout
     sheet_colour: FloatArray
     film_tint: FloatArray
     pill_colours: tuple[FloatArray, FloatArray]
     pill_scale: float
     pill_roundness: float
+    pill_side_height: float
     seal_clearance: float
     texture_seed: int
 
@@ -54,11 +54,11 @@ class PackDesign:
 
 def sample_pill_colour(rng: Generator) -> FloatArray:
     kind = rng.random()
-    if kind < 0.55:
+    if kind < 0.48:
         return sample_colour(rng, (0, 0.07), (0.88, 0.98))
-    if kind < 0.87:
+    if kind < 0.76:
         return sample_colour(rng, (0.08, 0.6), (0.6, 0.95))
-    return sample_colour(rng, (0.45, 0.9), (0.38, 0.92))
+    return sample_colour(rng, (0.3, 0.85), (0.35, 0.88))
 
 
 def sample_pocket_shape(rng: Generator, material: Material) -> PocketShape:
@@ -84,34 +84,14 @@ def sample_pocket_shape(rng: Generator, material: Material) -> PocketShape:
     )
 
 
-def sample_grid_cells(rng: Generator, pitch: FloatArray, pocket_counts: range) -> FloatArray:
-    """Return (column, row) positions, some grids staggered, hollow or with gaps."""
-    while True:
-        column_count, row_count = rng.integers(1, 8, 2).tolist()
-        aspect_ratio = column_count * pitch[0] / (row_count * pitch[1])
-        if column_count * row_count in pocket_counts and 0.22 < aspect_ratio < 3.6:
-            break
-    cells = to_float_array(list(np.ndindex(column_count, row_count)))
-    if rng.random() < 0.12:
-        cells[:, 0] += cells[:, 1] % 2 / 2
-    if min(column_count, row_count) > 2 and rng.random() < 0.12:
-        is_on_edge = ((cells < 1) | (cells >= [column_count - 1, row_count - 1])).any(axis=1)
-        cells = cells[is_on_edge]
-    elif len(cells) > 5 and rng.random() < 0.4:
-        gap_count = 1 if rng.random() < 0.6 else int(rng.integers(1, len(cells) // 2))
-        cells = np.delete(cells, rng.choice(len(cells), gap_count, replace=False), axis=0)
-    return to_float_array(cells - cells.min(axis=0))
-
-
-def sample_pack_design(rng: Generator, pocket_counts: range) -> PackDesign:
-    material = list(Material)[rng.choice(4, p=[0.48, 0.23, 0.25, 0.04])]
+def sample_pack_design(rng: Generator, layout_options: LayoutOptions) -> PackDesign:
+    material = list(Material)[rng.choice(4, p=[0.52, 0.2, 0.24, 0.04])]
     shape = sample_pocket_shape(rng, material)
     extent = 1 + (shape.half_length - 1) * np.abs([np.sin(shape.angle), np.cos(shape.angle)])
     max_gap = {Material.TRAY: 0.6, Material.ALUMINIUM: 1.4}.get(material, 2.4)
-    pitch = 2 * extent + (0.2 + max_gap * rng.random() ** 1.6) * rng.uniform(0.6, 1.3, 2)
-    margin = extent + rng.uniform(0.3, 1.5, 2)
-    centres = sample_grid_cells(rng, pitch, pocket_counts) * pitch + margin
-    size = centres.max(axis=0) + margin + rng.uniform(0, 1.6, 2) * (rng.random(2) < 0.3)
+    # A large stud in an opaque sheet could not be told from a full pocket.
+    max_stud_radius = 1.25 if material is Material.CLEAR else 0.6
+    layout = sample_pack_layout(rng, layout_options, extent, max_gap, max_stud_radius)
     is_matte = material in (Material.OPAQUE_PLASTIC, Material.TRAY)
     saturation = (0.1, 0.7) if rng.random() < 0.04 else (0, 0.05)
     is_tinted = material is Material.CLEAR and rng.random() < 0.06
@@ -120,14 +100,13 @@ def sample_pack_design(rng: Generator, pocket_counts: range) -> PackDesign:
     return PackDesign(
         material=material,
         pocket_shape=shape,
-        pocket_centres=to_float_array(centres),
-        pitch=(float(pitch[0]), float(pitch[1])),
-        size=(float(size[0]), float(size[1])),
+        layout=layout,
         sheet_colour=sample_colour(rng, saturation, (0.8, 0.96) if is_matte else (0.75, 0.95)),
         film_tint=sample_colour(rng, (0.2, 0.85) if is_tinted else (0, 0.03), (0.9, 1)),
         pill_colours=(pill_colour, sample_pill_colour(rng) if is_two_tone else pill_colour),
-        pill_scale=(0.96 - 0.34 * rng.random() ** 1.7) * (1 - shape.rim_width * 0.8),
+        pill_scale=(0.96 - 0.36 * rng.random() ** 1.5) * (1 - shape.rim_width * 0.8),
         pill_roundness=1.0 if is_two_tone else rng.uniform(0.12, 1),
+        pill_side_height=shape.dome_height * rng.uniform(0.2, 0.75),
         seal_clearance=max(0, rng.uniform(-0.15, 0.22)),
         texture_seed=int(rng.integers(2**31)),
     )

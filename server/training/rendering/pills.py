@@ -12,6 +12,7 @@ from training.rendering.textures import (
     FloatArray,
     blend_images,
     blur_image,
+    sample_log_uniform,
     sample_noise,
     sample_text_mask,
     tint_mask,
@@ -28,37 +29,54 @@ class Pills:
 
 @dataclass(frozen=True)
 class PillFace:
-    score_mask: FloatArray
     engraving_depth: FloatArray
     shade: FloatArray
 
 
-def sample_score_lines(rng: Generator, grid: PocketGrid, is_round: bool) -> FloatArray:
-    lines, width = np.zeros_like(grid.x), rng.uniform(0.04, 0.18)
-    line_count = rng.choice(3, p=[0.4, 0.37, 0.23] if is_round else [0.65, 0.35, 0])
+def sample_score_distance(rng: Generator, grid: PocketGrid, is_round: bool) -> FloatArray:
+    """Return the distance to the nearest of up to two score lines, limited to 1."""
+    distance = np.ones_like(grid.x)
+    line_count = rng.choice(3, p=[0.42, 0.33, 0.25] if is_round else [0.65, 0.35, 0])
     for axis in (grid.y, grid.x)[:line_count]:
-        lines = np.maximum(lines, 1 - np.abs(axis) / width)
-    return lines
+        distance = np.minimum(distance, np.abs(axis))
+    return distance
 
 
 def sample_imprint(rng: Generator, grid: PocketGrid) -> FloatArray:
     """Return the mask of one line of characters through the pill's centre."""
     text = blur_image(sample_text_mask(rng, (24, 160), line_height=24), 0.8)
-    scale = rng.uniform(14, 40)
+    scale = sample_log_uniform(rng, 12, 40)
     return to_float_array(
         cv2.remap(text, 80 + grid.y * scale, 12 + grid.x * scale, cv2.INTER_LINEAR)
     )
 
 
 def sample_face(rng: Generator, grid: PocketGrid, inset: FloatArray, is_round: bool) -> PillFace:
-    engraving = score_mask = sample_score_lines(rng, grid, is_round)
+    score_distance = sample_score_distance(rng, grid, is_round)
+    engraving = score_mask = np.maximum(1 - score_distance / rng.uniform(0.04, 0.18), 0)
+    # The face of a snap tablet slopes down towards its score lines.
+    valley = (1 - score_distance) ** rng.uniform(1, 5) * max(0, rng.uniform(-0.2, 0.15))
     shade = 1 - score_mask * rng.uniform(0, 0.3)
     if rng.random() < 0.45:
         imprint = sample_imprint(rng, grid) * (inset > 0.3)
         is_printed = rng.random() < 0.2
         shade *= 1 - imprint * (rng.uniform(0.5, 1) if is_printed else rng.uniform(0, 0.3))
         engraving = score_mask if is_printed else np.maximum(score_mask, imprint * 0.6)
-    return PillFace(score_mask, engraving * rng.uniform(0.02, 0.17), to_float_array(shade))
+    return PillFace(engraving * rng.uniform(0.02, 0.17) + valley, to_float_array(shade))
+
+
+def sample_pill_inset(rng: Generator, design: PackDesign, grid: PocketGrid) -> FloatArray:
+    """Return the signed distance into a pill that follows its pocket, or is lobed or notched."""
+    shape = design.pocket_shape
+    inset = (grid.compute_inset(shape) - 1) / design.pill_scale + 1
+    if shape.half_length == 1 and rng.random() < 0.12:
+        lobe_count = int(rng.choice([2, 3, 4, 5, 6, 8]))
+        lobes = 1 + np.cos(np.arctan2(grid.y, grid.x) * lobe_count)
+        inset -= (1 - inset) * lobes * rng.uniform(0.1, 0.3) / lobe_count
+    elif rng.random() < 0.15:
+        notch = np.maximum(1 - np.abs(grid.y) / rng.uniform(0.08, 0.25), 0)
+        inset -= (1 - inset) * notch * rng.uniform(0.08, 0.4)
+    return to_float_array(inset)
 
 
 def sample_pill_grid(rng: Generator, design: PackDesign, grid: PocketGrid) -> PocketGrid:
@@ -78,14 +96,15 @@ def sample_single_pill(rng: Generator, design: PackDesign, grid: PocketGrid) -> 
     product_rng, *face_rngs = np.random.default_rng(design.texture_seed).spawn(3)
     shape, roundness = design.pocket_shape, design.pill_roundness
     grid = sample_pill_grid(rng, design, grid)
-    grid = replace(grid, y=grid.y * (1 + (shape.half_length - 1) * product_rng.uniform(0, 0.08)))
-    inset = (grid.compute_inset(shape) - 1) / design.pill_scale + 1
+    shortening = (shape.half_length - 1) * 0.2 * product_rng.random() ** 2
+    grid = replace(grid, y=grid.y * (1 + shortening) + shortening * rng.uniform(-1.5, 1.5))
+    inset = sample_pill_inset(product_rng, design, grid)
     face = sample_face(face_rngs[rng.integers(2)], grid, inset, shape.half_length == 1)
-    inset -= face.score_mask * 0.25 * product_rng.random() ** 3
     height_map = compute_profile(inset, roundness, 0.6) * roundness * product_rng.uniform(0.3, 0.7)
     height_map += compute_profile(inset, 1, 1) * max(0, product_rng.uniform(-0.1, 0.25))
     height_map += grid.x * rng.normal(0, 0.07) - face.engraving_depth
     speckles = sample_noise(rng, inset.shape, 28) * 0.2 * product_rng.random() ** 8
+    speckles += sample_noise(rng, inset.shape, 6) * 0.2 * product_rng.random() ** 8
     colour = blend_images(
         *design.pill_colours, grid.compute_mask(grid.y - product_rng.uniform(0, 0.3))
     )

@@ -10,13 +10,15 @@ from training.rendering.camera import simulate_camera
 from training.rendering.lighting import sample_lighting
 from training.rendering.pack import Viewpoint
 from training.rendering.pack_design import PackDesign, sample_pack_design
+from training.rendering.pack_layout import UNIT_CORNERS, LayoutOptions
 from training.rendering.pocket_layers import PocketContents
-from training.rendering.scene import UNIT_CORNERS, Scene, Shot, render_scene
+from training.rendering.scene import Scene, Shot, render_scene
 from training.rendering.surroundings import render_background
 from training.rendering.textures import FloatArray, sample_log_uniform, to_float_array
 
 WHOLE_PHOTO_SIZE = 320
 NO_PACK_PROBABILITY = 0.05
+COVERING_HAND_PROBABILITY = 0.1
 CLOSE_UP_POCKET_COUNT = 4
 CLOSE_UP_MARGIN = 6
 CHANGE_PROBABILITY = 0.3
@@ -30,11 +32,11 @@ def sample_contents(rng: Generator, design: PackDesign) -> list[PocketContents]:
     full_probability = rng.random()
     return [
         PocketContents(rng.random() < full_probability, sample_seed(rng), sample_seed(rng))
-        for _ in design.pocket_centres
+        for _ in design.layout.pocket_centres
     ]
 
 
-def sample_corners(rng: Generator, pack_size: tuple[float, float]) -> FloatArray:
+def sample_corners(rng: Generator, pack_size: FloatArray) -> FloatArray:
     """Return the pack's corners, in its own units, after rotation, stretch and perspective."""
     angle = rng.normal(0, 0.08) if rng.random() < 0.85 else rng.uniform(0, np.pi)
     angle += rng.integers(4) * np.pi / 2
@@ -48,7 +50,7 @@ def sample_corners(rng: Generator, pack_size: tuple[float, float]) -> FloatArray
 def sample_shot(
     rng: Generator, design: PackDesign, image_shape: tuple[int, int], corners: FloatArray
 ) -> Shot:
-    pixels_per_unit = float(np.sqrt(cv2.contourArea(corners) / np.prod(design.size)))
+    pixels_per_unit = float(np.sqrt(cv2.contourArea(corners) / design.layout.size.prod()))
     viewpoint = Viewpoint(
         slope=(rng.triangular(-0.55, 0, 0.55), rng.triangular(-0.55, 0, 0.55)),
         distance=sample_log_uniform(rng, 0.9, 3),
@@ -63,12 +65,15 @@ def render_whole_photo(rng: Generator) -> Scene:
     size = WHOLE_PHOTO_SIZE
     if rng.random() < NO_PACK_PROBABILITY:
         image = simulate_camera(rng, render_background(rng, (size, size), sample_lighting(rng)))
-        return Scene(image, np.zeros((0, 5), np.float32), np.zeros_like(image))
-    design = sample_pack_design(rng, range(3, rng.choice([10, 15, 15, 35]) + 1))
-    corners = sample_corners(rng, design.size)
+        no_pockets, no_sheet = np.zeros((0, 5), np.float32), np.zeros((size, size), np.float32)
+        return Scene(image, no_pockets, np.zeros_like(image), no_sheet)
+    pocket_counts = range(3, rng.choice([10, 15, 15, 35]) + 1)
+    design = sample_pack_design(rng, LayoutOptions(pocket_counts, stiffener_probability=0.18))
+    corners = sample_corners(rng, design.layout.size)
     corners *= size * min((1 - 0.45 * rng.random() ** 2) / corners.max(), 0.16)
     corners += (size - corners.max(axis=0)) * rng.uniform(0.1, 0.9, 2)
     shot = sample_shot(rng, design, (size, size), corners)
+    shot = replace(shot, has_covering_hand=rng.random() < COVERING_HAND_PROBABILITY)
     return render_scene(rng, design, sample_contents(rng, design), shot)
 
 
@@ -98,9 +103,10 @@ def sample_second_contents(rng: Generator, first: PocketContents) -> PocketConte
 
 def render_close_up_pair(rng: Generator) -> tuple[Scene, Scene]:
     """Return two photos of a small pack, with pockets in the same order."""
-    design = sample_pack_design(rng, range(CLOSE_UP_POCKET_COUNT, CLOSE_UP_POCKET_COUNT + 1))
-    pixels_per_unit = rng.uniform(24, 42) / design.pocket_shape.half_length**0.4
-    corners = sample_corners(rng, design.size) * pixels_per_unit + CLOSE_UP_MARGIN
+    pocket_counts = range(CLOSE_UP_POCKET_COUNT, CLOSE_UP_POCKET_COUNT + 1)
+    design = sample_pack_design(rng, LayoutOptions(pocket_counts, stiffener_probability=0.06))
+    pixels_per_unit = sample_log_uniform(rng, 20, 38) / design.pocket_shape.half_length**0.4
+    corners = sample_corners(rng, design.layout.size) * pixels_per_unit + CLOSE_UP_MARGIN
     width, height = (int(length) + CLOSE_UP_MARGIN for length in corners.max(axis=0))
     shot = sample_shot(rng, design, (height, width), corners)
     contents = sample_contents(rng, design)

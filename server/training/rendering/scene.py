@@ -9,14 +9,14 @@ from numpy.random import Generator
 from numpy.typing import NDArray
 
 from training.rendering.camera import simulate_camera
+from training.rendering.hands import draw_fingers, sample_covering_fingers, sample_holding_finger
 from training.rendering.lighting import Lighting
 from training.rendering.pack import RenderedPack, Viewpoint, render_pack
 from training.rendering.pack_design import PackDesign
+from training.rendering.pack_layout import UNIT_CORNERS
 from training.rendering.pocket_layers import PocketContents
-from training.rendering.surroundings import draw_finger, render_background
+from training.rendering.surroundings import render_background
 from training.rendering.textures import FloatArray, shift_image, tint_mask, to_float_array
-
-UNIT_CORNERS = to_float_array([[0, 0], [1, 0], [1, 1], [0, 1]])
 
 
 @dataclass(frozen=True)
@@ -29,6 +29,7 @@ class Shot:
     lighting: Lighting
     background_seed: int
     camera_seed: int
+    has_covering_hand: bool = False
 
 
 @dataclass(frozen=True)
@@ -37,17 +38,19 @@ class Scene:
 
     A row of `pockets` is centre x, centre y, width, height (in pixels) and 1 if full, else 0.
     The channels of `segmentation` mark visible pills, torn backing and dents.
+    `sheet_mask` marks the part of the pack that no finger covers.
     """
 
     image: NDArray[np.uint8]
     pockets: FloatArray
     segmentation: NDArray[np.uint8]
+    sheet_mask: FloatArray
 
 
 def composite_pack(
     rng: Generator, image: FloatArray, pack: RenderedPack, corners: FloatArray, lighting: Lighting
-) -> tuple[FloatArray, NDArray[np.uint8]]:
-    """Draw `pack` and its shadow into `image`; return the pockets' boxes and the segmentation."""
+) -> tuple[FloatArray, NDArray[np.uint8], FloatArray]:
+    """Draw `pack` and its shadow into `image`; return its boxes, segmentation and mask."""
     height, width = image.shape[:2]
     source_corners = to_float_array(UNIT_CORNERS * pack.mask.shape[::-1])
     homography = cv2.getPerspectiveTransform(source_corners, corners)
@@ -71,7 +74,7 @@ def composite_pack(
     boxes = to_float_array(
         [[*(line.min(axis=0) + line.max(axis=0)) / 2, *np.ptp(line, axis=0)] for line in outlines]
     )
-    return boxes, (segmentation * 255).astype(np.uint8)
+    return boxes, (segmentation * 255).astype(np.uint8), mask
 
 
 def render_scene(
@@ -80,9 +83,12 @@ def render_scene(
     background_rng = np.random.default_rng(shot.background_seed)
     radiance = render_background(background_rng, shot.image_shape, shot.lighting)
     pack = render_pack(rng, design, contents, shot.lighting, shot.viewpoint)
-    boxes, segmentation = composite_pack(rng, radiance, pack, shot.corners, shot.lighting)
-    for _ in range(rng.integers(1, 4) if rng.random() < 0.25 else 0):
-        draw_finger(rng, radiance, shot.corners, shot.lighting)
+    boxes, segmentation, mask = composite_pack(rng, radiance, pack, shot.corners, shot.lighting)
+    finger_count = rng.integers(1, 4) if rng.random() < 0.25 else 0
+    fingers = [sample_holding_finger(rng, shot.corners, len(mask)) for _ in range(finger_count)]
+    if shot.has_covering_hand:
+        fingers += sample_covering_fingers(rng, shot.corners, len(mask))
+    draw_fingers(rng, radiance, mask, fingers, shot.lighting)
     pockets = to_float_array(np.column_stack([boxes, [pocket.is_full for pocket in contents]]))
     image = simulate_camera(np.random.default_rng(shot.camera_seed), radiance)
-    return Scene(image, pockets, segmentation)
+    return Scene(image, pockets, segmentation, mask)

@@ -1,18 +1,17 @@
-"""The sealed sheet between pockets: outline, knurling, perforations, embossing and print."""
+"""The sealed sheet between pockets: outline, knurling, perforations and embossing."""
 
 from dataclasses import dataclass
 
 import numpy as np
 from numpy.random import Generator
 
-from training.rendering.pack_design import Material, PackDesign
+from training.rendering.pack_design import PackDesign
+from training.rendering.pack_layout import PackLayout
+from training.rendering.printing import sample_printed_colour
 from training.rendering.textures import (
     FloatArray,
-    blend_images,
     blur_image,
     create_coordinate_grid,
-    fill_image,
-    sample_colour,
     sample_log_uniform,
     sample_noise,
     sample_text_mask,
@@ -48,14 +47,26 @@ def emboss_batch_codes(rng: Generator, relief: FloatArray, pixels_per_unit: floa
             strip[:] = strip * rng.integers(2) + text * rng.uniform(0.5, 2.5)
 
 
-def sample_stiffeners(
-    rng: Generator, design: PackDesign, x: FloatArray, y: FloatArray
-) -> FloatArray:
-    """Return the height of ribs or studs midway between pockets, in pocket half-widths."""
-    offset_x, offset_y = (
+def compute_midline_offsets(layout: PackLayout, x: FloatArray, y: FloatArray) -> list[FloatArray]:
+    """Return the distances to the nearest lines midway between columns and between rows."""
+    return [
         np.abs((axis - origin) % pitch - pitch / 2)
-        for axis, origin, pitch in zip((x, y), design.pocket_centres[0], design.pitch, strict=True)
-    )
+        for axis, origin, pitch in zip((x, y), layout.pocket_centres[0], layout.pitch, strict=True)
+    ]
+
+
+def sample_notch_mask(
+    rng: Generator, layout: PackLayout, x: FloatArray, y: FloatArray
+) -> FloatArray:
+    """Return 0 inside the V-shaped cuts between columns, along two edges of the sheet."""
+    offset_x, _ = compute_midline_offsets(layout, x, y)
+    edge_distance = np.minimum(y, layout.size[1] - y)
+    return to_float_array(edge_distance + offset_x * rng.uniform(1, 2) > rng.uniform(0.3, 0.9))
+
+
+def sample_ridges(rng: Generator, layout: PackLayout, x: FloatArray, y: FloatArray) -> FloatArray:
+    """Return the height of small ridges or dots midway between pockets, in pocket half-widths."""
+    offset_x, offset_y = compute_midline_offsets(layout, x, y)
     radius, half_length = rng.uniform(0.12, 0.38), max(0, rng.uniform(-1.5, 3))
     across, along = (offset_x, offset_y) if rng.random() < 0.5 else (offset_y, offset_x)
     distance = np.hypot(across, np.maximum(along - half_length, 0)) / radius
@@ -72,7 +83,7 @@ def sample_fold(rng: Generator, x: FloatArray, y: FloatArray) -> FloatArray:
 
 def build_sheet(design: PackDesign, pixels_per_unit: float) -> Sheet:
     rng = np.random.default_rng(design.texture_seed)
-    width, height = (int(length * pixels_per_unit) for length in design.size)
+    width, height = (int(length * pixels_per_unit) for length in design.layout.size)
     x, y = create_coordinate_grid(height, width)
     radius = rng.uniform(0.15, 1.2) * pixels_per_unit + 2
     corner_distance = np.hypot(
@@ -88,22 +99,21 @@ def build_sheet(design: PackDesign, pixels_per_unit: float) -> Sheet:
     is_perforated, dash_length = rng.random() < 0.5, pixels_per_unit * rng.uniform(0.2, 0.7)
     for axis, (across, along) in enumerate([(x[:1], y[:, :1]), (y[:, :1], x[:1])]):
         if is_perforated and rng.random() < 0.85:
-            pitch = design.pitch[axis] * pixels_per_unit
-            origin = float(design.pocket_centres[0, axis]) * pixels_per_unit
+            pitch = float(design.layout.pitch[axis]) * pixels_per_unit
+            origin = float(design.layout.pocket_centres[0, axis]) * pixels_per_unit
             distance = np.abs((across - origin) % pitch - pitch / 2)
             dashes = along % dash_length < dash_length * rng.uniform(0.5, 1.1)
             relief -= np.clip(1.5 - distance, 0, 1) * dashes * rng.uniform(0.4, 2.5)
             curvature += distance * rng.normal(0, 0.04)
 
     if rng.random() < 0.15:
-        stiffeners = sample_stiffeners(rng, design, x / pixels_per_unit, y / pixels_per_unit)
-        relief = np.where(stiffeners > 0, stiffeners * pixels_per_unit, relief)
+        ridges = sample_ridges(rng, design.layout, x / pixels_per_unit, y / pixels_per_unit)
+        relief = np.where(ridges > 0, ridges * pixels_per_unit, relief)
     for _ in range(rng.integers(1, 6) if rng.random() < 0.25 else 0):
         relief += sample_fold(rng, x, y)
 
-    colour = fill_image(x.shape, design.sheet_colour)
-    if rng.random() < (0.6 if design.material is Material.TRAY else 0.07):
-        text = sample_text_mask(rng, x.shape, pixels_per_unit * rng.uniform(0.35, 1.1))
-        ink = sample_colour(rng, (0, 1), (0, 0.6))
-        colour = blend_images(colour, ink, text * rng.uniform(0.2, 0.95))
-    return Sheet(np.clip(radius - corner_distance, 0, 1), relief, curvature, colour)
+    mask = np.clip(radius - corner_distance, 0, 1)
+    if rng.random() < 0.1:
+        mask *= sample_notch_mask(rng, design.layout, x / pixels_per_unit, y / pixels_per_unit)
+    colour = sample_printed_colour(rng, design, x.shape, pixels_per_unit)
+    return Sheet(mask, relief, curvature, colour)

@@ -1,4 +1,4 @@
-"""Everything in a photo that is not the pack: the surface, clutter and fingers."""
+"""The surface under a pack, and the clutter on it."""
 
 import cv2
 import numpy as np
@@ -9,6 +9,7 @@ from training.rendering.pockets import compute_profile
 from training.rendering.textures import (
     FloatArray,
     blend_images,
+    compute_segment_distance,
     create_coordinate_grid,
     sample_colour,
     sample_noise,
@@ -53,13 +54,27 @@ def draw_rounded_object(
     region = image[top:bottom, left:right]
     if region.size == 0:
         return
-    x, y = create_coordinate_grid(*region.shape[:2])
-    x, y, axis = x + float(left - start[0]), y + float(top - start[1]), end - start
-    along = np.clip((x * axis[0] + y * axis[1]) / (axis @ axis + 1e-3), 0, 1)
-    inset = to_float_array(radius - np.hypot(x - along * axis[0], y - along * axis[1]))
+    origin = to_float_array([left, top])
+    inset = radius - compute_segment_distance(region.shape, start - origin, end - origin)
     normals = compute_normals(compute_profile(inset, radius, 0.5) * radius * 0.7)
     radiance = tint_image(lighting.compute_colour(light_map, normals), colour)
     region[:] = blend_images(region, radiance, np.clip(inset / 2, 0, 1))
+
+
+def draw_small_object(rng: Generator, image: FloatArray, lighting: Lighting) -> None:
+    """Draw a coin, a cap, a loose tablet or a scrap of foil into `image`."""
+    radius = int(min(image.shape[:2]) * rng.uniform(0.025, 0.08)) + 2
+    top, left = rng.integers(np.subtract(image.shape[:2], 2 * radius))
+    region = image[top : top + 2 * radius, left : left + 2 * radius]
+    x, y = create_coordinate_grid(*region.shape[:2])
+    crumpling = sample_noise(rng, x.shape, 6) * max(0, rng.uniform(-0.4, 0.4))
+    inset = 1 - np.hypot(x - radius, y - radius) / radius - np.abs(crumpling)
+    rings = np.sin(inset * rng.uniform(4, 16)) * rng.uniform(0, 0.08)
+    normals = compute_normals((compute_profile(inset, 0.3, 0.6) * 0.2 + rings + crumpling) * radius)
+    light_map = lighting.build_metal_map((0.1, 0.1), haze=rng.uniform(0.1, 1))
+    colour = sample_colour(rng, (0, 0.5), (0.4, 1))
+    radiance = tint_image(lighting.compute_colour(light_map, normals), colour)
+    region[:] = blend_images(region, radiance, np.clip(inset * radius, 0, 1))
 
 
 def render_background(rng: Generator, shape: tuple[int, int], lighting: Lighting) -> FloatArray:
@@ -78,24 +93,6 @@ def render_background(rng: Generator, shape: tuple[int, int], lighting: Lighting
             light_map = lighting.build_metal_map((0.15, 0.15), haze=rng.uniform(0.3, 1))
             radius = size * rng.uniform(0.015, 0.1)
             draw_rounded_object(image, (start, end), radius, colour, lighting, light_map)
+    for _ in range(rng.integers(1, 6) if rng.random() < 0.3 else 0):
+        draw_small_object(rng, image, lighting)
     return image * tint_mask(np.exp(sample_noise(rng, shape, 3) * rng.uniform(0.05, 0.4)))
-
-
-def draw_finger(rng: Generator, image: FloatArray, corners: FloatArray, lighting: Lighting) -> None:
-    """Draw a finger that holds an edge of the pack with the given `corners`."""
-    edge_index, radius = int(rng.integers(4)), len(image) * rng.uniform(0.04, 0.1)
-    contact = corners[edge_index] + (corners[edge_index - 1] - corners[edge_index]) * rng.random()
-    outward = contact - corners.mean(axis=0)
-    outward /= np.linalg.norm(outward)
-    tip = contact + outward * radius * rng.uniform(0.1, 1)
-    direction = to_float_array(outward + rng.normal(0, 0.3, 2))
-    skin = to_float_array([0.8, rng.uniform(0.25, 0.48), rng.uniform(0.15, 0.3)])
-    skin *= rng.uniform(0.1, 1)
-    skin_map = lighting.build_diffuse_map(wrap=0.3)
-    draw_rounded_object(
-        image, (tip, tip + direction * len(image)), radius, skin, lighting, skin_map
-    )
-    nail = skin * 1.1 + 0.05 if rng.random() < 0.6 else sample_colour(rng, (0.5, 1), (0.1, 0.8))
-    nail_map = skin_map + lighting.build_gloss_map(0.05) * rng.uniform(0, 0.3)
-    nail_ends = (tip, tip + direction * radius * 0.6)
-    draw_rounded_object(image, nail_ends, radius * rng.uniform(0.6, 0.85), nail, lighting, nail_map)

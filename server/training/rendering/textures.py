@@ -59,6 +59,16 @@ def create_coordinate_grid(height: int, width: int) -> tuple[FloatArray, FloatAr
     return x, y
 
 
+def compute_segment_distance(
+    shape: tuple[int, ...], start: FloatArray, end: FloatArray
+) -> FloatArray:
+    """Return each pixel's distance from the line segment between `start` and `end`."""
+    x, y = create_coordinate_grid(*shape[:2])
+    x, y, axis = x - float(start[0]), y - float(start[1]), to_float_array(end - start)
+    along = np.clip((x * axis[0] + y * axis[1]) / (axis @ axis + 1e-3), 0, 1)
+    return to_float_array(cv2.magnitude(x - along * axis[0], y - along * axis[1]))
+
+
 def sample_log_uniform(rng: Generator, minimum: float, maximum: float) -> float:
     return float(minimum * (maximum / minimum) ** rng.random())
 

@@ -38,7 +38,7 @@ def shade_backing(rng: Generator, inputs: ShadingInputs) -> FloatArray:
     radiance += (inputs.shade_diffuse(normals, 0.1) - radiance) * diffuse_ratio
     # Film sealed onto the foil traps light, so the seal is darker than the foil inside a pocket.
     shade = (1 - layers.seal_mask * rng.uniform(-0.1, 0.3)) * rng.uniform(0.6, 1.1)
-    shade *= (1 - layers.tear_mask) * (1 - layers.ink_mask) * (1 - layers.pill_mask)
+    shade *= (1 - layers.tear_mask) * layers.backing_shade * (1 - layers.pill_mask)
     # The foil and the wall beside a pill mirror its colour.
     nearby_colour, nearby_pill = (
         blur_image(layer, layers.pixels_per_unit * 0.1)
