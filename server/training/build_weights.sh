@@ -17,5 +17,5 @@ build_task() {
         homeround/verifications/vision/weights --step-count "$step_count"
 }
 
-build_task detector 8000 2500
-build_task classifier 28000 9000
+build_task detector 12000 4000
+build_task classifier 18000 7000

@@ -39,11 +39,15 @@ class PocketMatch:
 
 @dataclass(frozen=True)
 class PackObservations:
-    """Every detected pocket, either matched across the two photos or left without a counterpart."""
+    """Every detected pocket, either matched across the two photos or left without a counterpart.
+
+    `may_omit_pockets` is True if neither photo shows every edge of the pack.
+    """
 
     matches: tuple[PocketMatch, ...] = ()
     unmatched_before: tuple[PocketObservation, ...] = ()
     unmatched_after: tuple[PocketObservation, ...] = ()
+    may_omit_pockets: bool = False
 
 
 class PackAnalyzer(Protocol):

@@ -12,6 +12,7 @@ class UnableCause(StrEnum):
     NO_PACK_BEFORE = "no_pack_before"
     NO_PACK_AFTER = "no_pack_after"
     UNMATCHED_POCKETS = "unmatched_pockets"
+    PARTLY_HIDDEN = "partly_hidden"
     UNCLEAR_BEFORE = "unclear_before"
     UNCLEAR_AFTER = "unclear_after"
     REFILLED_POCKETS = "refilled_pockets"

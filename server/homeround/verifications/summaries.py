@@ -9,6 +9,9 @@ UNABLE_SUMMARIES = {
         "The pockets in the two photos could not be matched. "
         "Both photos need to show the whole of the same pack, in the same position."
     ),
+    UnableCause.PARTLY_HIDDEN: (
+        "Part of the pack is cut off or covered in both photos. All four edges need to be in view."
+    ),
     UnableCause.UNCLEAR_BEFORE: "Not every pocket was clear enough in the before photo.",
     UnableCause.UNCLEAR_AFTER: "Not every pocket was clear enough in the after photo.",
     UnableCause.REFILLED_POCKETS: (

@@ -758,6 +758,7 @@ def upgrade() -> None:
                 "no_pack_before",
                 "no_pack_after",
                 "unmatched_pockets",
+                "partly_hidden",
                 "unclear_before",
                 "unclear_after",
                 "refilled_pockets",

@@ -13,6 +13,7 @@ from tests.verifications.support import build_image, verify_photos
 from training.render_samples import SAMPLE_DESIGN, encode_jpeg, render_sample, render_table
 from training.rendering.lighting import sample_lighting
 from training.rendering.pack_design import Material
+from training.rendering.pack_layout import UNIT_CORNERS, PackLayout, Stiffener
 from training.rendering.surroundings import draw_rounded_object
 
 ANALYZER = OnnxPackAnalyzer()
@@ -69,6 +70,20 @@ def test_rendered_pair_gets_expected_status(photos, before, after, expected_stat
     assert decide_verification(observations, RecordedDose(True, 1)).status == expected_status
 
 
+@pytest.mark.parametrize("emptied_count", [1, 3])
+def test_emptied_row_outside_both_frames_gives_no_verdict(emptied_count):
+    before, after = (encode_jpeg(render_sample(count)[450:]) for count in (0, emptied_count))
+    decision = decide_verification(ANALYZER.analyze_photos(before, after), RecordedDose(True, 1))
+    assert decision.unable_cause == "partly_hidden"
+
+
+def test_margin_outside_only_one_frame_is_verified(photos):
+    observations = ANALYZER.analyze_photos(
+        photos["one_emptied"], encode_jpeg(render_sample(2)[:1380])
+    )
+    assert decide_verification(observations, RecordedDose(True, 1)).status == "verified"
+
+
 def test_two_pocket_dose_is_verified(photos):
     observations = ANALYZER.analyze_photos(photos["full"], photos["two_emptied"])
     assert decide_verification(observations, RecordedDose(True, 2)).status == "verified"
@@ -78,6 +93,17 @@ def test_emptied_tray_compartment_is_verified():
     shape = replace(SAMPLE_DESIGN.pocket_shape, corner_radius=0.4)
     tray = replace(SAMPLE_DESIGN, material=Material.TRAY, pocket_shape=shape)
     before, after = (encode_jpeg(render_sample(count, tray)) for count in (2, 3))
+    observations = ANALYZER.analyze_photos(before, after)
+    assert decide_verification(observations, RecordedDose(True, 1)).status == "verified"
+
+
+def test_pack_with_corner_studs_is_verified():
+    plain = SAMPLE_DESIGN.layout
+    stud_centres = 1.4 + UNIT_CORNERS * (plain.size + 1.2)
+    studs = tuple(Stiffener(centre, centre, radius=0.9) for centre in stud_centres)
+    layout = PackLayout(plain.pocket_centres + 2, plain.pitch, plain.size + 4, studs)
+    design = replace(SAMPLE_DESIGN, layout=layout)
+    before, after = (encode_jpeg(render_sample(count, design)) for count in (2, 3))
     observations = ANALYZER.analyze_photos(before, after)
     assert decide_verification(observations, RecordedDose(True, 1)).status == "verified"
 

@@ -16,6 +16,7 @@ from training.learning.colour_jitter import jitter_colours
 
 BATCH_SIZE = 12
 PATCH_SIZE = 192
+CELL_COUNT = PATCH_SIZE // DETECTOR_STRIDE
 
 
 def reorient_scene(
@@ -32,13 +33,12 @@ def reorient_scene(
     return image, boxes
 
 
-def build_detector_target(boxes: FloatArray) -> FloatArray:
+def build_pocket_target(boxes: FloatArray) -> FloatArray:
     """Return, per cell, the centre score and the offset and log size of the nearest pocket."""
-    cell_count = PATCH_SIZE // DETECTOR_STRIDE
     if len(boxes) == 0:
-        return np.zeros((5, cell_count, cell_count), np.float32)
+        return np.zeros((5, CELL_COUNT, CELL_COUNT), np.float32)
     boxes = boxes / DETECTOR_STRIDE
-    cells = np.stack(np.meshgrid(np.arange(cell_count), np.arange(cell_count)), axis=-1) + 0.5
+    cells = np.stack(np.meshgrid(np.arange(CELL_COUNT), np.arange(CELL_COUNT)), axis=-1) + 0.5
     radii = np.maximum(boxes[:, 2:] / 2, 1.5)
     distances = np.linalg.norm((boxes[:, :2] - cells[:, :, None]) / radii, axis=-1)
     nearest = boxes[distances.argmin(axis=-1)]
@@ -47,14 +47,25 @@ def build_detector_target(boxes: FloatArray) -> FloatArray:
     return target.transpose(2, 0, 1).astype(np.float32)
 
 
+def build_sheet_target(sheet_mask: RgbImage) -> FloatArray:
+    """Return the fraction of each cell that shows the pack."""
+    coverage = cv2.resize(sheet_mask, (CELL_COUNT, CELL_COUNT), interpolation=cv2.INTER_AREA)
+    return np.asarray(coverage[None] / 255, np.float32)
+
+
 def sample_detector_batch(rng: Generator, dataset: list[Example]) -> tuple[FloatArray, FloatArray]:
     patches, targets = [], []
     for index in rng.integers(len(dataset), size=BATCH_SIZE):
-        image, boxes = reorient_scene(rng, dataset[index]["image"], dataset[index]["boxes"])
-        size = (rng.uniform(214, 300) * rng.uniform(0.9, 1.1, 2)).astype(int)
+        example = dataset[index]
+        layers = cv2.merge([*cv2.split(example["image"]), example["sheet_mask"]])
+        layers, boxes = reorient_scene(rng, layers, example["boxes"])
+        size = (rng.uniform(214, 330) * rng.uniform(0.9, 1.1, 2)).astype(int)
         left, top = rng.integers(size - PATCH_SIZE + 1)
-        patch = resize_image(image, *size)[top : top + PATCH_SIZE, left : left + PATCH_SIZE]
+        patch, sheet_mask = (
+            resize_image(layer, *size)[top : top + PATCH_SIZE, left : left + PATCH_SIZE]
+            for layer in (cv2.cvtColor(layers, cv2.COLOR_RGBA2RGB), cv2.extractChannel(layers, 3))
+        )
         patches.append(jitter_colours(rng, patch))
-        scaled_boxes = boxes * np.tile(size / len(image), 2)
-        targets.append(build_detector_target(scaled_boxes - [left, top, 0, 0]))
+        boxes = boxes * np.tile(size / len(layers), 2) - [left, top, 0, 0]
+        targets.append(np.vstack([build_pocket_target(boxes), build_sheet_target(sheet_mask)]))
     return build_batch(patches), np.stack(targets)

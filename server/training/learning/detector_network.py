@@ -1,4 +1,4 @@
-"""A fully convolutional detector of pocket centres and sizes."""
+"""A fully convolutional detector of pocket centres and sizes, and of the sheet."""
 
 from torch import Tensor, nn
 from torch.nn.functional import interpolate
@@ -18,7 +18,7 @@ class DetectorNetwork(nn.Module):
         self.encode_32 = nn.Sequential(DownsamplingStage(64, 96, depth=2), nn.Conv2d(96, 64, 1))
         self.decode_16 = build_convolution(64, 48)
         self.decode_8 = build_convolution(48, 48)
-        self.head = nn.Conv2d(48, 5, 1)
+        self.head = nn.Conv2d(48, 6, 1)
 
     def forward(self, images: Tensor) -> Tensor:
         stride_8 = self.encode_8(standardise_images(images))

@@ -4,12 +4,19 @@ import torch
 from torch import Tensor, nn
 from torch.nn.functional import binary_cross_entropy_with_logits, cross_entropy
 
-from homeround.verifications.vision.network_inputs import CropClass
+from homeround.verifications.vision.network_inputs import (
+    CENTRE_CHANNEL,
+    LOG_SIZE_CHANNELS,
+    OFFSET_CHANNELS,
+    SHEET_CHANNEL,
+    CropClass,
+)
 from training.learning.classifier_network import ClassifierNetwork
 from training.learning.comparator_network import ComparatorNetwork
 from training.learning.detector_network import DetectorNetwork
 from training.rendering.random_scenes import CLOSE_UP_POCKET_COUNT
 
+SHEET_WEIGHT = 2
 SEGMENTATION_WEIGHT = 16
 DESCRIPTOR_WEIGHT = 0.8
 NEUTRAL_SIMILARITY = 0.5
@@ -22,11 +29,18 @@ class DetectorTask(nn.Module):
         self.detector = DetectorNetwork()
 
     def forward(self, images: Tensor, target: Tensor) -> Tensor:
-        prediction, score = self.detector(images), target[:, 0]
-        score_loss = binary_cross_entropy_with_logits(prediction[:, 0], score, reduction="sum")
-        error = (prediction[:, 1:] - target[:, 1:]).abs()
-        box_error = (2 * error[:, :2] / target[:, 3:].exp() + error[:, 2:]).sum(dim=1)
-        return (score_loss + (box_error * score).sum()) / score.sum().clamp(min=1)
+        prediction, score = self.detector(images), target[:, CENTRE_CHANNEL]
+        score_loss = binary_cross_entropy_with_logits(
+            prediction[:, CENTRE_CHANNEL], score, reduction="sum"
+        )
+        error = (prediction - target).abs()
+        offset_error = 2 * error[:, OFFSET_CHANNELS] / target[:, LOG_SIZE_CHANNELS].exp()
+        box_error = (offset_error + error[:, LOG_SIZE_CHANNELS]).sum(dim=1)
+        pocket_loss = (score_loss + (box_error * score).sum()) / score.sum().clamp(min=1)
+        sheet_loss = binary_cross_entropy_with_logits(
+            prediction[:, SHEET_CHANNEL], target[:, SHEET_CHANNEL]
+        )
+        return pocket_loss + SHEET_WEIGHT * sheet_loss
 
 
 def compute_descriptor_loss(descriptors: Tensor, is_empty: Tensor) -> Tensor:

@@ -1,9 +1,16 @@
-"""Runs the detector and decodes its output into boxes."""
+"""Runs the detector and decodes its output into boxes and a map of the sheet."""
+
+from dataclasses import dataclass
 
 import cv2
 import numpy as np
+from PIL import Image
 
 from homeround.verifications.vision.network_inputs import (
+    CENTRE_CHANNEL,
+    LOG_SIZE_CHANNELS,
+    OFFSET_CHANNELS,
+    SHEET_CHANNEL,
     FloatArray,
     RgbImage,
     build_batch,
@@ -11,13 +18,24 @@ from homeround.verifications.vision.network_inputs import (
     resize_image,
 )
 from homeround.verifications.vision.networks import Network
+from homeround.verifications.vision.sheet_map import SheetMap
 
-# Scores are averaged over these sizes; boxes come from the first.
+# Probabilities are averaged over these sizes; boxes come from the first.
 DETECTOR_INPUT_SIZES = (320, 256, 416)
+# One reduction of a large photo, by an integer factor, makes each of those resizes faster.
+MIN_REDUCED_SIZE = 640
 # The detector halves its input five times.
 DETECTOR_SIZE_MULTIPLE = 32
 MIN_CENTRE_SCORE = 0.25
 MAX_BOX_OVERLAP = 0.25
+
+
+@dataclass(frozen=True)
+class DetectorOutput:
+    """`candidates` holds the box and centre score of everything that may be a pocket."""
+
+    candidates: list[tuple[FloatArray, float]]
+    sheet_map: SheetMap
 
 
 def predict_cells(detector: Network, image: RgbImage, input_size: int) -> FloatArray:
@@ -27,22 +45,32 @@ def predict_cells(detector: Network, image: RgbImage, input_size: int) -> FloatA
     multiples = np.maximum(np.round(scaled_size / DETECTOR_SIZE_MULTIPLE), 1)
     scaled = resize_image(image, *multiples.astype(int) * DETECTOR_SIZE_MULTIPLE)
     [(upright, rotated)] = detector.compute_outputs(build_batch([scaled, scaled[::-1, ::-1]]))
-    rotated[1:3] *= -1
+    rotated[OFFSET_CHANNELS] *= -1
     return np.asarray((upright + rotated[:, ::-1, ::-1]) / 2, np.float32)
 
 
-def find_candidates(detector: Network, image: RgbImage) -> list[tuple[FloatArray, float]]:
-    """Return the box and centre score of everything that may be a pocket."""
-    predictions = [predict_cells(detector, image, size) for size in DETECTOR_INPUT_SIZES]
-    cells, grid_size = predictions[0], predictions[0][0].shape[::-1]
-    score_maps = [cv2.resize(compute_sigmoid(logits), grid_size) for logits, *_ in predictions]
-    scores = np.mean(score_maps, axis=0)
+def average_probabilities(predictions: list[FloatArray], channel: int) -> FloatArray:
+    """Return the mean probability of `channel`, on the grid of the first prediction."""
+    grid_size = predictions[0][channel].shape[::-1]
+    maps = [cv2.resize(compute_sigmoid(cells[channel]), grid_size) for cells in predictions]
+    return np.asarray(np.mean(maps, axis=0), np.float32)
+
+
+def run_detector(detector: Network, image: RgbImage) -> DetectorOutput:
+    reduction_factor = max(max(image.shape) // MIN_REDUCED_SIZE, 1)
+    reduced = np.asarray(Image.fromarray(image).reduce(reduction_factor))
+    predictions = [predict_cells(detector, reduced, size) for size in DETECTOR_INPUT_SIZES]
+    cells, scores = predictions[0], average_probabilities(predictions, CENTRE_CHANNEL)
     rows, columns = np.nonzero(scores >= MIN_CENTRE_SCORE)
-    centres = np.column_stack([columns, rows]) + 0.5 + cells[1:3, rows, columns].T
-    sizes = np.exp(cells[3:, rows, columns].T)
+    centres = np.column_stack([columns, rows]) + 0.5 + cells[OFFSET_CHANNELS, rows, columns].T
+    sizes = np.exp(cells[LOG_SIZE_CHANNELS, rows, columns].T)
     candidate_scores = scores[rows, columns].tolist()
     kept_indices = cv2.dnn.NMSBoxes(
         np.hstack([centres - sizes / 2, sizes]).tolist(), candidate_scores, 0, MAX_BOX_OVERLAP
     )
-    boxes = np.hstack([centres, sizes]) * np.tile(np.divide(image.shape[1::-1], grid_size), 2)
-    return [(boxes[index], candidate_scores[index]) for index in kept_indices]
+    cell_size = np.divide(image.shape[1::-1], scores.shape[::-1])
+    boxes = np.hstack([centres, sizes]) * np.tile(cell_size, 2)
+    return DetectorOutput(
+        candidates=[(boxes[index], candidate_scores[index]) for index in kept_indices],
+        sheet_map=SheetMap(average_probabilities(predictions, SHEET_CHANNEL), image.shape),
+    )

@@ -20,7 +20,3 @@ def measure_centre_colour(crop: RgbImage) -> FloatArray:
 
 def measure_corner_colour(crop: RgbImage) -> FloatArray:
     return measure_log_colour(crop[np.ix_(CORNER_INDICES, CORNER_INDICES)])
-
-
-def measure_border_colour(image: RgbImage) -> FloatArray:
-    return measure_log_colour(np.concatenate([image[0], image[-1], image[:, 0], image[:, -1]]))

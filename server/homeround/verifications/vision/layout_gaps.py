@@ -4,6 +4,7 @@ from itertools import combinations_with_replacement
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 
 from homeround.verifications.vision.layout_matching import MIN_POCKET_COUNT, compute_distances
 from homeround.verifications.vision.network_inputs import FloatArray
@@ -24,20 +25,29 @@ def extrapolate_centres(centres: FloatArray) -> list[FloatArray]:
     ]
 
 
+def are_vacant(positions: FloatArray, centres: FloatArray) -> NDArray[np.bool_]:
+    distances = np.abs(positions[..., None, :] - centres).max(axis=-1)
+    return np.asarray((distances >= MIN_DISTANCE_FROM_POCKET).all(axis=-1))
+
+
+def find_grid_corners(boxes: FloatArray) -> FloatArray:
+    """Return, in order, the corners of the smallest rectangle around the centres of `boxes`."""
+    # `minAreaRect` is unstable for collinear points, so each centre becomes a one-pixel triangle.
+    points = np.vstack([boxes[:, :2] + offset for offset in ((0, 0), (1, 0), (0, 1))])
+    return np.asarray(cv2.boxPoints(cv2.minAreaRect(points.astype(np.float32))), np.float32)
+
+
 def find_gap_boxes(boxes: FloatArray) -> list[FloatArray]:
     """Return a pocket-sized box for each vacant position within the grid's bounding rectangle."""
     if len(boxes) < MIN_POCKET_COUNT:
         return []
     pocket_size = np.median(boxes[:, 2:], axis=0)
     centres = boxes[:, :2] / pocket_size
-    # `minAreaRect` is unstable for collinear points, so each centre becomes a one-pixel triangle.
-    points = np.vstack([boxes[:, :2] + offset for offset in ((0, 0), (1, 0), (0, 1))])
-    corners = cv2.boxPoints(cv2.minAreaRect(points.astype(np.float32)))
-    outline = (corners / pocket_size).astype(np.float32)
-    gaps: list[FloatArray] = []
-    for position in extrapolate_centres(centres):
+    outline = (find_grid_corners(boxes) / pocket_size).astype(np.float32)
+    positions = np.array(extrapolate_centres(centres))
+    gaps = np.empty((0, 2), np.float32)
+    for position in positions[are_vacant(positions, centres)]:
         distance_outside = -cv2.pointPolygonTest(outline, position.tolist(), measureDist=True)
-        clearance = np.abs(np.vstack([centres, *gaps]) - position).max(axis=1).min()
-        if distance_outside <= MAX_DISTANCE_OUTSIDE_GRID and clearance >= MIN_DISTANCE_FROM_POCKET:
-            gaps.append(position)
+        if distance_outside <= MAX_DISTANCE_OUTSIDE_GRID and are_vacant(position, gaps):
+            gaps = np.vstack([gaps, position])
     return [np.append(gap * pocket_size, pocket_size) for gap in gaps]

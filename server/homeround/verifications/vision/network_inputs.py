@@ -11,8 +11,14 @@ from PIL import Image
 RgbImage = NDArray[np.uint8]
 FloatArray = NDArray[np.float32]
 
-# The detector predicts, per cell of this many pixels: logit, x and y offset, log width, log height.
+# The detector predicts these channels for each cell of `DETECTOR_STRIDE` pixels. The centre and
+# sheet channels are logits; offsets and sizes are x then y, in cells.
 DETECTOR_STRIDE = 8
+CENTRE_CHANNEL = 0
+OFFSET_CHANNELS = slice(1, 3)
+LOG_SIZE_CHANNELS = slice(3, 5)
+SHEET_CHANNEL = 5
+
 CROP_SIZE = 64
 CROP_CONTEXT_RATIO = 1.3
 

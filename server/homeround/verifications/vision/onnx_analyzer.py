@@ -1,5 +1,6 @@
 """The production `PackAnalyzer`. It runs in this process, so no photo leaves the server."""
 
+from dataclasses import replace
 from functools import cached_property
 from io import BytesIO
 from pathlib import Path
@@ -13,15 +14,20 @@ from homeround.verifications.analyzer import (
     PocketObservation,
     PocketState,
 )
+from homeround.verifications.vision.hidden_pockets import may_hide_pockets
 from homeround.verifications.vision.network_inputs import RgbImage
-from homeround.verifications.vision.networks import Network, Networks
+from homeround.verifications.vision.networks import Networks
 from homeround.verifications.vision.pack_identity import is_same_pack
 from homeround.verifications.vision.pocket_comparison import (
     PocketPair,
     find_pairings,
     refine_probabilities,
 )
-from homeround.verifications.vision.pocket_detection import DetectedPocket, detect_pockets
+from homeround.verifications.vision.pocket_detection import (
+    DetectedPack,
+    DetectedPocket,
+    detect_pack,
+)
 
 WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
 
@@ -37,28 +43,36 @@ def build_observation(pocket: DetectedPocket) -> PocketObservation:
     return PocketObservation(pocket.relative_box, state, confidence)
 
 
+def build_certain_observations(pack: DetectedPack) -> tuple[PocketObservation, ...]:
+    return tuple(build_observation(pocket) for pocket in pack.pockets if pocket.is_certain)
+
+
 def count_refilled_pockets(pairs: list[PocketPair]) -> int:
     return sum(pair.after.is_full and not pair.before.is_full for pair in pairs)
 
 
 def match_pockets(
-    comparator: Network, before: list[DetectedPocket], after: list[DetectedPocket]
+    networks: Networks, before: DetectedPack, after: DetectedPack
 ) -> PackObservations:
     """Match every pocket, or none if the photos do not show the same pockets."""
     # A symmetric pack may have been rotated, so there can be several pairings.
-    pairings = sorted(find_pairings(before, after), key=count_refilled_pockets)
-    refined_pairings = (refine_probabilities(comparator, pairing) for pairing in pairings)
+    pairings = sorted(find_pairings(before.pockets, after.pockets), key=count_refilled_pockets)
+    refined_pairings = (refine_probabilities(networks.comparator, pairing) for pairing in pairings)
     pairs = next(filter(is_same_pack, refined_pairings), None)
     if pairs is None:
         return PackObservations(
-            unmatched_before=tuple(build_observation(item) for item in before if item.is_certain),
-            unmatched_after=tuple(build_observation(item) for item in after if item.is_certain),
+            unmatched_before=build_certain_observations(before),
+            unmatched_after=build_certain_observations(after),
         )
+    before = replace(before, pockets=[pair.before for pair in pairs])
+    after = replace(after, pockets=[pair.after for pair in pairs])
     return PackObservations(
-        tuple(
+        matches=tuple(
             PocketMatch(build_observation(pair.before), build_observation(pair.after))
             for pair in pairs
-        )
+        ),
+        # One photo of the whole pack is enough, since the other has the same pockets.
+        may_omit_pockets=may_hide_pockets(before) and may_hide_pockets(after),
     )
 
 
@@ -72,6 +86,6 @@ class OnnxPackAnalyzer:
         return Networks(self._weights_directory)
 
     def analyze_photos(self, before_jpeg: bytes, after_jpeg: bytes) -> PackObservations:
-        before = detect_pockets(self._networks, decode_jpeg(before_jpeg))
-        after = detect_pockets(self._networks, decode_jpeg(after_jpeg))
-        return match_pockets(self._networks.comparator, before, after)
+        before = detect_pack(self._networks, decode_jpeg(before_jpeg))
+        after = detect_pack(self._networks, decode_jpeg(after_jpeg))
+        return match_pockets(self._networks, before, after)

@@ -5,8 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from homeround.verifications.analyzer import PocketBox
-from homeround.verifications.vision.candidate_detection import find_candidates
-from homeround.verifications.vision.clutter import find_clutter_indices
+from homeround.verifications.vision.candidate_detection import run_detector
 from homeround.verifications.vision.layout_gaps import find_gap_boxes
 from homeround.verifications.vision.network_inputs import (
     CropClass,
@@ -18,7 +17,10 @@ from homeround.verifications.vision.network_inputs import (
     crop_pocket,
 )
 from homeround.verifications.vision.networks import Network, Networks
+from homeround.verifications.vision.sheet_map import SheetMap
 
+# A candidate below this lies beside the pack, such as a coin or a loose tablet.
+MIN_SHEET_PROBABILITY = 0.5
 MIN_POCKET_SCORE = 0.25
 CERTAIN_POCKET_SCORE = 0.6
 MAX_POCKET_COUNT = 64
@@ -50,6 +52,15 @@ class DetectedPocket:
         return self.full_probability >= 0.5
 
 
+@dataclass(frozen=True)
+class DetectedPack:
+    """`pockets` is in descending score order, and empty if they exceed `MAX_POCKET_COUNT`."""
+
+    image: RgbImage
+    sheet_map: SheetMap
+    pockets: list[DetectedPocket]
+
+
 def classify_box(
     classifier: Network, image: RgbImage, box: FloatArray, centre_score: float | None
 ) -> DetectedPocket:
@@ -78,18 +89,21 @@ def contains_centre(outer_box: FloatArray, inner_box: FloatArray) -> bool:
     return bool((np.abs(inner_box[:2] - outer_box[:2]) <= outer_box[2:] / 2).all())
 
 
-def detect_pockets(networks: Networks, image: RgbImage) -> list[DetectedPocket]:
-    """Return the pockets, highest `score` first, or none if they exceed `MAX_POCKET_COUNT`."""
-    candidates = find_candidates(networks.detector, image)
+def detect_pack(networks: Networks, image: RgbImage) -> DetectedPack:
+    output = run_detector(networks.detector, image)
+    candidates = [
+        (box, score)
+        for box, score in output.candidates
+        if output.sheet_map.get_probability(box[:2]) >= MIN_SHEET_PROBABILITY
+    ]
     if len(candidates) > MAX_POCKET_COUNT:
-        return []
+        return DetectedPack(image, output.sheet_map, [])
     detections = [classify_box(networks.classifier, image, *candidate) for candidate in candidates]
     pockets = [pocket for pocket in detections if pocket.score >= MIN_POCKET_SCORE]
-    clutter_indices = find_clutter_indices(image, [pocket.box for pocket in pockets])
-    pockets = [pocket for index, pocket in enumerate(pockets) if index not in clutter_indices]
     certain_boxes = np.array([pocket.box for pocket in pockets if pocket.is_certain])
     for box in find_gap_boxes(certain_boxes):
         gap = classify_box(networks.classifier, image, box, centre_score=None)
         if gap.is_certain:
             pockets = [pocket for pocket in pockets if not contains_centre(box, pocket.box)] + [gap]
-    return sorted(pockets, key=lambda pocket: pocket.score, reverse=True)
+    pockets.sort(key=lambda pocket: pocket.score, reverse=True)
+    return DetectedPack(image, output.sheet_map, pockets)
