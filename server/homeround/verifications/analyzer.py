@@ -41,13 +41,13 @@ class PocketMatch:
 class PackObservations:
     """Every detected pocket, either matched across the two photos or left without a counterpart.
 
-    `may_omit_pockets` is True if neither photo shows every edge of the pack.
+    `is_partly_hidden` is True if the pack looks cut off or covered in both photos.
     """
 
     matches: tuple[PocketMatch, ...] = ()
     unmatched_before: tuple[PocketObservation, ...] = ()
     unmatched_after: tuple[PocketObservation, ...] = ()
-    may_omit_pockets: bool = False
+    is_partly_hidden: bool = False
 
 
 class PackAnalyzer(Protocol):

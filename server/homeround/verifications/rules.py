@@ -54,7 +54,7 @@ def find_unable_cause(observations: PackObservations, min_confidence: float) -> 
         return UnableCause.NO_PACK_AFTER
     if observations.unmatched_before or observations.unmatched_after:
         return UnableCause.UNMATCHED_POCKETS
-    if observations.may_omit_pockets:
+    if observations.is_partly_hidden:
         return UnableCause.PARTLY_HIDDEN
     if not all(match.before.confidence >= min_confidence for match in matches):
         return UnableCause.UNCLEAR_BEFORE

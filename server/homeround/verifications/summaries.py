@@ -10,7 +10,8 @@ UNABLE_SUMMARIES = {
         "Both photos need to show the whole of the same pack, in the same position."
     ),
     UnableCause.PARTLY_HIDDEN: (
-        "Part of the pack is cut off or covered in both photos. All four edges need to be in view."
+        "Part of the pack is cut off or covered in both photos. "
+        "All four edges need to be in view, with nothing on top of the pack."
     ),
     UnableCause.UNCLEAR_BEFORE: "Not every pocket was clear enough in the before photo.",
     UnableCause.UNCLEAR_AFTER: "Not every pocket was clear enough in the after photo.",

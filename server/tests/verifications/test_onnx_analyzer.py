@@ -77,11 +77,12 @@ def test_emptied_row_outside_both_frames_gives_no_verdict(emptied_count):
     assert decision.unable_cause == "partly_hidden"
 
 
-def test_margin_outside_only_one_frame_is_verified(photos):
-    observations = ANALYZER.analyze_photos(
-        photos["one_emptied"], encode_jpeg(render_sample(2)[:1380])
-    )
-    assert decide_verification(observations, RecordedDose(True, 1)).status == "verified"
+@pytest.mark.parametrize(("after_height", "expected"), [(1380, True), (1600, False)])
+def test_pack_is_partly_hidden_only_if_both_photos_cut_it(after_height, expected):
+    before, after = render_sample(1)[:1380], render_sample(2)[:after_height]
+    observations = ANALYZER.analyze_photos(encode_jpeg(before), encode_jpeg(after))
+    assert observations.matches
+    assert observations.is_partly_hidden is expected
 
 
 def test_two_pocket_dose_is_verified(photos):

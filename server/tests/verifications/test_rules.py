@@ -49,7 +49,7 @@ def test_emptied_count_is_compared_with_the_dose(after, pocket_count, expected_s
             replace(build_observations("FF", "EF"), unmatched_after=(FULL_POCKET,)),
             "unmatched_pockets",
         ),
-        (replace(build_observations("FFF", "EFF"), may_omit_pockets=True), "partly_hidden"),
+        (replace(build_observations("FFF", "EFF"), is_partly_hidden=True), "partly_hidden"),
         (build_observations("FFf", "EFF"), "unclear_before"),
         (build_observations("FFF", "EFf"), "unclear_after"),
         (build_observations("FFF", "EEe"), "unclear_after"),

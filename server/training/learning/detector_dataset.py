@@ -3,6 +3,7 @@
 import cv2
 import numpy as np
 from numpy.random import Generator
+from numpy.typing import NDArray
 
 from homeround.verifications.vision.network_inputs import (
     DETECTOR_STRIDE,
@@ -47,7 +48,7 @@ def build_pocket_target(boxes: FloatArray) -> FloatArray:
     return target.transpose(2, 0, 1).astype(np.float32)
 
 
-def build_sheet_target(sheet_mask: RgbImage) -> FloatArray:
+def build_sheet_target(sheet_mask: NDArray[np.uint8]) -> FloatArray:
     """Return the fraction of each cell that shows the pack."""
     coverage = cv2.resize(sheet_mask, (CELL_COUNT, CELL_COUNT), interpolation=cv2.INTER_AREA)
     return np.asarray(coverage[None] / 255, np.float32)

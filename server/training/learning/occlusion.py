@@ -16,7 +16,7 @@ from training.rendering.textures import (
 )
 
 CROP_X, CROP_Y = (axis / CROP_SIZE * 2 - 1 for axis in create_coordinate_grid(CROP_SIZE, CROP_SIZE))
-GLOVE_PROBABILITY = 0.2
+GLOVE_PROBABILITY = 0.3
 
 
 def sample_finger_coordinates(rng: Generator, radius: float) -> tuple[FloatArray, FloatArray]:
@@ -32,8 +32,8 @@ def sample_finger_coordinates(rng: Generator, radius: float) -> tuple[FloatArray
 
 def sample_finger_colour(rng: Generator, nail_mask: FloatArray) -> FloatArray:
     if rng.random() < GLOVE_PROBABILITY:
-        glove = [rng.uniform(0.15, 0.6), rng.uniform(0.3, 0.7), rng.uniform(0.75, 1)]
-        return tint_mask(np.ones_like(nail_mask), glove)
+        blue, white = rng.uniform([0.15, 0.3, 0.75], [0.6, 0.7, 1]), rng.uniform(0.93, 1, 3)
+        return tint_mask(np.ones_like(nail_mask), blue if rng.random() < 0.65 else white)
     green = rng.uniform(0.52, 0.8)
     skin = to_float_array([1, green, green * rng.uniform(0.7, 0.98)]) * rng.uniform(0.35, 1.05)
     varnish = sample_colour(rng, (0.4, 1), (0.15, 0.9)) ** (1 / DISPLAY_GAMMA)

@@ -8,7 +8,7 @@ from numpy.random import Generator
 from training.rendering.textures import FloatArray, to_float_array
 
 UNIT_CORNERS = to_float_array([[0, 0], [1, 0], [1, 1], [0, 1]])
-AISLE_PROBABILITY = 0.2
+SPLIT_GRID_PROBABILITY = 0.2
 
 
 @dataclass(frozen=True)
@@ -53,7 +53,7 @@ def sample_grid_cells(rng: Generator, pitch: FloatArray, pocket_counts: range) -
     elif len(cells) > 5 and rng.random() < 0.35:
         gap_count = 1 if rng.random() < 0.6 else int(rng.integers(1, len(cells) // 2))
         cells = np.delete(cells, rng.choice(len(cells), gap_count, replace=False), axis=0)
-    elif len(cells) > 5 and rng.random() < AISLE_PROBABILITY:
+    elif len(cells) > 5 and rng.random() < SPLIT_GRID_PROBABILITY:
         positions = cells[:, rng.integers(2)]
         positions += (positions > positions.mean()) * rng.uniform(0.2, 1.5)
     return to_float_array(cells - cells.min(axis=0))

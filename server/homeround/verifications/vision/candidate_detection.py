@@ -1,6 +1,6 @@
 """Runs the detector and decodes its output into boxes and a map of the sheet."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 import cv2
 import numpy as np
@@ -30,8 +30,7 @@ MIN_CENTRE_SCORE = 0.25
 MAX_BOX_OVERLAP = 0.25
 
 
-@dataclass(frozen=True)
-class DetectorOutput:
+class DetectorOutput(NamedTuple):
     """`candidates` holds the box and centre score of everything that may be a pocket."""
 
     candidates: list[tuple[FloatArray, float]]

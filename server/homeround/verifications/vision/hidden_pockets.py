@@ -1,20 +1,22 @@
 """Recognises a pack that may continue outside the frame, or under a hand or another object."""
 
+from collections.abc import Iterator
+
 import cv2
 import numpy as np
 
 from homeround.verifications.vision.layout_gaps import find_gap_boxes, find_grid_corners
 from homeround.verifications.vision.network_inputs import FloatArray
 from homeround.verifications.vision.pocket_detection import DetectedPack
+from homeround.verifications.vision.sheet_map import CERTAIN_SHEET_PROBABILITY
 
 # Rays leave each side of the grid at these fractions of its length, and stop where the sheet ends.
 RAY_ORIGINS = (0, 0.5, 1)
-CERTAIN_SHEET_PROBABILITY = 0.8
 # As fractions of the photo's longer side.
 RAY_STEP = 0.005
-SAMPLE_DISTANCE = 0.04
-SAMPLE_SIZE = 0.03
-# In CIELAB units, between two samples of one surface. A shadow mostly changes lightness.
+PATCH_DISTANCE = 0.04
+PATCH_WIDTH = 0.03
+# In CIELAB units, between two patches of one surface. A shadow mostly changes lightness.
 MAX_LIGHTNESS_DIFFERENCE = 25
 MAX_CHROMA_DIFFERENCE = 8
 
@@ -28,19 +30,20 @@ def measure_outer_colour(
         edge_point = edge_point + direction * length * RAY_STEP
     if not pack.sheet_map.is_in_frame(edge_point):
         return None
-    centre, size = edge_point + direction * length * SAMPLE_DISTANCE, 1 + int(length * SAMPLE_SIZE)
+    centre, size = edge_point + direction * length * PATCH_DISTANCE, 1 + int(length * PATCH_WIDTH)
     patch = cv2.getRectSubPix(pack.image, (size, size), centre.tolist())
     colours = cv2.cvtColor(patch / np.float32(255), cv2.COLOR_RGB2Lab)
     return np.asarray(np.median(colours, axis=(0, 1)), np.float32)
 
 
-def measure_side_colours(pack: DetectedPack, corners: FloatArray) -> list[FloatArray]:
-    """Return the outer colours along the side of the grid between the first two `corners`."""
-    start, end, opposite, _ = corners
-    outward = (end - opposite) / np.linalg.norm(end - opposite)
-    origins = (start + (end - start) * fraction for fraction in RAY_ORIGINS)
-    colours = (measure_outer_colour(pack, origin, outward) for origin in origins)
-    return [colour for colour in colours if colour is not None]
+def build_rays(boxes: FloatArray) -> Iterator[tuple[FloatArray, FloatArray]]:
+    """Yield the origin and outward direction of each ray, one side of the grid after another."""
+    corners = find_grid_corners(boxes)
+    for index in range(len(corners)):
+        start, end, opposite, _ = np.roll(corners, index, axis=0)
+        outward = (end - opposite) / np.linalg.norm(end - opposite)
+        for fraction in RAY_ORIGINS:
+            yield start + (end - start) * fraction, outward
 
 
 def is_same_surface(first_colour: FloatArray, second_colour: FloatArray) -> bool:
@@ -50,14 +53,15 @@ def is_same_surface(first_colour: FloatArray, second_colour: FloatArray) -> bool
     )
 
 
-def may_hide_pockets(pack: DetectedPack) -> bool:
-    """Return False only if the grid is in the frame, with the table showing beyond every side."""
+def is_partly_hidden(pack: DetectedPack) -> bool:
+    """Return False only if gaps in the grid show sheet, and table shows beyond every side."""
     boxes = np.array([pocket.box for pocket in pack.pockets])
-    if not all(pack.sheet_map.is_in_frame(gap[:2]) for gap in find_gap_boxes(boxes)):
+    gap_probabilities = [pack.sheet_map.get_probability(gap[:2]) for gap in find_gap_boxes(boxes)]
+    if min(gap_probabilities, default=1) < CERTAIN_SHEET_PROBABILITY:
         return True
-    corners = find_grid_corners(boxes)
-    sides = [measure_side_colours(pack, np.roll(corners, index, axis=0)) for index in range(4)]
-    if not all(sides):
+    colours = [measure_outer_colour(pack, *ray) for ray in build_rays(boxes)]
+    if any(colour is None for colour in colours):
         return True
-    table_colour = np.median(np.vstack(sides), axis=0)
+    sides = np.array(colours).reshape(-1, len(RAY_ORIGINS), 3)
+    table_colour = np.median(sides, axis=(0, 1))
     return not all(any(is_same_surface(colour, table_colour) for colour in side) for side in sides)

@@ -14,7 +14,7 @@ from homeround.verifications.analyzer import (
     PocketObservation,
     PocketState,
 )
-from homeround.verifications.vision.hidden_pockets import may_hide_pockets
+from homeround.verifications.vision.hidden_pockets import is_partly_hidden
 from homeround.verifications.vision.network_inputs import RgbImage
 from homeround.verifications.vision.networks import Networks
 from homeround.verifications.vision.pack_identity import is_same_pack
@@ -72,7 +72,7 @@ def match_pockets(
             for pair in pairs
         ),
         # One photo of the whole pack is enough, since the other has the same pockets.
-        may_omit_pockets=may_hide_pockets(before) and may_hide_pockets(after),
+        is_partly_hidden=is_partly_hidden(before) and is_partly_hidden(after),
     )
 
 

@@ -44,19 +44,11 @@ def pair_pockets(
 def find_pairings(
     before: list[DetectedPocket], after: list[DetectedPocket]
 ) -> list[list[PocketPair]]:
-    """Return each way to pair the pockets by layout. Both lists are in descending score order.
-
-    Every certain pocket needs a counterpart. An uncertain one without any, such as a fingernail,
-    is left out.
-    """
-    certain_count = max(sum(pocket.is_certain for pocket in photo) for photo in (before, after))
-    if certain_count < MIN_POCKET_COUNT:
+    """Return each way to give every pocket a counterpart by layout."""
+    if sum(pocket.is_certain for pocket in before) < MIN_POCKET_COUNT:
         return []
-    for count in range(min(len(before), len(after)), certain_count - 1, -1):
-        boxes = (np.array([pocket.box for pocket in photo[:count]]) for photo in (before, after))
-        if alignments := find_alignments(*boxes):
-            return [pair_pockets(before[:count], after, alignment) for alignment in alignments]
-    return []
+    boxes = (np.array([pocket.box for pocket in photo]) for photo in (before, after))
+    return [pair_pockets(before, after, alignment) for alignment in find_alignments(*boxes)]
 
 
 def apply_refill_prior(pair: PocketPair, full_before: float, full_after: float) -> PocketPair:

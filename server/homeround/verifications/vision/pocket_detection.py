@@ -1,11 +1,12 @@
 """Finds the pockets in one photo and classifies each of them on its own."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
 from homeround.verifications.analyzer import PocketBox
 from homeround.verifications.vision.candidate_detection import run_detector
+from homeround.verifications.vision.glare import has_pocket_sized_glare
 from homeround.verifications.vision.layout_gaps import find_gap_boxes
 from homeround.verifications.vision.network_inputs import (
     CropClass,
@@ -17,10 +18,8 @@ from homeround.verifications.vision.network_inputs import (
     crop_pocket,
 )
 from homeround.verifications.vision.networks import Network, Networks
-from homeround.verifications.vision.sheet_map import SheetMap
+from homeround.verifications.vision.sheet_map import MIN_SHEET_PROBABILITY, SheetMap
 
-# A candidate below this lies beside the pack, such as a coin or a loose tablet.
-MIN_SHEET_PROBABILITY = 0.5
 MIN_POCKET_SCORE = 0.25
 CERTAIN_POCKET_SCORE = 0.6
 MAX_POCKET_COUNT = 64
@@ -54,7 +53,7 @@ class DetectedPocket:
 
 @dataclass(frozen=True)
 class DetectedPack:
-    """`pockets` is in descending score order, and empty if they exceed `MAX_POCKET_COUNT`."""
+    """`pockets` is empty if they would exceed `MAX_POCKET_COUNT`."""
 
     image: RgbImage
     sheet_map: SheetMap
@@ -89,21 +88,38 @@ def contains_centre(outer_box: FloatArray, inner_box: FloatArray) -> bool:
     return bool((np.abs(inner_box[:2] - outer_box[:2]) <= outer_box[2:] / 2).all())
 
 
-def detect_pack(networks: Networks, image: RgbImage) -> DetectedPack:
-    output = run_detector(networks.detector, image)
-    candidates = [
-        (box, score)
-        for box, score in output.candidates
-        if output.sheet_map.get_probability(box[:2]) >= MIN_SHEET_PROBABILITY
-    ]
-    if len(candidates) > MAX_POCKET_COUNT:
-        return DetectedPack(image, output.sheet_map, [])
-    detections = [classify_box(networks.classifier, image, *candidate) for candidate in candidates]
-    pockets = [pocket for pocket in detections if pocket.score >= MIN_POCKET_SCORE]
-    certain_boxes = np.array([pocket.box for pocket in pockets if pocket.is_certain])
-    for box in find_gap_boxes(certain_boxes):
-        gap = classify_box(networks.classifier, image, box, centre_score=None)
+def fill_grid_gaps(
+    classifier: Network, image: RgbImage, pockets: list[DetectedPocket]
+) -> list[DetectedPocket]:
+    """Return `pockets` plus each vacant position of their grid that is not bare sheet."""
+    for box in find_gap_boxes(np.array([pocket.box for pocket in pockets if pocket.is_certain])):
+        gap = classify_box(classifier, image, box, centre_score=None)
         if gap.is_certain:
             pockets = [pocket for pocket in pockets if not contains_centre(box, pocket.box)] + [gap]
-    pockets.sort(key=lambda pocket: pocket.score, reverse=True)
-    return DetectedPack(image, output.sheet_map, pockets)
+    return pockets
+
+
+def limit_visibility(pocket: DetectedPocket, maximum: float) -> DetectedPocket:
+    return replace(pocket, visibility=min(pocket.visibility, maximum))
+
+
+def detect_pack(networks: Networks, image: RgbImage) -> DetectedPack:
+    candidates, sheet_map = run_detector(networks.detector, image)
+    # Anything off the sheet lies beside the pack, such as a coin or a loose tablet.
+    candidates = [
+        (box, score)
+        for box, score in candidates
+        if sheet_map.get_probability(box[:2]) >= MIN_SHEET_PROBABILITY
+    ]
+    if len(candidates) > MAX_POCKET_COUNT:
+        return DetectedPack(image, sheet_map, [])
+    detections = [classify_box(networks.classifier, image, *candidate) for candidate in candidates]
+    pockets = [pocket for pocket in detections if pocket.score >= MIN_POCKET_SCORE]
+    pockets = [
+        limit_visibility(pocket, sheet_map.get_probability(pocket.box[:2]))
+        for pocket in fill_grid_gaps(networks.classifier, image, pockets)
+    ]
+    boxes = np.array([pocket.box for pocket in pockets])
+    if pockets and has_pocket_sized_glare(image, sheet_map, boxes):
+        pockets = [limit_visibility(pocket, 0) for pocket in pockets]
+    return DetectedPack(image, sheet_map, pockets)

@@ -4,6 +4,9 @@ import numpy as np
 
 from homeround.verifications.vision.network_inputs import FloatArray
 
+MIN_SHEET_PROBABILITY = 0.5
+CERTAIN_SHEET_PROBABILITY = 0.8
+
 
 class SheetMap:
     """`probabilities` is a coarse grid over the photo. Points are x and y, in its pixels."""
