@@ -2,19 +2,35 @@
 
 import torch
 from torch import Tensor, nn
-from torch.nn.functional import avg_pool2d, normalize
+from torch.nn.functional import normalize
 
-from homeround.verifications.vision.network_inputs import CropClass
+from homeround.verifications.vision.network_inputs import CROP_SIZE, CropClass
 from training.learning.layers import DownsamplingStage, build_convolution, standardise_images
 
-EMBEDDING_SIZE = 96
+# An embedding is the learned features followed by the measured colour.
+FEATURE_SIZE = 96
+COLOUR_SIZE = 3
+EMBEDDING_SIZE = FEATURE_SIZE + COLOUR_SIZE
+CENTRE = slice(CROP_SIZE * 5 // 16, CROP_SIZE * 11 // 16)
+# A five-pixel box blur. On a CPU it is several times faster than `avg_pool2d`.
+BLUR_MATRIX = normalize(torch.ones(CROP_SIZE, CROP_SIZE).triu(-2).tril(2), p=1)
 
 
 def extract_detail(images: Tensor) -> Tensor:
     """Return local contrast, compressed so that a faint dent in white plastic stands out."""
-    log_luminance = (images.mean(dim=1, keepdim=True) + 0.05).log()
-    detail = log_luminance - avg_pool2d(log_luminance, 5, 1, 2, count_include_pad=False)
+    red, green, blue = images.split(1, dim=1)
+    log_luminance = ((red + green + blue) / 3 + 0.05).log()
+    detail = log_luminance - BLUR_MATRIX @ log_luminance @ BLUR_MATRIX.T
     return 4 * detail / (detail.abs() + 0.05)
+
+
+def measure_colours(images: Tensor) -> Tensor:
+    """Return the log brightness and two log chroma values of each crop's centre.
+
+    Learned features discard colour, since a pill can have any. Within one pack it is evidence.
+    """
+    red, green, blue = (images[:, :, CENTRE, CENTRE] + 0.04).log().mean(dim=(2, 3)).unbind(dim=1)
+    return torch.stack([green, red - green, blue - green], dim=1)
 
 
 class ClassifierNetwork(nn.Module):
@@ -30,8 +46,8 @@ class ClassifierNetwork(nn.Module):
         )
         self.encode_8 = DownsamplingStage(48, 80, depth=2)
         self.encode_16 = DownsamplingStage(80, 128, depth=2)
-        self.embed = nn.Sequential(nn.Linear(256, EMBEDDING_SIZE), nn.BatchNorm1d(EMBEDDING_SIZE))
-        self.classify = nn.Linear(EMBEDDING_SIZE, len(CropClass))
+        self.embed = nn.Sequential(nn.Linear(256, FEATURE_SIZE), nn.BatchNorm1d(FEATURE_SIZE))
+        self.classify = nn.Linear(FEATURE_SIZE, len(CropClass))
         self.describe = nn.Sequential(nn.Conv2d(128, 16, 1), nn.Flatten())
         self.segment_4 = nn.Conv2d(48, 3, 1)
         self.segment_8 = nn.Sequential(nn.Conv2d(80, 12, 1), nn.PixelShuffle(2))
@@ -42,8 +58,9 @@ class ClassifierNetwork(nn.Module):
         stride_8 = self.encode_8(stride_4)
         stride_16 = self.encode_16(stride_8)
         pooled = torch.cat([stride_16.mean(dim=(2, 3)), stride_16.amax(dim=(2, 3))], dim=1)
-        embeddings = self.embed(pooled)
-        outputs = (self.classify(embeddings), embeddings, normalize(self.describe(stride_16)))
+        features = self.embed(pooled)
+        embeddings = torch.cat([features, measure_colours(images)], dim=1)
+        outputs = (self.classify(features), embeddings, normalize(self.describe(stride_16)))
         if not self.training:
             return outputs
         return *outputs, self.segment_4(stride_4) + self.segment_8(stride_8)

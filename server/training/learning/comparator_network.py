@@ -8,10 +8,16 @@ which hides a second emptied pocket.
 import torch
 from torch import Tensor, nn
 
-from training.learning.classifier_network import EMBEDDING_SIZE
+from training.learning.classifier_network import COLOUR_SIZE, FEATURE_SIZE
 
 RELATION_SIZE = 64
 MASKED_SCORE = -1e4
+
+
+def compare_colours(subjects: Tensor, peers: Tensor) -> Tensor:
+    """Return the colour difference of every subject and peer, compressed to between -3 and 9."""
+    difference = (subjects.unsqueeze(3) - peers.unsqueeze(2)).abs()
+    return 12 * difference / (difference + 0.12) - 3
 
 
 class PeerAttention(nn.Module):
@@ -19,17 +25,20 @@ class PeerAttention(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.subject = nn.Linear(EMBEDDING_SIZE, RELATION_SIZE)
-        self.peer = nn.Linear(EMBEDDING_SIZE, RELATION_SIZE, bias=False)
-        self.key = nn.Linear(EMBEDDING_SIZE, RELATION_SIZE, bias=False)
+        self.subject = nn.Linear(FEATURE_SIZE, RELATION_SIZE)
+        self.peer = nn.Linear(FEATURE_SIZE, RELATION_SIZE, bias=False)
+        self.key = nn.Linear(FEATURE_SIZE, RELATION_SIZE, bias=False)
         self.difference = nn.Linear(RELATION_SIZE, RELATION_SIZE, bias=False)
+        self.colour = nn.Linear(COLOUR_SIZE, RELATION_SIZE, bias=False)
+        nn.init.normal_(self.colour.weight, std=0.15)
         self.score = nn.Linear(RELATION_SIZE, 1, bias=False)
-        self.output = nn.Linear(RELATION_SIZE, EMBEDDING_SIZE)
+        self.output = nn.Linear(RELATION_SIZE, FEATURE_SIZE)
 
-    def forward(self, subjects: Tensor, peers: Tensor) -> Tensor:
+    def forward(self, subjects: Tensor, peers: Tensor, colour_differences: Tensor) -> Tensor:
         is_same_index = torch.eye(subjects.shape[2]).unsqueeze(-1)
         subjects, peers = subjects.unsqueeze(3), peers.unsqueeze(2)
         difference = self.difference((self.key(subjects) - self.key(peers)).abs())
+        difference = difference + self.colour(colour_differences)
         relations = (self.subject(subjects) + self.peer(peers) + difference).relu()
         attention = (self.score(relations) + is_same_index * MASKED_SCORE).softmax(dim=3)
         return self.output((attention * relations).sum(dim=3))
@@ -38,14 +47,17 @@ class PeerAttention(nn.Module):
 class ComparisonLayer(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        self.normalise = nn.LayerNorm(EMBEDDING_SIZE)
+        self.normalise = nn.LayerNorm(FEATURE_SIZE)
         self.same_photo = PeerAttention()
         self.other_photo = PeerAttention()
 
-    def forward(self, embeddings: Tensor) -> Tensor:
-        inputs = self.normalise(embeddings)
-        evidence = self.same_photo(inputs, inputs) + self.other_photo(inputs, inputs.flip(1))
-        return embeddings + evidence
+    def forward(self, features: Tensor, colours: Tensor) -> Tensor:
+        inputs = self.normalise(features)
+        return (
+            features
+            + self.same_photo(inputs, inputs, compare_colours(colours, colours))
+            + self.other_photo(inputs, inputs.flip(1), compare_colours(colours, colours.flip(1)))
+        )
 
 
 class ComparatorNetwork(nn.Module):
@@ -56,9 +68,11 @@ class ComparatorNetwork(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.layers = nn.Sequential(
-            ComparisonLayer(), ComparisonLayer(), nn.Linear(EMBEDDING_SIZE, 1)
-        )
+        self.layers = nn.ModuleList([ComparisonLayer(), ComparisonLayer()])
+        self.classify = nn.Linear(FEATURE_SIZE, 1)
 
     def forward(self, embeddings: Tensor) -> Tensor:
-        return self.layers(embeddings).squeeze(-1)
+        features, colours = embeddings.split([FEATURE_SIZE, COLOUR_SIZE], dim=-1)
+        for layer in self.layers:
+            features = layer(features, colours)
+        return self.classify(features).squeeze(-1)
