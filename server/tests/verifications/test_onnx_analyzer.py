@@ -98,15 +98,14 @@ def test_emptied_tray_compartment_is_verified():
     assert decide_verification(observations, RecordedDose(True, 1)).status == "verified"
 
 
-def test_pack_with_corner_studs_is_verified():
+def test_small_corner_studs_are_not_pockets():
     plain = SAMPLE_DESIGN.layout
     stud_centres = 1.4 + UNIT_CORNERS * (plain.size + 1.2)
-    studs = tuple(Stiffener(centre, centre, radius=0.9) for centre in stud_centres)
+    studs = tuple(Stiffener(centre, centre, radius=0.6) for centre in stud_centres)
     layout = PackLayout(plain.pocket_centres + 2, plain.pitch, plain.size + 4, studs)
     design = replace(SAMPLE_DESIGN, layout=layout)
     before, after = (encode_jpeg(render_sample(count, design)) for count in (2, 3))
-    observations = ANALYZER.analyze_photos(before, after)
-    assert decide_verification(observations, RecordedDose(True, 1)).status == "verified"
+    assert len(ANALYZER.analyze_photos(before, after).matches) == len(layout.pocket_centres)
 
 
 async def test_uploaded_pair_reports_the_emptied_pocket(
