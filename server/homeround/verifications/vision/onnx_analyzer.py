@@ -1,6 +1,5 @@
 """The production `PackAnalyzer`. It runs in this process, so no photo leaves the server."""
 
-from dataclasses import replace
 from functools import cached_property
 from io import BytesIO
 from pathlib import Path
@@ -64,8 +63,6 @@ def match_pockets(
             unmatched_before=build_certain_observations(before),
             unmatched_after=build_certain_observations(after),
         )
-    before = replace(before, pockets=[pair.before for pair in pairs])
-    after = replace(after, pockets=[pair.after for pair in pairs])
     return PackObservations(
         matches=tuple(
             PocketMatch(build_observation(pair.before), build_observation(pair.after))
